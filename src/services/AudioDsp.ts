@@ -1,0 +1,32 @@
+import type { StereoBlock } from './AudioOutput';
+
+/** Converts one channel's sample rate. Output frame 0 is at the time of input frame 0. */
+export interface Resampler {
+  process(samples: Float32Array): Float32Array;
+  /** Returns the remaining output, so that its total duration equals that of the input. */
+  flush(): Float32Array;
+  dispose(): void;
+}
+
+/**
+ * Every per-sample loop of the app. PCM is interleaved, signed, 24-bit and little-endian.
+ * Arguments can be views of larger buffers, and returned arrays belong to the caller.
+ */
+export interface AudioDsp {
+  /** Returns the largest finite absolute sample value. */
+  measurePeak(samples: Float32Array): number;
+  /** With equal rates, the output equals the input. */
+  createResampler(sourceRate: number, targetRate: number): Resampler;
+  /** Scales one or two channels by `gain`. Clamps to full scale; non-finite samples become 0. */
+  encodePcm(channels: Float32Array[], gain: number): Uint8Array;
+  /**
+   * Returns `round(255 * sqrt(peak))` for each run of `samplesPerPeak` interleaved samples. The
+   * last run can be shorter.
+   */
+  computePeaks(pcm: Uint8Array, samplesPerPeak: number): Uint8Array;
+  /**
+   * Adds the part of a metronome click that overlaps `block`, without exceeding full scale. The
+   * click is at most 2,048 frames long and starts at `offsetFrames`, which can be negative.
+   */
+  addClick(block: StereoBlock, offsetFrames: number, isAccent: boolean): void;
+}

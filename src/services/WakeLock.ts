@@ -1,0 +1,5 @@
+/** Keeps the screen on. */
+export interface WakeLock {
+  acquire(): void;
+  release(): void;
+}
