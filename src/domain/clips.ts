@@ -1,6 +1,7 @@
 import type { Clip } from '@/common/arrangementSchemas';
 
 import { createLocalId } from './ids';
+import { toFrames } from './units';
 
 type RequiredClipFields = Pick<Clip, 'laneId' | 'audioFileId' | 'outSec'>;
 
@@ -35,4 +36,23 @@ export function getClipDurationSec(clip: Clip): number {
 export function getClipEndSec(clip: Clip): number {
   'worklet';
   return clip.startSec + getClipDurationSec(clip);
+}
+
+export type ClipFrames = {
+  /** `startFrame` and `endFrame` are on the timeline; `inFrame` and `outFrame` are in the file. */
+  startFrame: number;
+  endFrame: number;
+  inFrame: number;
+  outFrame: number;
+  periodFrames: number;
+};
+
+/** The frames that a clip plays. Edits and the renderer both use this rounding. */
+export function getClipFrames(clip: Clip): ClipFrames {
+  const startFrame = toFrames(clip.startSec);
+  const inFrame = toFrames(clip.inSec);
+  const outFrame = toFrames(clip.outSec);
+  const periodFrames = outFrame - inFrame;
+  const endFrame = startFrame + periodFrames * clip.loopCount;
+  return { startFrame, endFrame, inFrame, outFrame, periodFrames };
 }

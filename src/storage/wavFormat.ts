@@ -6,6 +6,7 @@ export const WAV_HEADER_BYTES = 44;
 export const BYTES_PER_SAMPLE = 3;
 
 const MAX_CHUNK_BYTES = 0xffff_ffff;
+const FRAMES_PER_READ = 65_536;
 
 export function getFrameByteOffset(frameIndex: number, channelCount: number): number {
   return WAV_HEADER_BYTES + frameIndex * channelCount * BYTES_PER_SAMPLE;
@@ -44,4 +45,17 @@ export function finalizeWavFile(file: FileHandle, frameCount: number, channelCou
   file.write(0, createWavHeader(frameCount, channelCount));
   const endOffset = getFrameByteOffset(frameCount, channelCount);
   if (endOffset % 2 === 1) file.write(endOffset, new Uint8Array(1));
+}
+
+/** Reads the PCM of the frames `[startFrame, endFrame)`, a bounded amount at a time. */
+export function* readPcmChunks(
+  file: FileHandle,
+  channelCount: number,
+  startFrame: number,
+  endFrame: number,
+): Generator<Uint8Array> {
+  for (let frame = startFrame; frame < endFrame; frame += FRAMES_PER_READ) {
+    const byteCount = Math.min(FRAMES_PER_READ, endFrame - frame) * channelCount * BYTES_PER_SAMPLE;
+    yield file.read(getFrameByteOffset(frame, channelCount), byteCount);
+  }
 }

@@ -1,0 +1,97 @@
+import type { Idea } from '@/common/ideaSchema';
+import { restoreEditableFields } from '@/src/domain/editableFields';
+import type { Runtime } from '@/src/state/runtime';
+
+import { getLoopFrames, isRecorderBusy } from './playback';
+import { getIdea, setIdeaInMemory, updateIdea } from './updateIdea';
+
+/** A pure change. Returning the argument itself means that nothing changed. */
+export type IdeaEdit = (idea: Idea) => Idea;
+
+const AUDIBLE_FIELDS = ['lanes', 'clips', 'masterGainDb', 'bpm', 'timeSignature'] as const;
+
+export function getOpenIdea(runtime: Runtime): Idea {
+  const { ideaId } = runtime.editorStore.getState();
+  if (ideaId === null) throw new Error('editorStore.ideaId is null: no idea is open');
+  return getIdea(runtime, ideaId);
+}
+
+/** Brings the selection and the running transport in line with the open idea's new value. */
+function propagateChange(runtime: Runtime, previous: Idea): void {
+  const idea = getOpenIdea(runtime);
+  runtime.editorStore.setState(({ selectedLaneId, selectedClipId }) => {
+    const clip = idea.clips.find(({ id }) => id === selectedClipId);
+    const lane = idea.lanes.find(({ id }) => id === (clip?.laneId ?? selectedLaneId));
+    return { selectedClipId: clip?.id ?? null, selectedLaneId: (lane ?? idea.lanes[0]!).id };
+  });
+  if (isRecorderBusy(runtime)) return;
+  if (runtime.editorStore.getState().gestureBase === null) {
+    runtime.transport.setLoop(getLoopFrames(idea));
+  }
+  if (AUDIBLE_FIELDS.some((field) => idea[field] !== previous[field])) {
+    runtime.transport.refreshQueue();
+  }
+}
+
+/**
+ * Shows and plays one step of a gesture, without saving. `edit` receives the idea as it was before
+ * the gesture, so each step replaces the one before. End it with `commitGesture`.
+ */
+export function previewEdit(runtime: Runtime, edit: IdeaEdit): void {
+  const previous = getOpenIdea(runtime);
+  const gestureBase = runtime.editorStore.getState().gestureBase ?? previous;
+  runtime.editorStore.setState({ gestureBase });
+  setIdeaInMemory(runtime, edit(restoreEditableFields(previous, gestureBase)));
+  propagateChange(runtime, previous);
+}
+
+function saveEdit(runtime: Runtime, before: Idea, after: Idea, mergeKey: string | null): void {
+  runtime.editorStore.setState(({ undoStack, lastMergeKey }) => ({
+    undoStack: mergeKey !== null && mergeKey === lastMergeKey ? undoStack : [...undoStack, before],
+    redoStack: [],
+    gestureBase: null,
+    lastMergeKey: mergeKey,
+  }));
+  const previous = getOpenIdea(runtime);
+  updateIdea(runtime, after.id, () => after);
+  propagateChange(runtime, previous);
+}
+
+/** Saves the gesture in progress, if there is one, as one undo step. */
+export function commitGesture(runtime: Runtime): void {
+  const { gestureBase } = runtime.editorStore.getState();
+  if (gestureBase) saveEdit(runtime, gestureBase, getOpenIdea(runtime), null);
+}
+
+/** Edits and saves the open idea. Consecutive edits with one `mergeKey` are one undo step. */
+export function editIdea(runtime: Runtime, edit: IdeaEdit, mergeKey: string | null = null): void {
+  commitGesture(runtime);
+  const before = getOpenIdea(runtime);
+  const after = edit(before);
+  if (after !== before) saveEdit(runtime, before, after, mergeKey);
+}
+
+type StackName = 'undoStack' | 'redoStack';
+
+function restoreSnapshot(runtime: Runtime, source: StackName, target: StackName): void {
+  commitGesture(runtime);
+  const editor = runtime.editorStore.getState();
+  const snapshot = editor[source].at(-1);
+  if (!snapshot || isRecorderBusy(runtime)) return;
+  const previous = getOpenIdea(runtime);
+  runtime.editorStore.setState({
+    [source]: editor[source].slice(0, -1),
+    [target]: [...editor[target], previous],
+    lastMergeKey: null,
+  });
+  updateIdea(runtime, previous.id, (idea) => restoreEditableFields(idea, snapshot));
+  propagateChange(runtime, previous);
+}
+
+export function undoEdit(runtime: Runtime): void {
+  restoreSnapshot(runtime, 'undoStack', 'redoStack');
+}
+
+export function redoEdit(runtime: Runtime): void {
+  restoreSnapshot(runtime, 'redoStack', 'undoStack');
+}

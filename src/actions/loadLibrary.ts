@@ -1,0 +1,41 @@
+import { yieldToEventLoop } from '@/src/domain/yieldToEventLoop';
+import type { Runtime } from '@/src/state/runtime';
+
+const PAGE_IDEA_COUNT = 12;
+
+/** Reads ideas into the library. It skips those that are loaded, whose value can be newer. */
+export function loadIdeas(runtime: Runtime, ideaIds: readonly string[]): void {
+  const { ideaRepository, libraryStore } = runtime;
+  const ideas = { ...libraryStore.getState().ideas };
+  const unreadableIdeas = { ...libraryStore.getState().unreadableIdeas };
+  const missingAudioFileIds = { ...libraryStore.getState().missingAudioFileIds };
+
+  for (const ideaId of ideaIds.filter((id) => !ideas[id])) {
+    try {
+      const result = ideaRepository.loadIdea(ideaId);
+      if (result.status === 'valid') {
+        const missingIds = ideaRepository.findMissingAudioFileIds(result.value);
+        if (missingIds.length > 0) missingAudioFileIds[ideaId] = missingIds;
+        ideas[ideaId] = result.value;
+      } else {
+        unreadableIdeas[ideaId] = result.status;
+      }
+    } catch (error) {
+      console.warn(`Reading the directory of idea ${ideaId} failed`, error);
+      unreadableIdeas[ideaId] = 'invalid';
+    }
+  }
+  libraryStore.setState({ ideas, unreadableIdeas, missingAudioFileIds });
+}
+
+/** Loads the newest page before it first yields, and each further page in a task of its own. */
+export async function loadLibrary(runtime: Runtime): Promise<void> {
+  const pendingIds = runtime.ideaRepository.listIdeaIds();
+  loadIdeas(runtime, pendingIds.splice(0, PAGE_IDEA_COUNT));
+  while (pendingIds.length > 0) {
+    runtime.libraryStore.setState({ status: 'partial' });
+    await yieldToEventLoop();
+    loadIdeas(runtime, pendingIds.splice(0, PAGE_IDEA_COUNT));
+  }
+  runtime.libraryStore.setState({ status: 'complete' });
+}

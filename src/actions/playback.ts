@@ -1,0 +1,92 @@
+import type { Idea } from '@/common/ideaSchema';
+import type { FrameRange } from '@/src/audio/playbackPath';
+import { getOutputLatencySec } from '@/src/domain/audioRoutes';
+import { getIdeaDurationSec } from '@/src/domain/idea';
+import { toFrames } from '@/src/domain/units';
+import type { Runtime } from '@/src/state/runtime';
+import { getIdeaDirectory } from '@/src/storage/paths';
+
+import { refreshRoute } from './deviceStatus';
+import { reportError } from './notices';
+import { getIdea } from './updateIdea';
+
+export function isRecorderBusy(runtime: Runtime): boolean {
+  return runtime.recordingStore.getState().status !== 'idle';
+}
+
+export function getLoopFrames({ loopRegion }: Pick<Idea, 'loopRegion'>): FrameRange | null {
+  if (!loopRegion?.enabled) return null;
+  return { startFrame: toFrames(loopRegion.startSec), endFrame: toFrames(loopRegion.endSec) };
+}
+
+/** The playhead, whether the transport runs or not. Negative during a count-in before 0:00. */
+export function getPlayheadSec(runtime: Runtime): number {
+  return runtime.transport.getPositionSec() ?? runtime.playbackStore.getState().positionSec;
+}
+
+function stopPlaybackAt(runtime: Runtime, positionSec: number): void {
+  runtime.transport.stop();
+  runtime.audioHardware.scheduleRelease();
+  runtime.playbackStore.setState({ isPlaying: false, positionSec });
+}
+
+export function pausePlayback(runtime: Runtime): void {
+  if (runtime.playbackStore.getState().isPlaying) stopPlaybackAt(runtime, getPlayheadSec(runtime));
+}
+
+function handlePlaybackError(runtime: Runtime, error: unknown): void {
+  pausePlayback(runtime);
+  reportError(runtime, "Can't play right now. If you're on a call, try again after it.", error);
+}
+
+function startTransport(runtime: Runtime, ideaId: string): void {
+  const getCurrentIdea = (): Idea => getIdea(runtime, ideaId);
+  runtime.transport.play({
+    directory: getIdeaDirectory(runtime.services.fileSystem, ideaId),
+    path: {
+      startFrame: toFrames(runtime.playbackStore.getState().positionSec),
+      loop: getLoopFrames(getCurrentIdea()),
+    },
+    outputLatencySec: getOutputLatencySec(refreshRoute(runtime)),
+    isRecording: false,
+    getIdea: getCurrentIdea,
+    getEndFrame: () => toFrames(getIdeaDurationSec(getCurrentIdea())),
+    isClickAudible: () => runtime.editorStore.getState().isMetronomeOn,
+    onEnded: () => stopPlaybackAt(runtime, getIdeaDurationSec(getCurrentIdea())),
+    onError: (error) => handlePlaybackError(runtime, error),
+  });
+}
+
+/** Plays from the playhead, or from 0:00 if that is at the end or belongs to another idea. */
+export async function startPlayback(runtime: Runtime, ideaId: string): Promise<void> {
+  if (isRecorderBusy(runtime)) return;
+  pausePlayback(runtime);
+  const idea = getIdea(runtime, ideaId);
+  const endFrame = Math.max(toFrames(getIdeaDurationSec(idea)), getLoopFrames(idea)?.endFrame ?? 0);
+  const previous = runtime.playbackStore.getState();
+  const canResume = previous.ideaId === ideaId && toFrames(previous.positionSec) < endFrame;
+  const positionSec = canResume ? previous.positionSec : 0;
+  runtime.playbackStore.setState({ ideaId, isPlaying: true, positionSec });
+  try {
+    await runtime.audioHardware.acquire('playback');
+    const current = runtime.playbackStore.getState();
+    if (current.isPlaying && current.ideaId === ideaId) startTransport(runtime, ideaId);
+  } catch (error) {
+    handlePlaybackError(runtime, error);
+  }
+}
+
+/** Moves the playhead. Playback continues from there. Does nothing while recording. */
+export function seekTo(runtime: Runtime, positionSec: number): void {
+  const { ideaId } = runtime.playbackStore.getState();
+  if (ideaId === null || isRecorderBusy(runtime)) return;
+  const isRunning = runtime.transport.getPositionSec() !== null;
+  runtime.transport.stop();
+  runtime.playbackStore.setState({ positionSec: Math.max(0, positionSec) });
+  if (isRunning) startTransport(runtime, ideaId);
+}
+
+export function toggleMetronome(runtime: Runtime): void {
+  runtime.editorStore.setState(({ isMetronomeOn }) => ({ isMetronomeOn: !isMetronomeOn }));
+  runtime.transport.refreshQueue();
+}

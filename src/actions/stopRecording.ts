@@ -1,0 +1,69 @@
+import { completeTake } from '@/src/recording/completeTake';
+import type { TakeRecorder } from '@/src/recording/TakeRecorder';
+import type { RecordingProblemKind, RecordingStatus } from '@/src/state/recordingStore';
+import type { Runtime } from '@/src/state/runtime';
+
+import { editIdea, getOpenIdea } from './editIdea';
+import { reportError } from './notices';
+
+function waitForStatusChange(runtime: Runtime, status: RecordingStatus): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = runtime.recordingStore.subscribe((state) => {
+      if (state.status === status) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
+/** Returns whether the recording was long enough to become a take. */
+function saveTake(runtime: Runtime, recorder: TakeRecorder): boolean {
+  try {
+    recorder.close();
+    const idea = completeTake(runtime.services, getOpenIdea(runtime), recorder.getJournal());
+    if (idea) editIdea(runtime, () => idea);
+    return idea !== null;
+  } catch (error) {
+    reportError(runtime, "Your take couldn't be added. Restart Sixteens to get it back.", error);
+    return false;
+  }
+}
+
+/** Releases the microphone and saves what was captured, from any state but `idle`. */
+export async function finishRecording(
+  runtime: Runtime,
+  problemKind: RecordingProblemKind | null,
+): Promise<void> {
+  const { recorder } = runtime.recordingStore.getState();
+  runtime.recordingStore.setState({ status: 'stopping' });
+  await runtime.services.microphone
+    .stop()
+    .catch((error: unknown) => console.warn('Stopping the microphone failed', error));
+  runtime.transport.stop();
+  const hasTake = recorder !== null && saveTake(runtime, recorder);
+  runtime.services.wakeLock.release();
+  runtime.audioHardware.scheduleRelease();
+  runtime.recordingStore.setState({
+    status: 'idle',
+    recorder: null,
+    inputWarning: null,
+    problem: problemKind && { kind: problemKind, hasTake },
+  });
+}
+
+/** Resolves once the take is saved. The playhead is then back where the take started. */
+export async function stopRecording(
+  runtime: Runtime,
+  problemKind: RecordingProblemKind | null = null,
+): Promise<void> {
+  if (runtime.recordingStore.getState().status === 'starting') {
+    await waitForStatusChange(runtime, 'starting');
+  }
+  const { status } = runtime.recordingStore.getState();
+  if (status === 'stopping') await waitForStatusChange(runtime, 'stopping');
+  else if (status !== 'idle') await finishRecording(runtime, problemKind);
+}
+
+export function dismissRecordingProblem(runtime: Runtime): void {
+  runtime.recordingStore.setState({ problem: null });
+}

@@ -1,0 +1,54 @@
+import type { Idea } from '@/common/ideaSchema';
+import { hasContent } from '@/src/domain/idea';
+import type { Runtime } from '@/src/state/runtime';
+
+export function getIdea(runtime: Runtime, ideaId: string): Idea {
+  const idea = runtime.libraryStore.getState().ideas[ideaId];
+  if (!idea) throw new Error(`the library has no idea with id ${ideaId}`);
+  return idea;
+}
+
+/** Makes `idea` the current value without saving it. */
+export function setIdeaInMemory(runtime: Runtime, idea: Idea): void {
+  runtime.libraryStore.setState(({ ideas }) => ({ ideas: { ...ideas, [idea.id]: idea } }));
+}
+
+/** Returns whether the idea was saved. If not, it is listed in `unsavedIdeaIds`. */
+function saveIdea(runtime: Runtime, idea: Idea): boolean {
+  const { unsavedIdeaIds } = runtime.libraryStore.getState();
+  const otherIds = unsavedIdeaIds.filter((id) => id !== idea.id);
+  try {
+    runtime.ideaRepository.saveIdea(idea);
+  } catch (error) {
+    console.warn(`Saving idea ${idea.id} failed`, error);
+    runtime.libraryStore.setState({ unsavedIdeaIds: [...otherIds, idea.id] });
+    return false;
+  }
+  if (unsavedIdeaIds.includes(idea.id)) runtime.libraryStore.setState({ unsavedIdeaIds: otherIds });
+  return true;
+}
+
+/**
+ * Applies `update` to the idea's current value and saves the result, so changes from concurrent
+ * tasks never overwrite each other. A draft is saved once it has content. Returns false if the
+ * save failed; the change is then kept in memory.
+ */
+export function updateIdea(
+  runtime: Runtime,
+  ideaId: string,
+  update: (idea: Idea) => Idea,
+): boolean {
+  const idea = { ...update(getIdea(runtime, ideaId)), updatedAt: new Date().toISOString() };
+  setIdeaInMemory(runtime, idea);
+  if (runtime.libraryStore.getState().draftIdeaId === ideaId) {
+    if (!hasContent(idea)) return true;
+    runtime.libraryStore.setState({ draftIdeaId: null });
+  }
+  return saveIdea(runtime, idea);
+}
+
+export function retryFailedSaves(runtime: Runtime): void {
+  for (const ideaId of runtime.libraryStore.getState().unsavedIdeaIds) {
+    saveIdea(runtime, getIdea(runtime, ideaId));
+  }
+}

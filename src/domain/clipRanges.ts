@@ -1,0 +1,85 @@
+import type { Clip } from '@/common/arrangementSchemas';
+import type { Idea } from '@/common/ideaSchema';
+import { MIN_CLIP_DURATION_SEC } from '@/common/limits';
+
+import { getClipDurationSec, getClipFrames, type ClipFrames } from './clips';
+import { createLocalId } from './ids';
+import { toFrames, toSeconds } from './units';
+
+export function clampFades(clip: Clip): Clip {
+  const maxFadeSec = getClipDurationSec(clip) / 2;
+  return {
+    ...clip,
+    fadeInSec: Math.min(clip.fadeInSec, maxFadeSec),
+    fadeOutSec: Math.min(clip.fadeOutSec, maxFadeSec),
+  };
+}
+
+/** The range is either within one repetition or a whole number of repetitions. */
+function createPart(clip: Clip, frames: ClipFrames, startFrame: number, endFrame: number): Clip {
+  const phase = (startFrame - frames.startFrame) % frames.periodFrames;
+  const periodFrames = Math.min(endFrame - startFrame, frames.periodFrames);
+  const inFrame = clip.reversed ? frames.outFrame - phase - periodFrames : frames.inFrame + phase;
+  return clampFades({
+    ...clip,
+    startSec: toSeconds(startFrame),
+    inSec: toSeconds(inFrame),
+    outSec: toSeconds(inFrame + periodFrames),
+    loopCount: (endFrame - startFrame) / periodFrames,
+    fadeInSec: startFrame === frames.startFrame ? clip.fadeInSec : 0,
+    fadeOutSec: endFrame === frames.endFrame ? clip.fadeOutSec : 0,
+  });
+}
+
+/**
+ * Returns the clips that play what `clip` plays between two timeline positions: up to three for a
+ * looped clip. The first keeps the clip's id. A part under the minimum duration is left out.
+ */
+export function sliceClip(clip: Clip, startSec: number, endSec: number): Clip[] {
+  const frames = getClipFrames(clip);
+  const startFrame = Math.max(frames.startFrame, toFrames(startSec));
+  const endFrame = Math.min(frames.endFrame, toFrames(endSec));
+  if (endFrame <= startFrame) return [];
+  if (startFrame === frames.startFrame && endFrame === frames.endFrame) return [clip];
+
+  const roundToSeam = (frame: number, round: (value: number) => number): number =>
+    frames.startFrame +
+    round((frame - frames.startFrame) / frames.periodFrames) * frames.periodFrames;
+  const firstSeamFrame = Math.min(endFrame, roundToSeam(startFrame, Math.ceil));
+  const lastSeamFrame = Math.max(firstSeamFrame, roundToSeam(endFrame, Math.floor));
+  const ranges = [
+    [startFrame, firstSeamFrame],
+    [firstSeamFrame, lastSeamFrame],
+    [lastSeamFrame, endFrame],
+  ] as const;
+
+  return ranges
+    .filter(([fromFrame, toFrame]) => toFrame - fromFrame >= toFrames(MIN_CLIP_DURATION_SEC))
+    .map(([fromFrame, toFrame], index) => ({
+      ...createPart(clip, frames, fromFrame, toFrame),
+      id: index === 0 ? clip.id : createLocalId(),
+    }));
+}
+
+/** Trims, splits or removes the lane's clips so that none plays between the two positions. */
+export function clearLaneRange(idea: Idea, laneId: string, startSec: number, endSec: number): Idea {
+  const clips = idea.clips.flatMap((clip) => {
+    if (clip.laneId !== laneId) return [clip];
+    const parts = [...sliceClip(clip, 0, startSec), ...sliceClip(clip, endSec, Infinity)];
+    return parts.map((part, index) => (index === 0 ? part : { ...part, id: createLocalId() }));
+  });
+  return { ...idea, clips };
+}
+
+/** Adds `clip`, or replaces the clip with its id, and trims whatever is beneath it. */
+export function putClip(idea: Idea, clip: Clip): Idea {
+  const otherClips = idea.clips.filter((other) => other.id !== clip.id);
+  const endSec = toSeconds(getClipFrames(clip).endFrame);
+  const cleared = clearLaneRange(
+    { ...idea, clips: otherClips },
+    clip.laneId,
+    clip.startSec,
+    endSec,
+  );
+  return { ...cleared, clips: [...cleared.clips, clip] };
+}

@@ -1,0 +1,34 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Idea } from '@/common/ideaSchema';
+import type { CountInBars } from '@/src/domain/settings';
+
+/** The open idea. All of this is reset when it closes. */
+export type EditorState = {
+  ideaId: string | null;
+  /** The lane that records. */
+  selectedLaneId: string | null;
+  selectedClipId: string | null;
+  countInBars: CountInBars;
+  isMetronomeOn: boolean;
+  undoStack: readonly Idea[];
+  redoStack: readonly Idea[];
+  /** The idea before the gesture that is in progress. */
+  gestureBase: Idea | null;
+  /** Consecutive edits with this key are one undo step. */
+  lastMergeKey: string | null;
+};
+
+export function createEditorStore(): StoreApi<EditorState> {
+  return createStore<EditorState>(() => ({
+    ideaId: null,
+    selectedLaneId: null,
+    selectedClipId: null,
+    countInBars: 1,
+    isMetronomeOn: false,
+    undoStack: [],
+    redoStack: [],
+    gestureBase: null,
+    lastMergeKey: null,
+  }));
+}

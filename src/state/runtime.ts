@@ -1,0 +1,49 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { AudioHardware } from '@/src/audio/AudioHardware';
+import { Transport } from '@/src/audio/Transport';
+import type { Settings } from '@/src/domain/settings';
+import type { Services } from '@/src/services/Services';
+import { IdeaRepository } from '@/src/storage/IdeaRepository';
+
+import { createDeviceStore, type DeviceState } from './deviceStore';
+import { createEditorStore, type EditorState } from './editorStore';
+import { createImportStore, type ImportState } from './importStore';
+import { createLibraryStore, type LibraryState } from './libraryStore';
+import { createNoticeStore, type NoticeState } from './noticeStore';
+import { createPlaybackStore, type PlaybackState } from './playbackStore';
+import { createRecordingStore, type RecordingState } from './recordingStore';
+import { createSettingsStore } from './settingsStore';
+
+/** The services and state of one launch of the app. Every action takes it as its first argument. */
+export type Runtime = {
+  services: Services;
+  audioHardware: AudioHardware;
+  ideaRepository: IdeaRepository;
+  transport: Transport;
+  deviceStore: StoreApi<DeviceState>;
+  editorStore: StoreApi<EditorState>;
+  importStore: StoreApi<ImportState>;
+  libraryStore: StoreApi<LibraryState>;
+  noticeStore: StoreApi<NoticeState>;
+  playbackStore: StoreApi<PlaybackState>;
+  recordingStore: StoreApi<RecordingState>;
+  settingsStore: StoreApi<Settings>;
+};
+
+export function createRuntime(services: Services): Runtime {
+  return {
+    services,
+    audioHardware: new AudioHardware(services),
+    ideaRepository: new IdeaRepository(services.fileSystem),
+    transport: new Transport(services),
+    deviceStore: createDeviceStore(services.audioSession.getRoute()),
+    editorStore: createEditorStore(),
+    importStore: createImportStore(),
+    libraryStore: createLibraryStore(),
+    noticeStore: createNoticeStore(),
+    playbackStore: createPlaybackStore(),
+    recordingStore: createRecordingStore(),
+    settingsStore: createSettingsStore(services.keyValueStore),
+  };
+}
