@@ -3,14 +3,22 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Idea } from '@/common/ideaSchema';
 import type { CountInBars } from '@/src/domain/settings';
 
+/** A clip action that stays open for adjustment. */
+export type ClipTool = 'trim' | 'fade' | 'loop' | 'gain' | 'nudge' | 'takes';
+
 /** The open idea. All of this is reset when it closes. */
 export type EditorState = {
   ideaId: string | null;
   /** The lane that records. */
   selectedLaneId: string | null;
   selectedClipId: string | null;
+  /** Applies only while a clip is selected. */
+  activeTool: ClipTool | null;
   countInBars: CountInBars;
   isMetronomeOn: boolean;
+  isSnapOn: boolean;
+  /** A take then replaces audio only between the edges of the loop region. */
+  isPunchInOn: boolean;
   undoStack: readonly Idea[];
   redoStack: readonly Idea[];
   /** The idea before the gesture that is in progress. */
@@ -24,8 +32,11 @@ export function createEditorStore(): StoreApi<EditorState> {
     ideaId: null,
     selectedLaneId: null,
     selectedClipId: null,
+    activeTool: null,
     countInBars: 1,
     isMetronomeOn: false,
+    isSnapOn: true,
+    isPunchInOn: false,
     undoStack: [],
     redoStack: [],
     gestureBase: null,
