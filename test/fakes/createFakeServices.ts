@@ -1,0 +1,45 @@
+import { createNodeAudioDecoder } from '@/dev/decoder/nodeAudioDecoder';
+import { createNodeAudioDsp } from '@/dev/dsp/nodeAudioDsp';
+import { MemoryFileSystem } from '@/dev/files/MemoryFileSystem';
+import type { Services } from '@/src/services/Services';
+
+import { FakeAudioOutput } from './FakeAudioOutput';
+import { FakeAudioSession } from './FakeAudioSession';
+import { FakeFilePicker } from './FakeFilePicker';
+import { FakeMicrophone } from './FakeMicrophone';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+function createMemoryKeyValueStore() {
+  const items = new Map<string, string>();
+  return {
+    getItem: async (key: string) => items.get(key) ?? null,
+    setItem: async (key: string, value: string) => void items.set(key, value),
+    removeItem: async (key: string) => void items.delete(key),
+  };
+}
+
+/** Creates a new phone. Pass earlier services to get the same phone after a restart of the app. */
+export function createFakeServices({
+  fileSystem = new MemoryFileSystem(),
+  keyValueStore = createMemoryKeyValueStore(),
+} = {}) {
+  const audioOutput = new FakeAudioOutput();
+  return {
+    audioDecoder: createNodeAudioDecoder(fileSystem),
+    audioDsp: createNodeAudioDsp(),
+    audioOutput,
+    audioSession: new FakeAudioSession(),
+    filePicker: new FakeFilePicker(fileSystem),
+    filePlayer: {
+      play: jest.fn(async (_uri: string, _onEnded: () => void) => {}),
+      stop: jest.fn(),
+    },
+    fileSystem,
+    haptics: { playImpact: jest.fn(), playSelection: jest.fn() },
+    keyValueStore,
+    microphone: new FakeMicrophone(() => audioOutput.getCurrentTimeSec()),
+    systemSettings: { openAppSettings: jest.fn(async () => {}) },
+    wakeLock: { acquire: jest.fn(), release: jest.fn() },
+  } satisfies Services;
+}
