@@ -2,6 +2,7 @@ import type { AudioFile } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
 import { MAX_LOOP_COUNT } from '@/common/limits';
 
+import { putClip } from './clipRanges';
 import { createClip, getClipPeriodSec } from './clips';
 import { createLocalId } from './ids';
 import { BEAT_COLOUR, createLane, insertLane } from './lanes';
@@ -28,6 +29,18 @@ export function addBeat(idea: Idea, audioFile: AudioFile): Idea {
     audioFiles: [...idea.audioFiles, audioFile],
     clips: [...idea.clips, clip],
   };
+}
+
+/** Puts imported audio on a lane, where it trims whatever is beneath it. */
+export function addAudioToLane(
+  idea: Idea,
+  audioFile: AudioFile,
+  laneId: string,
+  startSec: number,
+): Idea {
+  const outSec = audioFile.durationSec;
+  const clip = createClip({ laneId, audioFileId: audioFile.id, startSec, outSec });
+  return { ...putClip(idea, clip), audioFiles: [...idea.audioFiles, audioFile] };
 }
 
 /** Repeats a short beat until `endSec`, if the idea has no take yet and the beat is one clip. */

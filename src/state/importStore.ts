@@ -1,10 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { AudioFile } from '@/common/arrangementSchemas';
+import type { StagedAudio } from '@/src/audio/import/stageAudio';
 import type { PickedFile } from '@/src/services/FilePicker';
 
-/** Imported audio in a staging directory, before it belongs to an idea. */
-export type StagedAudio = { directory: string; audioFile: AudioFile };
+export type { StagedAudio };
 
 /** The one import that can run at a time. */
 export type ImportState =

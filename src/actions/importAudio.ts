@@ -1,0 +1,128 @@
+import { ImportError } from '@/src/audio/import/ImportError';
+import { stageAudio, type StagedAudio } from '@/src/audio/import/stageAudio';
+import { addAudioToLane, addBeat } from '@/src/domain/beat';
+import { DEFAULT_BPM } from '@/src/domain/tempo';
+import type { PickedFile } from '@/src/services/FilePicker';
+import { joinUri } from '@/src/services/FileSystem';
+import type { Runtime } from '@/src/state/runtime';
+import { hasFreeSpace } from '@/src/storage/files';
+import { getIdeaDirectory } from '@/src/storage/paths';
+
+import { addStagedIdea, buildNewIdea } from './createIdea';
+import { editIdea, getOpenIdea } from './editIdea';
+import { reportError, showNotice } from './notices';
+import { getPlayheadSec } from './playback';
+
+/** Cancels the import, and removes its staged files and the picker's copy. */
+export function discardImport(runtime: Runtime): void {
+  const { fileSystem } = runtime.services;
+  const state = runtime.importStore.getState();
+  if (state.status === 'idle') return;
+  runtime.importStore.setState({ status: 'idle' }, true);
+  if (state.status === 'importing') state.controller.abort();
+  if (state.status === 'ready') fileSystem.remove(state.staged.directory);
+  fileSystem.remove(state.file.uri);
+}
+
+function describeFailure(runtime: Runtime, error: unknown): string {
+  if (error instanceof ImportError) return error.message;
+  console.warn('Importing audio failed', error);
+  const reason = hasFreeSpace(runtime.services.fileSystem) ? 'unexpected' : 'storageFull';
+  return new ImportError(reason).message;
+}
+
+function failImport(runtime: Runtime, file: PickedFile, error: unknown): void {
+  const message = describeFailure(runtime, error);
+  discardImport(runtime);
+  runtime.importStore.setState({ status: 'failed', file, message }, true);
+}
+
+/** Stages `file` in place of any other import. Resolves to null if it fails or is discarded. */
+export async function importPickedFile(
+  runtime: Runtime,
+  file: PickedFile,
+): Promise<StagedAudio | null> {
+  discardImport(runtime);
+  const controller = new AbortController();
+  const { signal } = controller;
+  const setProgress = (progress: number | null): void => {
+    if (signal.aborted) return;
+    runtime.importStore.setState({ status: 'importing', file, progress, controller }, true);
+  };
+
+  setProgress(null);
+  try {
+    const staged = await stageAudio(runtime.services, file, { signal, onProgress: setProgress });
+    if (signal.aborted) {
+      runtime.services.fileSystem.remove(staged.directory);
+      return null;
+    }
+    runtime.importStore.setState({ status: 'ready', file, staged }, true);
+    return staged;
+  } catch (error) {
+    if (!signal.aborted) failImport(runtime, file, error);
+    return null;
+  }
+}
+
+/** Opens the picker and imports its file. A cancelled picker keeps the current import. */
+export async function pickAndImportAudio(runtime: Runtime): Promise<StagedAudio | null> {
+  const file = await runtime.services.filePicker.pickFile().catch((error: unknown) => {
+    reportError(runtime, "That file couldn't be opened. Download it and try again.", error);
+    return null;
+  });
+  return file && importPickedFile(runtime, file);
+}
+
+/**
+ * Saves a new idea with the ready import as its beat, at `bpm` or else at the detected tempo.
+ * Returns its id, or null if no import is ready or saving failed.
+ */
+export function createIdeaFromImport(runtime: Runtime, bpm?: number): string | null {
+  const state = runtime.importStore.getState();
+  if (state.status !== 'ready') return null;
+  const { staged } = state;
+  const emptyIdea = buildNewIdea(runtime, bpm ?? staged.detectedBpm ?? DEFAULT_BPM);
+  const idea = addBeat(emptyIdea, staged.audioFile);
+  try {
+    addStagedIdea(runtime, idea, staged.directory);
+  } catch (error) {
+    failImport(runtime, state.file, error);
+    return null;
+  }
+  discardImport(runtime);
+  return idea.id;
+}
+
+function moveStagedFiles(runtime: Runtime, staged: StagedAudio, ideaId: string): void {
+  const { fileSystem } = runtime.services;
+  const ideaDirectory = getIdeaDirectory(fileSystem, ideaId);
+  fileSystem.createDirectory(ideaDirectory);
+  for (const name of fileSystem.listDirectory(staged.directory)) {
+    fileSystem.move(joinUri(staged.directory, name), joinUri(ideaDirectory, name));
+  }
+}
+
+/** Opens the picker, and puts its file on a lane of the open idea at the playhead. */
+export async function importAudioOntoLane(runtime: Runtime, laneId: string): Promise<void> {
+  const ideaId = getOpenIdea(runtime).id;
+  const playheadSec = Math.max(0, getPlayheadSec(runtime));
+  const staged = await pickAndImportAudio(runtime);
+  const state = runtime.importStore.getState();
+  if (!staged || state.status !== 'ready') return;
+
+  const isIdeaOpen = runtime.editorStore.getState().ideaId === ideaId;
+  if (!isIdeaOpen || !getOpenIdea(runtime).lanes.some((lane) => lane.id === laneId)) {
+    discardImport(runtime);
+    showNotice(runtime, 'Import cancelled');
+    return;
+  }
+  try {
+    moveStagedFiles(runtime, staged, ideaId);
+  } catch (error) {
+    failImport(runtime, state.file, error);
+    return;
+  }
+  editIdea(runtime, (idea) => addAudioToLane(idea, staged.audioFile, laneId, playheadSec));
+  discardImport(runtime);
+}

@@ -1,0 +1,4 @@
+/** Returns one character a byte, and fewer than `byteCount` at the end of `bytes`. */
+export function readAscii(bytes: Uint8Array, offset: number, byteCount: number): string {
+  return String.fromCharCode(...bytes.subarray(offset, offset + byteCount));
+}

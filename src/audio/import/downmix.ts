@@ -1,0 +1,50 @@
+import type { AudioFormat } from '@/src/services/AudioDecoder';
+import type { AudioDsp } from '@/src/services/AudioDsp';
+
+type StereoGains = readonly [left: number, right: number];
+
+// The gains of ITU-R BS.775, which leaves out the low-frequency effects channel.
+const LEFT: StereoGains = [1, 0];
+const RIGHT: StereoGains = [0, 1];
+const CENTRE: StereoGains = [Math.SQRT1_2, Math.SQRT1_2];
+const LFE: StereoGains = [0, 0];
+const REAR_CENTRE: StereoGains = [0.5, 0.5];
+const SURROUND_PAIR: StereoGains[] = [
+  [Math.SQRT1_2, 0],
+  [0, Math.SQRT1_2],
+];
+
+/** Default speaker layouts, by channel count. */
+type Layouts = Record<number, StereoGains[]>;
+
+const WAV_LAYOUTS: Layouts = {
+  3: [LEFT, RIGHT, CENTRE],
+  4: [LEFT, RIGHT, ...SURROUND_PAIR],
+  5: [LEFT, RIGHT, CENTRE, ...SURROUND_PAIR],
+  6: [LEFT, RIGHT, CENTRE, LFE, ...SURROUND_PAIR],
+  7: [LEFT, RIGHT, CENTRE, LFE, REAR_CENTRE, ...SURROUND_PAIR],
+  8: [LEFT, RIGHT, CENTRE, LFE, ...SURROUND_PAIR, ...SURROUND_PAIR],
+};
+
+const VORBIS_LAYOUTS: Layouts = {
+  3: [LEFT, CENTRE, RIGHT],
+  4: [LEFT, RIGHT, ...SURROUND_PAIR],
+  5: [LEFT, CENTRE, RIGHT, ...SURROUND_PAIR],
+  6: [LEFT, CENTRE, RIGHT, ...SURROUND_PAIR, LFE],
+  7: [LEFT, CENTRE, RIGHT, ...SURROUND_PAIR, REAR_CENTRE, LFE],
+  8: [LEFT, CENTRE, RIGHT, ...SURROUND_PAIR, ...SURROUND_PAIR, LFE],
+};
+
+/** Mixes more than two channels to stereo. Returns mono and stereo as they are. */
+export function downmixChannels(
+  audioDsp: AudioDsp,
+  channels: Float32Array[],
+  format: AudioFormat,
+): Float32Array[] {
+  if (channels.length <= 2) return channels;
+  const layouts = format === 'ogg' ? VORBIS_LAYOUTS : WAV_LAYOUTS;
+  const layout = layouts[channels.length] ?? channels.map(() => CENTRE);
+  const leftGains = layout.map(([left]) => left);
+  const rightGains = layout.map(([, right]) => right);
+  return [audioDsp.mixChannels(channels, leftGains), audioDsp.mixChannels(channels, rightGains)];
+}
