@@ -2,9 +2,14 @@ import type { Clip } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
 import { MIN_CLIP_DURATION_SEC } from '@/common/limits';
 
-import { getClipDurationSec, getClipFrames, type ClipFrames } from './clips';
+import { getClipDurationSec, getClipEndSec, getClipFrames, type ClipFrames } from './clips';
 import { createLocalId } from './ids';
+import type { TimeRange } from './timeRanges';
 import { toFrames, toSeconds } from './units';
+
+export function getClipRange(clip: Clip): TimeRange {
+  return { startSec: clip.startSec, endSec: getClipEndSec(clip) };
+}
 
 export function clampFades(clip: Clip): Clip {
   const maxFadeSec = getClipDurationSec(clip) / 2;

@@ -1,0 +1,85 @@
+import type { Clip } from '@/common/arrangementSchemas';
+import type { Idea } from '@/common/ideaSchema';
+import {
+  changeClip,
+  createClipCopy,
+  deleteClip,
+  findClip,
+  findSplitSec,
+  splitClip,
+  type ClipChanges,
+} from '@/src/domain/clipEdits';
+import { putClip } from '@/src/domain/clipRanges';
+import { trimClip } from '@/src/domain/clipTrim';
+import { getBeatDurationSec } from '@/src/domain/tempo';
+import type { RangeEdge } from '@/src/domain/timeRanges';
+import type { Runtime } from '@/src/state/runtime';
+
+import { editIdea, getOpenIdea, previewEdit, type IdeaEdit } from './editIdea';
+import { selectClip } from './editorSelection';
+import { showNotice } from './notices';
+import { getPlayheadSec, seekTo } from './playback';
+
+/** A gesture can end after its clip has gone, and then changes nothing. */
+function createClipEdit(clipId: string, edit: (idea: Idea, clip: Clip) => Idea): IdeaEdit {
+  return (idea) => {
+    const clip = findClip(idea, clipId);
+    return clip ? edit(idea, clip) : idea;
+  };
+}
+
+function createChange(clipId: string, changes: ClipChanges): IdeaEdit {
+  return createClipEdit(clipId, (idea, clip) => changeClip(idea, clip, changes));
+}
+
+export function updateClip(runtime: Runtime, clipId: string, changes: ClipChanges): void {
+  editIdea(runtime, createChange(clipId, changes));
+}
+
+/** One step of a slider. End it with `commitGesture`. */
+export function previewClip(runtime: Runtime, clipId: string, changes: ClipChanges): void {
+  previewEdit(runtime, createChange(clipId, changes));
+}
+
+/** Consecutive nudges of one clip are one undo step. */
+export function nudgeClip(runtime: Runtime, clipId: string, offsetSec: number): void {
+  const edit = createClipEdit(clipId, (idea, clip) =>
+    changeClip(idea, clip, { startSec: clip.startSec + offsetSec }),
+  );
+  editIdea(runtime, edit, `nudge:${clipId}`);
+}
+
+export function removeClip(runtime: Runtime, clipId: string): void {
+  editIdea(runtime, createClipEdit(clipId, deleteClip));
+}
+
+export function splitClipAtPlayhead(runtime: Runtime, clip: Clip): void {
+  const splitSec = findSplitSec(clip, getPlayheadSec(runtime));
+  if (splitSec === null) showNotice(runtime, 'Move the playhead into the clip to split it.');
+  else editIdea(runtime, (idea) => splitClip(idea, clip, splitSec));
+}
+
+/** Selects the copy, so that repeating this lays copies end to end. */
+export function duplicateClip(runtime: Runtime, clip: Clip): void {
+  const { isSnapOn } = runtime.editorStore.getState();
+  const copy = createClipCopy(clip, isSnapOn ? getBeatDurationSec(getOpenIdea(runtime)) : null);
+  editIdea(runtime, (idea) => putClip(idea, copy));
+  selectClip(runtime, copy);
+  if (!runtime.playbackStore.getState().isPlaying) seekTo(runtime, copy.startSec);
+}
+
+export function trimClipEdge(
+  runtime: Runtime,
+  clipId: string,
+  edge: RangeEdge,
+  positionSec: number,
+): void {
+  const clip = findClip(getOpenIdea(runtime), clipId);
+  if (!clip) return;
+  const playheadSec = getPlayheadSec(runtime);
+  const { idea, shiftSec } = trimClip(getOpenIdea(runtime), clip, edge, positionSec);
+  editIdea(runtime, () => idea);
+  if (shiftSec === 0) return;
+  seekTo(runtime, playheadSec + shiftSec);
+  showNotice(runtime, 'Everything moved later to make room for the pickup.');
+}

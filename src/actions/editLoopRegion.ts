@@ -1,0 +1,41 @@
+import type { LoopRegion } from '@/common/arrangementSchemas';
+import { getClipRange } from '@/src/domain/clipRanges';
+import { getDefaultLoopRange } from '@/src/domain/loopRegion';
+import type { TimeRange } from '@/src/domain/timeRanges';
+import type { Runtime } from '@/src/state/runtime';
+
+import { editIdea, getOpenIdea } from './editIdea';
+import { getSelectedClip } from './editorSelection';
+import { getPlayheadSec } from './playback';
+
+function setLoopRegion(runtime: Runtime, loopRegion: LoopRegion): void {
+  editIdea(runtime, (idea) => ({ ...idea, loopRegion }));
+}
+
+/** An idea's first region covers the selected clip, or else the bars at the playhead. */
+function getInitialRange(runtime: Runtime): TimeRange {
+  const clip = getSelectedClip(runtime);
+  if (clip) return getClipRange(clip);
+  return getDefaultLoopRange(getOpenIdea(runtime), getPlayheadSec(runtime));
+}
+
+export function toggleLoop(runtime: Runtime): void {
+  const { loopRegion } = getOpenIdea(runtime);
+  const range = loopRegion ?? getInitialRange(runtime);
+  setLoopRegion(runtime, { ...range, enabled: !loopRegion?.enabled });
+}
+
+/** Moves the region. An idea's first region starts with looping on. */
+export function setLoopRange(runtime: Runtime, { startSec, endSec }: TimeRange): void {
+  const { loopRegion } = getOpenIdea(runtime);
+  if (loopRegion?.startSec === startSec && loopRegion.endSec === endSec) return;
+  setLoopRegion(runtime, { startSec, endSec, enabled: loopRegion?.enabled ?? true });
+}
+
+/** The punch markers are the loop region's edges, so an idea without a region gets one. */
+export function togglePunchIn(runtime: Runtime): void {
+  const { loopRegion } = getOpenIdea(runtime);
+  const isPunchInOn = !loopRegion || !runtime.editorStore.getState().isPunchInOn;
+  if (!loopRegion) setLoopRegion(runtime, { ...getInitialRange(runtime), enabled: false });
+  runtime.editorStore.setState({ isPunchInOn });
+}
