@@ -1,7 +1,10 @@
+import type { Take } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
 import type { FrameRange } from '@/src/audio/playbackPath';
+import type { PlaybackRequest } from '@/src/audio/Transport';
 import { getOutputLatencySec } from '@/src/domain/audioRoutes';
 import { getIdeaDurationSec } from '@/src/domain/idea';
+import { isolateTake } from '@/src/domain/takes';
 import { toFrames } from '@/src/domain/units';
 import type { Runtime } from '@/src/state/runtime';
 import { getIdeaDirectory } from '@/src/storage/paths';
@@ -21,17 +24,20 @@ export function getLoopFrames({ loopRegion }: Pick<Idea, 'loopRegion'>): FrameRa
 
 /** The playhead, whether the transport runs or not. Negative during a count-in before 0:00. */
 export function getPlayheadSec(runtime: Runtime): number {
-  return runtime.transport.getPositionSec() ?? runtime.playbackStore.getState().positionSec;
+  const { positionSec, auditionedTakeId } = runtime.playbackStore.getState();
+  if (auditionedTakeId !== null) return positionSec;
+  return runtime.transport.getPositionSec() ?? positionSec;
 }
 
 function stopPlaybackAt(runtime: Runtime, positionSec: number): void {
   runtime.transport.stop();
   runtime.audioHardware.scheduleRelease();
-  runtime.playbackStore.setState({ isPlaying: false, positionSec });
+  runtime.playbackStore.setState({ isPlaying: false, positionSec, auditionedTakeId: null });
 }
 
 export function pausePlayback(runtime: Runtime): void {
-  if (runtime.playbackStore.getState().isPlaying) stopPlaybackAt(runtime, getPlayheadSec(runtime));
+  const { isPlaying, auditionedTakeId } = runtime.playbackStore.getState();
+  if (isPlaying || auditionedTakeId !== null) stopPlaybackAt(runtime, getPlayheadSec(runtime));
 }
 
 function handlePlaybackError(runtime: Runtime, error: unknown): void {
@@ -39,14 +45,14 @@ function handlePlaybackError(runtime: Runtime, error: unknown): void {
   reportError(runtime, "Can't play right now. If you're on a call, try again after it.", error);
 }
 
-function startTransport(runtime: Runtime, ideaId: string): void {
-  const getCurrentIdea = (): Idea => getIdea(runtime, ideaId);
-  runtime.transport.play({
-    directory: getIdeaDirectory(runtime.services.fileSystem, ideaId),
-    path: {
-      startFrame: toFrames(runtime.playbackStore.getState().positionSec),
-      loop: getLoopFrames(getCurrentIdea()),
-    },
+function createPlaybackRequest(
+  runtime: Runtime,
+  getCurrentIdea: () => Idea,
+  startSec: number,
+): PlaybackRequest {
+  return {
+    directory: getIdeaDirectory(runtime.services.fileSystem, getCurrentIdea().id),
+    path: { startFrame: toFrames(startSec), loop: getLoopFrames(getCurrentIdea()) },
     outputLatencySec: getOutputLatencySec(refreshRoute(runtime)),
     isRecording: false,
     getIdea: getCurrentIdea,
@@ -54,7 +60,14 @@ function startTransport(runtime: Runtime, ideaId: string): void {
     isClickAudible: () => runtime.editorStore.getState().isMetronomeOn,
     onEnded: () => stopPlaybackAt(runtime, getIdeaDurationSec(getCurrentIdea())),
     onError: (error) => handlePlaybackError(runtime, error),
-  });
+  };
+}
+
+function startTransport(runtime: Runtime, ideaId: string): void {
+  const { positionSec } = runtime.playbackStore.getState();
+  runtime.transport.play(
+    createPlaybackRequest(runtime, () => getIdea(runtime, ideaId), positionSec),
+  );
 }
 
 /** Plays from the playhead, or from 0:00 if that is at the end or belongs to another idea. */
@@ -76,12 +89,31 @@ export async function startPlayback(runtime: Runtime, ideaId: string): Promise<v
   }
 }
 
+/** Plays one take on its own, without the mix. */
+export async function auditionTake(runtime: Runtime, ideaId: string, take: Take): Promise<void> {
+  if (isRecorderBusy(runtime)) return;
+  pausePlayback(runtime);
+  runtime.playbackStore.setState({ auditionedTakeId: take.id });
+  try {
+    await runtime.audioHardware.acquire('playback');
+    if (runtime.playbackStore.getState().auditionedTakeId !== take.id) return;
+    const idea = isolateTake(getIdea(runtime, ideaId), take);
+    runtime.transport.play({
+      ...createPlaybackRequest(runtime, () => idea, 0),
+      isClickAudible: () => false,
+      onEnded: () => pausePlayback(runtime),
+    });
+  } catch (error) {
+    handlePlaybackError(runtime, error);
+  }
+}
+
 /** Moves the playhead. Playback continues from there. Does nothing while recording. */
 export function seekTo(runtime: Runtime, positionSec: number): void {
-  const { ideaId } = runtime.playbackStore.getState();
+  const { ideaId, isPlaying } = runtime.playbackStore.getState();
   if (ideaId === null || isRecorderBusy(runtime)) return;
-  const isRunning = runtime.transport.getPositionSec() !== null;
-  runtime.transport.stop();
+  const isRunning = isPlaying && runtime.transport.getPositionSec() !== null;
+  if (isRunning) runtime.transport.stop();
   runtime.playbackStore.setState({ positionSec: Math.max(0, positionSec) });
   if (isRunning) startTransport(runtime, ideaId);
 }

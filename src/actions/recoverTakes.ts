@@ -1,48 +1,44 @@
-import { completeTake, repairRecording } from '@/src/recording/completeTake';
+import { completeTake } from '@/src/recording/completeTake';
+import { cleanUpRecording, hasRecording } from '@/src/recording/recordingFile';
 import { listJournalUris, readJournal, type TakeJournal } from '@/src/recording/takeJournal';
 import type { Runtime } from '@/src/state/runtime';
 
 import { reportError } from './notices';
 import { setIdeaInMemory, updateIdea } from './updateIdea';
 
-/** Returns whether the journal is obsolete, because its take is saved or has no audio. */
-function recoverTake(runtime: Runtime, journal: TakeJournal): boolean {
+function recoverTake(runtime: Runtime, journal: TakeJournal): void {
+  const { fileSystem } = runtime.services;
   const { plan } = journal;
-  const ideaId = plan.idea.id;
-  const stored = runtime.ideaRepository.loadIdea(ideaId);
-  if (stored.status === 'newerFormat') return false;
-
-  if (
-    stored.status === 'valid' &&
-    stored.value.audioFiles.some(({ id }) => id === plan.audioFileId)
-  ) {
-    repairRecording(runtime.services.fileSystem, plan);
-    return true;
-  }
+  const stored = runtime.ideaRepository.loadIdea(plan.idea.id);
+  if (stored.status === 'newerFormat') return;
+  const storedIdea = stored.status === 'valid' ? stored.value : plan.idea;
+  if (hasRecording(storedIdea, plan)) return cleanUpRecording(fileSystem, plan, storedIdea);
 
   const { ideas, recoveredIdeaIds } = runtime.libraryStore.getState();
-  const idea = ideas[ideaId] ?? (stored.status === 'valid' ? stored.value : plan.idea);
-  const recoveredIdea = completeTake(runtime.services, idea, journal);
-  if (!recoveredIdea) return true;
+  const idea = ideas[storedIdea.id] ?? storedIdea;
+  // The take is in memory, but saving it has failed, so the journal is still needed.
+  if (hasRecording(idea, plan)) return;
 
-  runtime.libraryStore.setState({ recoveredIdeaIds: [...new Set([...recoveredIdeaIds, ideaId])] });
+  const recoveredIdea = completeTake(runtime.services, idea, journal);
+  if (!recoveredIdea) return cleanUpRecording(fileSystem, plan, idea);
   setIdeaInMemory(runtime, recoveredIdea);
-  return updateIdea(runtime, ideaId, () => recoveredIdea);
+  updateIdea(runtime, idea.id, () => recoveredIdea);
+  runtime.libraryStore.setState({ recoveredIdeaIds: [...new Set([...recoveredIdeaIds, idea.id])] });
 }
 
 /**
- * Adds each journaled take that its idea's manifest lacks. Journals stay until this runs at the
- * next launch, because a manifest that seemed saved can still be cut short by a power loss.
+ * Adds each journaled take that its idea's manifest lacks, and removes the journals of the others.
+ * A journal outlives its recording, because a power loss can still cut a saved manifest short.
+ * Must not run while recording.
  */
 export function recoverTakes(runtime: Runtime): void {
   const { fileSystem } = runtime.services;
   for (const uri of listJournalUris(fileSystem)) {
     try {
       const journal = readJournal(fileSystem, uri);
-      if (journal.status === 'newerFormat') continue;
+      if (journal.status === 'valid') recoverTake(runtime, journal.value);
       // An invalid journal was cut short in its first line, before any audio was written.
-      if (journal.status === 'invalid' || recoverTake(runtime, journal.value))
-        fileSystem.remove(uri);
+      if (journal.status === 'invalid') fileSystem.remove(uri);
     } catch (error) {
       reportError(
         runtime,

@@ -8,9 +8,9 @@ import { createLocalId } from '@/src/domain/ids';
 import type { CountInBars } from '@/src/domain/settings';
 import { toFrames, toSeconds } from '@/src/domain/units';
 import { createBackingMixGetter } from '@/src/recording/backingMix';
+import { getPassFrameCount } from '@/src/recording/loopPasses';
 import type { RecordingPlan } from '@/src/recording/takeJournal';
 import { TakeRecorder } from '@/src/recording/TakeRecorder';
-import type { InputBuffer } from '@/src/services/Microphone';
 import type { RecordingProblemKind } from '@/src/state/recordingStore';
 import type { Runtime } from '@/src/state/runtime';
 import { hasFreeSpace } from '@/src/storage/files';
@@ -18,44 +18,21 @@ import { getIdeaDirectory } from '@/src/storage/paths';
 
 import { refreshRoute, requestMicrophonePermission } from './deviceStatus';
 import { getOpenIdea } from './editIdea';
+import { classifyWriteError, handleInputBuffer } from './handleInputBuffer';
 import { getPlayheadSec, isRecorderBusy, pausePlayback } from './playback';
 import { finishRecording, stopRecording } from './stopRecording';
 
-function createPlan(runtime: Runtime): RecordingPlan {
+type RecordingRange = Pick<RecordingPlan, 'startSec' | 'endSec' | 'isLooping'>;
+
+function createPlan(runtime: Runtime, range: RecordingRange): RecordingPlan {
   const idea = getOpenIdea(runtime);
   return {
+    ...range,
     idea,
     laneId: runtime.editorStore.getState().selectedLaneId ?? idea.lanes[0]!.id,
     audioFileId: createLocalId(),
-    startSec: toSeconds(toFrames(getPlayheadSec(runtime))),
     recordedAt: new Date().toISOString(),
   };
-}
-
-function classifyWriteError(runtime: Runtime, error: unknown): RecordingProblemKind {
-  if (!hasFreeSpace(runtime.services.fileSystem)) return 'storageFull';
-  console.warn('Writing the take failed', error);
-  return 'writeFailed';
-}
-
-function handleBuffer(runtime: Runtime, recorder: TakeRecorder, buffer: InputBuffer): void {
-  const previousSec = Math.floor(recorder.getRecordedSec());
-  try {
-    recorder.appendBuffer(buffer);
-    const isNewSecond = Math.floor(recorder.getRecordedSec()) > previousSec;
-    if (isNewSecond && !hasFreeSpace(runtime.services.fileSystem)) {
-      void stopRecording(runtime, 'storageFull');
-    }
-  } catch (error) {
-    void stopRecording(runtime, classifyWriteError(runtime, error));
-  }
-
-  const state = runtime.recordingStore.getState();
-  const inputWarning = recorder.inputMonitor.getWarning();
-  if (inputWarning !== state.inputWarning) runtime.recordingStore.setState({ inputWarning });
-  if (state.status === 'countIn' && recorder.getRecordedSec() >= 0) {
-    runtime.recordingStore.setState({ status: 'recording' });
-  }
 }
 
 /** Plays the count-in and the other lanes, and tells the recorder when its take starts. */
@@ -65,17 +42,22 @@ function playBackingMix(runtime: Runtime, recorder: TakeRecorder, countInBars: n
   const recordFrame = toFrames(plan.startSec);
   const startFrame = getCountInStartFrame(plan.idea, recordFrame, countInBars);
   const countInFrames = recordFrame - startFrame;
+  const loop = { startFrame: recordFrame, endFrame: recordFrame + getPassFrameCount(plan) };
   const getBackingMix = createBackingMixGetter(plan);
   const startOutputFrame = runtime.transport.play({
     directory: getIdeaDirectory(runtime.services.fileSystem, plan.idea.id),
-    path: { startFrame, loop: null },
+    path: { startFrame, loop: plan.isLooping ? loop : null },
     outputLatencySec: getOutputLatencySec(route),
     isRecording: true,
     getIdea: () => getBackingMix(getPlayheadSec(runtime)),
     getEndFrame: () => Infinity,
-    isClickAudible: (elapsedFrames) =>
-      elapsedFrames < countInFrames ||
-      (runtime.editorStore.getState().isMetronomeOn && hasHeadphones(route)),
+    isClickAudible: (elapsedFrames) => {
+      const { isMetronomeOn, isPunchInOn } = runtime.editorStore.getState();
+      // On a speaker, the microphone would record the click.
+      return (
+        elapsedFrames < countInFrames || ((isMetronomeOn || isPunchInOn) && hasHeadphones(route))
+      );
+    },
     onEnded: () => void stopRecording(runtime),
     onError: (error) => {
       console.warn('Playback failed during a take', error);
@@ -88,10 +70,13 @@ function playBackingMix(runtime: Runtime, recorder: TakeRecorder, countInBars: n
 }
 
 /** Returns the problem if the take's journal cannot be written. */
-function createRecorder(runtime: Runtime): TakeRecorder | RecordingProblemKind {
+function createRecorder(
+  runtime: Runtime,
+  range: RecordingRange,
+): TakeRecorder | RecordingProblemKind {
   if (!hasFreeSpace(runtime.services.fileSystem)) return 'storageFull';
   try {
-    return new TakeRecorder(runtime.services, createPlan(runtime));
+    return new TakeRecorder(runtime.services, createPlan(runtime, range));
   } catch (error) {
     return classifyWriteError(runtime, error);
   }
@@ -100,7 +85,7 @@ function createRecorder(runtime: Runtime): TakeRecorder | RecordingProblemKind {
 async function startMicrophone(runtime: Runtime, recorder: TakeRecorder): Promise<void> {
   await runtime.audioHardware.acquire('record');
   await runtime.services.microphone.start({
-    onBuffer: (buffer) => handleBuffer(runtime, recorder, buffer),
+    onBuffer: (buffer) => handleInputBuffer(runtime, recorder, buffer),
     onError: (error) => {
       console.warn('The microphone failed during a take', error);
       void stopRecording(runtime, 'microphoneFailed');
@@ -108,17 +93,17 @@ async function startMicrophone(runtime: Runtime, recorder: TakeRecorder): Promis
   });
 }
 
-/** Records on the open idea's selected lane from the playhead. Ignored while already recording. */
-export async function startRecording(
+async function beginRecording(
   runtime: Runtime,
-  countInBars: CountInBars = runtime.editorStore.getState().countInBars,
+  range: RecordingRange,
+  countInBars: number,
 ): Promise<void> {
   if (isRecorderBusy(runtime)) return;
   pausePlayback(runtime);
   runtime.recordingStore.setState({ status: 'starting', problem: null });
   try {
     if (!(await requestMicrophonePermission(runtime))) return await finishRecording(runtime, null);
-    const recorder = createRecorder(runtime);
+    const recorder = createRecorder(runtime, range);
     if (typeof recorder === 'string') return await finishRecording(runtime, recorder);
 
     runtime.recordingStore.setState({ recorder });
@@ -131,4 +116,28 @@ export async function startRecording(
     console.warn('Starting the microphone failed', error);
     await finishRecording(runtime, 'microphoneFailed');
   }
+}
+
+/** Records between two positions on the selected lane, after at least a bar of lead-in. */
+export function recordRange(runtime: Runtime, range: RecordingRange): Promise<void> {
+  return beginRecording(runtime, range, Math.max(1, runtime.editorStore.getState().countInBars));
+}
+
+/**
+ * Records on the open idea's selected lane: over the loop region if punch-in or the loop is on,
+ * and otherwise from the playhead. Ignored while already recording.
+ */
+export function startRecording(
+  runtime: Runtime,
+  countInBars: CountInBars = runtime.editorStore.getState().countInBars,
+): Promise<void> {
+  const { loopRegion } = getOpenIdea(runtime);
+  if (loopRegion) {
+    const { enabled: isLooping, ...markers } = loopRegion;
+    const range = { ...markers, isLooping };
+    if (runtime.editorStore.getState().isPunchInOn) return recordRange(runtime, range);
+    if (isLooping) return beginRecording(runtime, range, countInBars);
+  }
+  const startSec = getPlayheadSec(runtime);
+  return beginRecording(runtime, { startSec, endSec: null, isLooping: false }, countInBars);
 }

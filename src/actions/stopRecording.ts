@@ -1,4 +1,5 @@
 import { completeTake } from '@/src/recording/completeTake';
+import { cleanUpRecording } from '@/src/recording/recordingFile';
 import type { TakeRecorder } from '@/src/recording/TakeRecorder';
 import type { RecordingProblemKind, RecordingStatus } from '@/src/state/recordingStore';
 import type { Runtime } from '@/src/state/runtime';
@@ -22,6 +23,7 @@ function saveTake(runtime: Runtime, recorder: TakeRecorder): boolean {
     recorder.close();
     const idea = completeTake(runtime.services, getOpenIdea(runtime), recorder.getJournal());
     if (idea) editIdea(runtime, () => idea);
+    else cleanUpRecording(runtime.services.fileSystem, recorder.plan, recorder.plan.idea);
     return idea !== null;
   } catch (error) {
     reportError(runtime, "Your take couldn't be added. Restart Sixteens to get it back.", error);

@@ -9,7 +9,7 @@ const REPEAT_AHEAD_SEC = 60;
 
 /**
  * Returns a getter for what the performer hears at a position: the idea with the recorded lane
- * silent from the take's start, and a short beat repeating for as long as the take lasts.
+ * silent where the take goes, and a short beat repeating for as long as the take lasts.
  */
 export function createBackingMixGetter(plan: RecordingPlan): (positionSec: number) => Idea {
   let backingMix = plan.idea;
@@ -18,7 +18,7 @@ export function createBackingMixGetter(plan: RecordingPlan): (positionSec: numbe
     if (positionSec + REPEAT_AHEAD_SEC > coveredSec) {
       coveredSec = positionSec + 2 * REPEAT_AHEAD_SEC;
       const idea = repeatBeatForFirstTake(plan.idea, coveredSec);
-      backingMix = clearLaneRange(idea, plan.laneId, plan.startSec, Infinity);
+      backingMix = clearLaneRange(idea, plan.laneId, plan.startSec, plan.endSec ?? Infinity);
     }
     return backingMix;
   };

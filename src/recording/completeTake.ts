@@ -1,55 +1,61 @@
+import type { AudioFile, Take } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
 import { MIN_CLIP_DURATION_SEC } from '@/common/limits';
+import { repeatBeatForFirstTake } from '@/src/domain/beat';
 import { createLocalId } from '@/src/domain/ids';
-import { canAddLane, insertLane } from '@/src/domain/lanes';
-import { addTake } from '@/src/domain/takes';
-import { toSeconds } from '@/src/domain/units';
+import { getTakeEndSec, putTakeBack } from '@/src/domain/takes';
+import { toFrames, toSeconds } from '@/src/domain/units';
 import type { FileSystem } from '@/src/services/FileSystem';
 import { describeAudioFile, type AudioStorageServices } from '@/src/storage/AudioFileWriter';
-import { getFileSize, withFile } from '@/src/storage/files';
+import { getFileSize } from '@/src/storage/files';
 import { loadPeaks } from '@/src/storage/loadPeaks';
-import { getAudioFileName, getAudioUri, getIdeaDirectory, getPeaksUri } from '@/src/storage/paths';
-import { countStoredFrames, finalizeWavFile } from '@/src/storage/wavFormat';
+import { getAudioFileName, getAudioUri, getIdeaDirectory } from '@/src/storage/paths';
+import { countStoredFrames } from '@/src/storage/wavFormat';
 
-import { getJournalUri, type RecordingPlan, type TakeJournal } from './takeJournal';
+import { estimateSplitBytes, getPassFrameCount, splitPasses, type TakeRange } from './loopPasses';
+import { repairRecording } from './recordingFile';
+import type { RecordingPlan, TakeJournal } from './takeJournal';
 
-function getRecordingUri(fileSystem: FileSystem, plan: RecordingPlan): string {
-  const directory = getIdeaDirectory(fileSystem, plan.idea.id);
-  return getAudioUri(directory, { localPath: getAudioFileName(plan.audioFileId) });
+function findTakeRanges(fileSystem: FileSystem, { plan, inSec }: TakeJournal): TakeRange[] {
+  const frameCount = repairRecording(fileSystem, plan);
+  const inFrame = toFrames(inSec);
+  const outFrame = Math.min(frameCount, inFrame + getPassFrameCount(plan));
+  if (outFrame - Math.max(0, inFrame) < toFrames(MIN_CLIP_DURATION_SEC)) return [];
+
+  // Without space for the copies, all passes stay in one take, where trimming reveals them.
+  const splitBytes = estimateSplitBytes(plan, toSeconds(frameCount - inFrame));
+  const shouldSplit =
+    plan.isLooping && outFrame < frameCount && splitBytes < fileSystem.getAvailableBytes();
+  if (shouldSplit) return splitPasses(fileSystem, plan, inFrame, frameCount);
+  return [{ audioFileId: plan.audioFileId, inFrame, outFrame }];
 }
 
-/** Makes the header match the audio that reached the file, and returns its frame count. */
-export function repairRecording(fileSystem: FileSystem, plan: RecordingPlan): number {
-  const uri = getRecordingUri(fileSystem, plan);
-  if (!fileSystem.exists(uri)) return 0;
-  const frameCount = countStoredFrames(getFileSize(fileSystem, uri), 1);
-  try {
-    withFile(fileSystem.openFile(uri, 'readWrite'), (file) => finalizeWavFile(file, frameCount, 1));
-  } catch (error) {
-    // The app does not read the header, so the take plays. The next launch repairs it again.
-    console.warn(`Repairing the header of ${uri} failed`, error);
-  }
-  return frameCount;
+function describeTakeFile(services: AudioStorageServices, ideaId: string, id: string): AudioFile {
+  const directory = getIdeaDirectory(services.fileSystem, ideaId);
+  const file = { id, channels: 1, source: 'recording', localPath: getAudioFileName(id) } as const;
+  const fileBytes = getFileSize(services.fileSystem, getAudioUri(directory, file));
+  const frameCount = countStoredFrames(fileBytes, file.channels);
+  return describeAudioFile(file, frameCount, loadPeaks(services, directory, file));
 }
 
-function discardRecording(fileSystem: FileSystem, plan: RecordingPlan): void {
-  const directory = getIdeaDirectory(fileSystem, plan.idea.id);
-  fileSystem.remove(getPeaksUri(directory, { id: plan.audioFileId }));
-  fileSystem.remove(getRecordingUri(fileSystem, plan));
-  if (fileSystem.listDirectory(directory).length === 0) fileSystem.remove(directory);
-  fileSystem.remove(getJournalUri(fileSystem, plan));
-}
-
-/** A stored idea lacks the take's lane if its last save before the take failed. */
-function restoreLane(idea: Idea, plan: RecordingPlan): Idea {
-  const lane = plan.idea.lanes.find(({ id }) => id === plan.laneId);
-  if (!lane || idea.lanes.some(({ id }) => id === lane.id)) return idea;
-  return canAddLane(idea) ? insertLane(idea, lane) : plan.idea;
+function createTake(plan: RecordingPlan, range: TakeRange): Take {
+  // If capture began after the planned start, the take starts that much later.
+  const lateFrames = Math.max(0, -range.inFrame);
+  return {
+    id: createLocalId(),
+    laneId: plan.laneId,
+    audioFileId: range.audioFileId,
+    startSec: toSeconds(toFrames(plan.startSec) + lateFrames),
+    inSec: toSeconds(range.inFrame + lateFrames),
+    outSec: toSeconds(range.outFrame),
+    gainDb: 0,
+    recordedAt: plan.recordedAt,
+  };
 }
 
 /**
- * Returns `idea` with the journal's take, both after a normal stop and after a kill. If the
- * recording is too short for a clip, removes it with its journal and returns null.
+ * Returns `idea` with the journal's takes, both after a normal stop and after a kill, or null if
+ * the recording is too short for a clip. Of a loop recording, the last complete pass plays.
  */
 export function completeTake(
   services: AudioStorageServices,
@@ -57,28 +63,18 @@ export function completeTake(
   journal: TakeJournal,
 ): Idea | null {
   const { plan } = journal;
-  const frameCount = repairRecording(services.fileSystem, plan);
-  const inSec = Math.max(0, journal.inSec);
-  const outSec = toSeconds(frameCount);
-  if (outSec - inSec < MIN_CLIP_DURATION_SEC) {
-    discardRecording(services.fileSystem, plan);
-    return null;
-  }
+  const ranges = findTakeRanges(services.fileSystem, journal);
+  if (ranges.length === 0) return null;
 
-  const identity = { id: plan.audioFileId, channels: 1, source: 'recording' } as const;
-  const peaks = loadPeaks(services, getIdeaDirectory(services.fileSystem, idea.id), {
-    ...identity,
-    localPath: getAudioFileName(identity.id),
-  });
-  const take = {
-    id: createLocalId(),
-    laneId: plan.laneId,
-    audioFileId: plan.audioFileId,
-    startSec: plan.startSec + (inSec - journal.inSec),
-    inSec,
-    outSec,
-    gainDb: 0,
-    recordedAt: plan.recordedAt,
+  const audioFiles = ranges.map((range) => describeTakeFile(services, idea.id, range.audioFileId));
+  const takes = ranges.map((range) => createTake(plan, range));
+  const playedTake = takes.reduce((longest, take) =>
+    toFrames(getTakeEndSec(take)) >= toFrames(getTakeEndSec(longest)) ? take : longest,
+  );
+  const ideaWithTakes = {
+    ...repeatBeatForFirstTake(idea, getTakeEndSec(playedTake)),
+    audioFiles: [...idea.audioFiles, ...audioFiles],
+    takes: [...idea.takes, ...takes],
   };
-  return addTake(restoreLane(idea, plan), take, describeAudioFile(identity, frameCount, peaks));
+  return putTakeBack(ideaWithTakes, playedTake, idea.lanes[0]!.id);
 }

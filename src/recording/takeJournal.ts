@@ -17,6 +17,10 @@ const recordingPlanSchema = z.object({
   audioFileId: localIdSchema,
   /** The timeline position at which the take starts. */
   startSec: secondsSchema,
+  /** The punch-out marker or the end of the loop. Null if the take runs until it is stopped. */
+  endSec: secondsSchema.nullable(),
+  /** Whether playback returns to `startSec` at `endSec`, so that each pass is a take. */
+  isLooping: z.boolean(),
   recordedAt: dateTimeSchema,
 });
 export type RecordingPlan = z.infer<typeof recordingPlanSchema>;
