@@ -1,0 +1,37 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { SIZES } from '@/src/theme/metrics';
+
+import { buildWaveformPath } from './waveformPath';
+
+const BAR_PITCH = SIZES.waveformBar + SIZES.waveformGap;
+
+type Props = {
+  /** From 0 to 1. They are resampled to the number of bars that fit. */
+  peaks: readonly number[];
+  height: number;
+  tintColor: string;
+};
+
+/** A static waveform that fills the width of its parent. */
+export function PeakBars({ peaks, height, tintColor }: Props): ReactNode {
+  const [barCount, setBarCount] = useState(0);
+  const layout = { width: barCount * BAR_PITCH, height, barWidth: SIZES.waveformBar, barCount };
+  return (
+    <View
+      aria-hidden
+      onLayout={(event) => setBarCount(Math.floor(event.nativeEvent.layout.width / BAR_PITCH))}
+    >
+      <Svg width="100%" height={height}>
+        <Path
+          d={buildWaveformPath(peaks, layout)}
+          stroke={tintColor}
+          strokeWidth={SIZES.waveformBar}
+          strokeLinecap="round"
+        />
+      </Svg>
+    </View>
+  );
+}

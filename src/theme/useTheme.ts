@@ -1,0 +1,23 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+
+import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
+
+export type Theme = { isDark: boolean; colors: Colors };
+
+const DARK_THEME: Theme = { isDark: true, colors: DARK_COLORS };
+const LIGHT_THEME: Theme = { isDark: false, colors: LIGHT_COLORS };
+
+export function useTheme(): Theme {
+  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+}
+
+/** Builds a StyleSheet once for each theme, and returns the hook that selects the current one. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const darkStyles = StyleSheet.create(buildStyles(DARK_COLORS));
+  const lightStyles = StyleSheet.create(buildStyles(LIGHT_COLORS));
+  return function useStyles() {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
+}
