@@ -2,3 +2,7 @@
 export function readAscii(bytes: Uint8Array, offset: number, byteCount: number): string {
   return String.fromCharCode(...bytes.subarray(offset, offset + byteCount));
 }
+
+export function createDataView(bytes: Uint8Array): DataView {
+  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+}

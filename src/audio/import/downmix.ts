@@ -1,4 +1,3 @@
-import type { AudioFormat } from '@/src/services/AudioDecoder';
 import type { AudioDsp } from '@/src/services/AudioDsp';
 
 type StereoGains = readonly [left: number, right: number];
@@ -15,9 +14,7 @@ const SURROUND_PAIR: StereoGains[] = [
 ];
 
 /** Default speaker layouts, by channel count. */
-type Layouts = Record<number, StereoGains[]>;
-
-const WAV_LAYOUTS: Layouts = {
+const SPEAKER_LAYOUTS: Record<number, StereoGains[]> = {
   3: [LEFT, RIGHT, CENTRE],
   4: [LEFT, RIGHT, ...SURROUND_PAIR],
   5: [LEFT, RIGHT, CENTRE, ...SURROUND_PAIR],
@@ -26,24 +23,10 @@ const WAV_LAYOUTS: Layouts = {
   8: [LEFT, RIGHT, CENTRE, LFE, ...SURROUND_PAIR, ...SURROUND_PAIR],
 };
 
-const VORBIS_LAYOUTS: Layouts = {
-  3: [LEFT, CENTRE, RIGHT],
-  4: [LEFT, RIGHT, ...SURROUND_PAIR],
-  5: [LEFT, CENTRE, RIGHT, ...SURROUND_PAIR],
-  6: [LEFT, CENTRE, RIGHT, ...SURROUND_PAIR, LFE],
-  7: [LEFT, CENTRE, RIGHT, ...SURROUND_PAIR, REAR_CENTRE, LFE],
-  8: [LEFT, CENTRE, RIGHT, ...SURROUND_PAIR, ...SURROUND_PAIR, LFE],
-};
-
 /** Mixes more than two channels to stereo. Returns mono and stereo as they are. */
-export function downmixChannels(
-  audioDsp: AudioDsp,
-  channels: Float32Array[],
-  format: AudioFormat,
-): Float32Array[] {
+export function downmixChannels(audioDsp: AudioDsp, channels: Float32Array[]): Float32Array[] {
   if (channels.length <= 2) return channels;
-  const layouts = format === 'ogg' ? VORBIS_LAYOUTS : WAV_LAYOUTS;
-  const layout = layouts[channels.length] ?? channels.map(() => CENTRE);
+  const layout = SPEAKER_LAYOUTS[channels.length] ?? channels.map(() => CENTRE);
   const leftGains = layout.map(([left]) => left);
   const rightGains = layout.map(([, right]) => right);
   return [audioDsp.mixChannels(channels, leftGains), audioDsp.mixChannels(channels, rightGains)];

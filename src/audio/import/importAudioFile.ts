@@ -23,11 +23,11 @@ export async function importAudioFile(
   control: TaskControl = {},
 ): Promise<AudioFile> {
   const { audioDsp } = services;
-  const { channels, sampleRate, format } = await decodeAudioFile(services, file.uri);
+  const { channels, sampleRate } = await decodeAudioFile(services, file.uri);
   const frameCount = channels[0]!.length;
   const getBlock = (startFrame: number, endFrame: number): Float32Array[] => {
     const block = channels.map((samples) => samples.subarray(startFrame, endFrame));
-    return downmixChannels(audioDsp, block, format);
+    return downmixChannels(audioDsp, block);
   };
 
   let peak = 0;

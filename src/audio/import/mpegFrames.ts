@@ -1,3 +1,5 @@
+import { createDataView } from './bytes';
+
 /** The header of one MPEG Layer III frame. */
 export type MpegFrameHeader = {
   byteCount: number;
@@ -33,7 +35,7 @@ const VERSIONS = [MPEG_2_5, null, MPEG_2, MPEG_1];
 
 export function parseMpegFrameHeader(bytes: Uint8Array, offset: number): MpegFrameHeader | null {
   if (offset + MPEG_HEADER_BYTES > bytes.length || bytes[offset] !== 0xff) return null;
-  const bits = new DataView(bytes.buffer, bytes.byteOffset).getUint32(offset);
+  const bits = createDataView(bytes).getUint32(offset);
   const version = VERSIONS[(bits >> 19) & 3];
   if (bits >>> 21 !== 0x7ff || !version || ((bits >> 17) & 3) !== LAYER_3) return null;
 
