@@ -6,6 +6,7 @@ const transformedPackages = [
   'expo',
   'standard-navigation',
   '@shopify/flash-list',
+  '@audio/',
   'nanoid',
   'uuid',
 ];
