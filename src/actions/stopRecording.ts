@@ -38,10 +38,10 @@ export async function finishRecording(
 ): Promise<void> {
   const { recorder } = runtime.recordingStore.getState();
   runtime.recordingStore.setState({ status: 'stopping' });
+  runtime.transport.stop();
   await runtime.services.microphone
     .stop()
     .catch((error: unknown) => console.warn('Stopping the microphone failed', error));
-  runtime.transport.stop();
   const hasTake = recorder !== null && saveTake(runtime, recorder);
   runtime.services.wakeLock.release();
   runtime.audioHardware.scheduleRelease();

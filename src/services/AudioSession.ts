@@ -11,9 +11,8 @@ export type AudioRoute = {
 
 /** The app's claim on the phone's audio, and the route that the audio takes. */
 export interface AudioSession {
-  /** Rejects if the system refuses, as it does during a call. */
+  /** Rejects if the system refuses, as iOS does during a call. */
   activate(mode: 'playback' | 'record'): Promise<void>;
-  /** Lets other apps play again. */
   deactivate(): Promise<void>;
   getRoute(): AudioRoute;
   /** Can also fire when the output stays the same, such as after `activate`. */
