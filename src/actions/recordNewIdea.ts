@@ -1,0 +1,35 @@
+import type { CountInBars } from '@/src/domain/settings';
+import type { Runtime } from '@/src/state/runtime';
+
+import { createDraftIdea } from './createIdea';
+import { requestMicrophonePermission } from './deviceStatus';
+import { createIdeaFromImport, discardImport } from './importAudio';
+import { openIdea, setCountInBars } from './openIdea';
+import { isRecorderBusy } from './playback';
+import { startRecording } from './startRecording';
+
+type RecordingOptions = { bpm: number; countInBars: CountInBars };
+
+/**
+ * Opens a new idea, with the ready import as its beat if there is one, and starts recording.
+ * Resolves to its id without waiting for the microphone to start, or to null if no idea was made.
+ */
+export async function recordNewIdea(
+  runtime: Runtime,
+  { bpm, countInBars }: RecordingOptions,
+): Promise<string | null> {
+  if (isRecorderBusy(runtime)) return null;
+  runtime.services.haptics.playImpact();
+  if (!(await requestMicrophonePermission(runtime))) return null;
+
+  const hasBeat = runtime.importStore.getState().status === 'ready';
+  const ideaId = hasBeat ? createIdeaFromImport(runtime, bpm) : createDraftIdea(runtime, bpm);
+  if (ideaId === null) return null;
+  // A failed import would otherwise be reported again in the editor.
+  discardImport(runtime);
+
+  await openIdea(runtime, ideaId);
+  setCountInBars(runtime, countInBars);
+  void startRecording(runtime);
+  return ideaId;
+}
