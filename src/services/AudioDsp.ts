@@ -15,6 +15,8 @@ export interface Resampler {
 export interface AudioDsp {
   /** Returns the largest finite absolute sample value. */
   measurePeak(samples: Float32Array): number;
+  /** Returns the sum of `channels[i] * gains[i]`. The channels have equal lengths. */
+  mixChannels(channels: Float32Array[], gains: number[]): Float32Array;
   /** With equal rates, the output equals the input. */
   createResampler(sourceRate: number, targetRate: number): Resampler;
   /** Scales one or two channels by `gain`. Clamps to full scale; non-finite samples become 0. */
@@ -29,4 +31,6 @@ export interface AudioDsp {
    * click is at most 2,048 frames long and starts at `offsetFrames`, which can be negative.
    */
   addClick(block: StereoBlock, offsetFrames: number, isAccent: boolean): void;
+  /** Returns the unsigned CRC-32 of a zip entry after `bytes`. `crc` is 0 for the first chunk. */
+  updateCrc32(crc: number, bytes: Uint8Array): number;
 }
