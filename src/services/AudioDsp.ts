@@ -1,3 +1,4 @@
+import type { EffectSettings, Mixer } from './AudioMixer';
 import type { StereoBlock } from './AudioOutput';
 
 /** Converts one channel's sample rate. Output frame 0 is at the time of input frame 0. */
@@ -5,6 +6,31 @@ export interface Resampler {
   process(samples: Float32Array): Float32Array;
   /** Returns the remaining output, so that its total duration equals that of the input. */
   flush(): Float32Array;
+  dispose(): void;
+}
+
+export type LimiterSettings = {
+  inputGain: number;
+  /** A linear peak, or Infinity for no limit. */
+  ceiling: number;
+  /** Whether `ceiling` also applies to the peaks between samples. */
+  isTruePeak: boolean;
+};
+
+export const LIMITER_LOOKAHEAD_FRAMES = 256;
+
+/** Output frame n is input frame n. It is available `LIMITER_LOOKAHEAD_FRAMES` of input later. */
+export interface Limiter {
+  /** Returns the number of frames that can be read. */
+  write(block: StereoBlock): number;
+  read(frameCount: number): StereoBlock;
+  dispose(): void;
+}
+
+/** Measures one value of a stream. Mono audio has a silent right channel. */
+export interface StreamMeter {
+  write(block: StereoBlock): void;
+  finish(): number;
   dispose(): void;
 }
 
@@ -21,6 +47,7 @@ export interface AudioDsp {
   createResampler(sourceRate: number, targetRate: number): Resampler;
   /** Scales one or two channels by `gain`. Clamps to full scale; non-finite samples become 0. */
   encodePcm(channels: Float32Array[], gain: number): Uint8Array;
+  decodePcm(pcm: Uint8Array, channelCount: number): Float32Array[];
   /**
    * Returns `round(255 * sqrt(peak))` for each run of `samplesPerPeak` interleaved samples. The
    * last run can be shorter.
@@ -31,6 +58,12 @@ export interface AudioDsp {
    * click is at most 2,048 frames long and starts at `offsetFrames`, which can be negative.
    */
   addClick(block: StereoBlock, offsetFrames: number, isAccent: boolean): void;
+  createMixer(presets: EffectSettings[]): Mixer;
+  createLimiter(settings: LimiterSettings): Limiter;
+  /** Measures ITU-R BS.1770 integrated loudness in LUFS, which is NaN if every block is gated. */
+  createLoudnessMeter(): StreamMeter;
+  /** Measures the linear true peak. */
+  createTruePeakMeter(): StreamMeter;
   /** Returns the unsigned CRC-32 of a zip entry after `bytes`. `crc` is 0 for the first chunk. */
   updateCrc32(crc: number, bytes: Uint8Array): number;
 }
