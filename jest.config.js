@@ -7,6 +7,7 @@ const transformedPackages = [
   'standard-navigation',
   '@shopify/flash-list',
   '@audio/',
+  'mediabunny',
   'nanoid',
   'uuid',
 ];
