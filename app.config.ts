@@ -1,0 +1,73 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APPLICATION_ID = 'app.sixteens';
+
+const config: ExpoConfig = {
+  name: 'Sixteens',
+  slug: 'sixteens',
+  scheme: 'sixteens',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // Recordings leave the phone only when the user exports, backs up or syncs them.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/android-icon-foreground.png',
+      monochromeImage: './assets/android-icon-monochrome.png',
+      backgroundColor: '#0B0B0F',
+    },
+    // Expo's template and libraries declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    [
+      'expo-audio',
+      {
+        microphonePermission: 'Sixteens uses the microphone to record your vocals.',
+        // Background audio belongs to react-native-audio-api. This would add a second service.
+        enableBackgroundPlayback: false,
+      },
+    ],
+    [
+      'react-native-audio-api',
+      {
+        iosBackgroundMode: true,
+        // Both lists replace the plugin's defaults.
+        androidFSTypes: ['mediaPlayback', 'microphone'],
+        androidPermissions: [
+          'android.permission.FOREGROUND_SERVICE',
+          'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+          'android.permission.FOREGROUND_SERVICE_MICROPHONE',
+        ],
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 200,
+        backgroundColor: '#FFFFFF',
+        dark: { image: './assets/splash-dark.png', backgroundColor: '#000000' },
+      },
+    ],
+  ],
+};
+
+export default config;
