@@ -1,0 +1,19 @@
+import type { FileSystemChange } from '@/dev/files/MemoryFileSystem';
+import type { AudioRoute } from '@/src/services/AudioSession';
+
+/** Does what only the phone's system can do, for Playwright and for the browser's console. */
+export type PreviewControl = {
+  /** Takes the audio away, as a call does. */
+  raiseInterruption(): void;
+  changeRoute(outputKind: AudioRoute['outputKind']): void;
+  /** Returns the changes that recreate the app's files. */
+  createFileSnapshot(): FileSystemChange[];
+  /** Deletes the current scenario's storage, and starts it again. */
+  resetScenario(): Promise<void>;
+};
+
+declare global {
+  interface Window {
+    preview: PreviewControl;
+  }
+}

@@ -1,0 +1,84 @@
+import { Asset } from 'expo-asset';
+import { deleteDB } from 'idb';
+
+import { SAMPLE_RATE } from '@/common/limits';
+import { createBrowserAudioDecoder } from '@/dev/decoder/browserAudioDecoder';
+import wasmAsset from '@/dev/dsp/audio-dsp.wasm';
+import { createWasmAudioDsp } from '@/dev/dsp/wasmAudioDsp';
+import { createSnapshot } from '@/dev/files/fileSystemChanges';
+import { parseScenarioName, SCENARIOS, type ScenarioName } from '@/dev/scenarios/scenarios';
+import { createWebAudioOutput } from '@/src/device/webAudioOutput';
+import type { AudioDsp } from '@/src/services/AudioDsp';
+import type { Services } from '@/src/services/Services';
+
+import { BrowserAudioSession } from './audioSession';
+import { createBrowserFilePicker } from './filePicker';
+import { createBrowserFilePlayer } from './filePlayer';
+import { createBrowserKeyValueStore } from './keyValueStore';
+import { BrowserMicrophone, deniedMicrophone } from './microphone';
+import { loadPersistentFileSystem } from './persistentFileSystem';
+import { openScenarioDatabase, type ScenarioDatabase } from './scenarioDatabase';
+import { loadSystemFont } from './systemFont';
+
+/** The router drops `?scenario=` from the address when it navigates, so the tab stores it. */
+function selectScenario(): ScenarioName {
+  const parameter = new URLSearchParams(location.search).get('scenario');
+  const name = parseScenarioName(parameter ?? sessionStorage.getItem('scenario') ?? 'demo');
+  sessionStorage.setItem('scenario', name);
+  return name;
+}
+
+async function loadAudioDsp(): Promise<AudioDsp> {
+  const response = await fetch(Asset.fromModule(wasmAsset).uri);
+  return createWasmAudioDsp(await WebAssembly.compile(await response.arrayBuffer()));
+}
+
+async function resetScenario(database: ScenarioDatabase): Promise<void> {
+  database.close();
+  await deleteDB(database.name);
+  location.assign('/');
+}
+
+/** Loads the font and the selected scenario, sets `window.preview`, and returns the stand-ins. */
+export async function startPreview(): Promise<Services> {
+  const scenarioName = selectScenario();
+  const { seedLibrary, availableBytes, isMicrophoneDenied } = SCENARIOS[scenarioName];
+  const [database, audioDsp] = await Promise.all([
+    openScenarioDatabase(scenarioName),
+    loadAudioDsp(),
+    loadSystemFont(),
+  ]);
+
+  const fileSystem = await loadPersistentFileSystem(database, (emptyFileSystem) =>
+    seedLibrary?.({ fileSystem: emptyFileSystem, audioDsp }),
+  );
+  if (availableBytes !== undefined) fileSystem.setAvailableBytes(availableBytes);
+
+  const context = new AudioContext({ sampleRate: SAMPLE_RATE });
+  const microphone = new BrowserMicrophone(context);
+  const audioSession = new BrowserAudioSession(context, () => microphone.getLatencySec());
+
+  window.preview = {
+    raiseInterruption: () => audioSession.raiseInterruption(),
+    changeRoute: (outputKind) => audioSession.changeRoute(outputKind),
+    createFileSnapshot: () => createSnapshot(fileSystem),
+    resetScenario: () => resetScenario(database),
+  };
+
+  return {
+    audioDecoder: createBrowserAudioDecoder(fileSystem),
+    audioDsp,
+    audioOutput: createWebAudioOutput(() => context),
+    audioSession,
+    filePicker: createBrowserFilePicker(fileSystem),
+    filePlayer: createBrowserFilePlayer(fileSystem),
+    fileSystem,
+    haptics: { playImpact() {}, playSelection() {} },
+    keyValueStore: createBrowserKeyValueStore(database),
+    microphone: isMicrophoneDenied ? deniedMicrophone : microphone,
+    systemSettings: {
+      openAppSettings: async () => alert('On a phone, this opens the settings for Sixteens.'),
+    },
+    wakeLock: { acquire() {}, release() {} },
+  };
+}

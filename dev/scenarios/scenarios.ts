@@ -1,0 +1,51 @@
+import { SAMPLE_RATE } from '@/common/limits';
+import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
+import { STORAGE_RESERVE_BYTES } from '@/src/storage/files';
+import { BYTES_PER_SAMPLE } from '@/src/storage/wavFormat';
+
+import { seedDamagedLibrary } from './damagedLibrary';
+import { DEMO_IDEAS } from './demoIdeas';
+import { seedLargeIdea } from './largeIdea';
+import { seedLargeLibrary } from './largeLibrary';
+import { seedIdea } from './seedIdea';
+
+type Scenario = {
+  /** Runs at the scenario's first launch. */
+  seedLibrary?: (services: AudioStorageServices) => void;
+  /** Free space at each launch. */
+  availableBytes?: number;
+  isMicrophoneDenied?: boolean;
+};
+
+/** Includes the pre-roll of up to one bar that a take stores. */
+const STORAGE_FULL_RECORDING_SEC = 6;
+
+function seedDemoLibrary(services: AudioStorageServices): void {
+  for (const description of Object.values(DEMO_IDEAS)) seedIdea(services, description);
+}
+
+function seedOneIdea(services: AudioStorageServices): void {
+  seedIdea(services, DEMO_IDEAS.nightDrive);
+}
+
+const scenariosByName = {
+  demo: { seedLibrary: seedDemoLibrary },
+  'new-install': {},
+  'microphone-denied': { seedLibrary: seedOneIdea, isMicrophoneDenied: true },
+  'storage-full': {
+    seedLibrary: seedOneIdea,
+    availableBytes:
+      STORAGE_RESERVE_BYTES + STORAGE_FULL_RECORDING_SEC * SAMPLE_RATE * BYTES_PER_SAMPLE,
+  },
+  'large-library': { seedLibrary: seedLargeLibrary },
+  'large-idea': { seedLibrary: seedLargeIdea },
+  'damaged-library': { seedLibrary: seedDamagedLibrary },
+} satisfies Record<string, Scenario>;
+
+export type ScenarioName = keyof typeof scenariosByName;
+export const SCENARIOS: Record<ScenarioName, Scenario> = scenariosByName;
+
+export function parseScenarioName(name: string): ScenarioName {
+  if (Object.hasOwn(SCENARIOS, name)) return name as ScenarioName;
+  throw new Error(`scenario (${name}) must be one of: ${Object.keys(SCENARIOS).join(', ')}`);
+}

@@ -1,0 +1,48 @@
+import { test as baseTest, expect, type CDPSession } from '@playwright/test';
+
+import type { ScenarioName } from '@/dev/scenarios/scenarios';
+
+import { emulatePhone, REGULAR_PHONE } from './phones';
+
+type Fixtures = {
+  /** An option. Without a microphone, the preview records its generated voice. */
+  hasMicrophone: boolean;
+  /** A Chrome DevTools Protocol session with the page, such as for multi-touch input. */
+  devToolsSession: CDPSession;
+  /** Opens `path` and waits for the app. Each test starts with empty storage. */
+  openScenario: (scenario: ScenarioName, path?: string) => Promise<void>;
+};
+
+function hideMediaDevices(): void {
+  if (window.isSecureContext) navigator.mediaDevices.enumerateDevices = async () => [];
+}
+
+export const test = baseTest.extend<Fixtures>({
+  hasMicrophone: [false, { option: true }],
+
+  // A test fails on an uncaught exception or a `console.error` in the page.
+  page: async ({ page, hasMicrophone }, provide) => {
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      if (message.type() === 'error') errors.push(message.text());
+    });
+    // Otherwise a running Metro reloads the page when a file changes.
+    await page.routeWebSocket(/\/(hot|message)\b/, () => {});
+    if (!hasMicrophone) await page.addInitScript(hideMediaDevices);
+    await provide(page);
+    expect(errors, 'errors in the page').toEqual([]);
+  },
+
+  devToolsSession: async ({ context, page }, provide) => provide(await context.newCDPSession(page)),
+
+  openScenario: async ({ page, devToolsSession }, provide) => {
+    await emulatePhone(page, devToolsSession, REGULAR_PHONE);
+    await provide(async (scenario, path = '/') => {
+      await page.goto(`${path}${path.includes('?') ? '&' : '?'}scenario=${scenario}`);
+      await page.locator('#root').getByRole('button').first().waitFor();
+    });
+  },
+});
+
+export { expect };
