@@ -104,6 +104,11 @@ export class FakeAudioOutput implements AudioOutput {
     };
   }
 
+  /** Returns one sample of the left channel, or 0 before the first frame. */
+  getPlayedSample(frame: number) {
+    return this.played.left[frame] ?? 0;
+  }
+
   /** Returns the frames played since the latest stream started. */
   getLatestStreamAudio(): StereoBlock {
     return this.getPlayedAudio(this.streamStartFrames.at(-1));
