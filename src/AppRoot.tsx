@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { RuntimeProvider } from '@/src/components/RuntimeProvider';
 import type { Services } from '@/src/services/Services';
 
-const routeContext = require.context('../app');
+import { routeContext } from './routeContext';
 
 type Props = { services: Services };
 

@@ -4,10 +4,12 @@ import type { Services } from '@/src/services/Services';
 
 import { findClicks, type Click } from './metronome';
 import { getTimelineFrame, getTimelineSpans, type PlaybackPath } from './playbackPath';
-import { MixRenderer } from './render/MixRenderer';
+import { MixRenderer, type MixPeaks } from './render/MixRenderer';
 
 export const BLOCK_FRAME_COUNT = 2048;
 const FADE_FRAME_COUNT = 256;
+/** Covers the long queue and the output latency. */
+const PEAK_HISTORY_BLOCK_COUNT = 128;
 
 export type PlaybackServices = Pick<Services, 'audioOutput' | 'audioDsp' | 'fileSystem'>;
 
@@ -25,6 +27,7 @@ type Options = {
 export class BlockQueue {
   private readonly stream: OutputStream;
   private readonly renderer: MixRenderer;
+  private readonly peaksByBlockIndex = new Map<number, MixPeaks>();
   private scheduledFrameCount = 0;
   private previousClicks: Click[] = [];
 
@@ -43,6 +46,11 @@ export class BlockQueue {
 
   getTimelineFrame(outputFrame: number): number {
     return getTimelineFrame(this.options.path, outputFrame - this.options.startOutputFrame);
+  }
+
+  getMixPeaks(outputFrame: number): MixPeaks | undefined {
+    const elapsedFrames = outputFrame - this.options.startOutputFrame;
+    return this.peaksByBlockIndex.get(Math.floor(elapsedFrames / BLOCK_FRAME_COUNT));
   }
 
   fillUntil(outputFrame: number): void {
@@ -69,7 +77,10 @@ export class BlockQueue {
     const { path, getIdea, isClickAudible, onBlockEnded } = this.options;
     const { audioDsp } = this.services;
     const outputFrame = this.getEndOutputFrame();
-    const block = this.renderer.renderBlock(BLOCK_FRAME_COUNT);
+    const { lanePeaks, masterPeak, ...block } = this.renderer.renderBlock(BLOCK_FRAME_COUNT);
+    const blockIndex = this.scheduledFrameCount / BLOCK_FRAME_COUNT;
+    this.peaksByBlockIndex.set(blockIndex, { lanePeaks, masterPeak });
+    this.peaksByBlockIndex.delete(blockIndex - PEAK_HISTORY_BLOCK_COUNT);
 
     const clicks = getTimelineSpans(path, this.scheduledFrameCount, BLOCK_FRAME_COUNT)
       .flatMap((span) => findClicks(getIdea(), span))

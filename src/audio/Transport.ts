@@ -3,6 +3,7 @@ import { toFrames, toSeconds } from '@/src/domain/units';
 
 import { BLOCK_FRAME_COUNT, BlockQueue, type PlaybackServices } from './BlockQueue';
 import type { FrameRange, PlaybackPath } from './playbackPath';
+import type { MixPeaks } from './render/MixRenderer';
 
 /** Time to render the first block before the hardware needs it. */
 const START_DELAY_FRAMES = toFrames(0.05);
@@ -54,6 +55,7 @@ export class Transport {
       queue: this.createQueue({ request, startOutputFrame }, request.path, startOutputFrame),
       shortQueueFrames: SHORT_QUEUE_FRAMES,
     };
+    if (request.path.startFrame > 0) this.playback.queue.fadeIn();
     this.fillQueue();
     return startOutputFrame;
   }
@@ -67,6 +69,11 @@ export class Transport {
   getPositionSec(): number | null {
     if (!this.playback) return null;
     return toSeconds(this.playback.queue.getTimelineFrame(this.getAudibleFrame(this.playback)));
+  }
+
+  /** The levels of the block at the listener's ear, or null if there is none. */
+  getMixPeaks(): MixPeaks | null {
+    return this.playback?.queue.getMixPeaks(this.getAudibleFrame(this.playback)) ?? null;
   }
 
   /** While interactive, the queue is short, so that edits are heard at once. */
