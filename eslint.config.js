@@ -1,7 +1,7 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'dev/screenshots/**'];
 
 /** From top to bottom. A directory imports only from its own layer and the layers below it. */
 const LAYERS = [

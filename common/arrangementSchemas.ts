@@ -2,9 +2,11 @@ import { z } from 'zod';
 
 import { dateTimeSchema, fileNameSchema, localIdSchema, secondsSchema } from './fieldSchemas';
 import {
+  MAX_BPM,
   MAX_CLIP_GAIN_DB,
   MAX_FADER_DB,
   MAX_LOOP_COUNT,
+  MIN_BPM,
   MIN_CLIP_DURATION_SEC,
   MIN_CLIP_GAIN_DB,
   MIN_FADER_DB,
@@ -74,7 +76,9 @@ export const audioFileSchema = z.object({
   source: z.enum(['recording', 'import', 'bubble']),
   /** Name of the file that the user imported. */
   originalName: z.string().nullable().default(null),
-  /** Position of the first beat in the file, where the audio has a steady beat. */
+  /** The audio's own tempo, where it has a steady beat. The idea's tempo can differ. */
+  bpm: z.number().min(MIN_BPM).max(MAX_BPM).nullable().default(null),
+  /** Position of the first downbeat in the file, where the audio has a steady beat. */
   firstBeatSec: secondsSchema.nullable().default(null),
   remoteKey: z.string().nullable().default(null),
 });

@@ -50,7 +50,10 @@ export function getIdeaDurationSec(idea: Pick<Idea, 'clips'>): number {
   return idea.clips.reduce((endSec, clip) => Math.max(endSec, getClipEndSec(clip)), 0);
 }
 
-export function getAudioFile(idea: Idea, audioFileId: string): AudioFile {
+export function getAudioFile(
+  idea: Pick<Idea, 'id' | 'audioFiles'>,
+  audioFileId: string,
+): AudioFile {
   const audioFile = idea.audioFiles.find((candidate) => candidate.id === audioFileId);
   if (!audioFile) throw new Error(`idea ${idea.id} has no audio file with id ${audioFileId}`);
   return audioFile;

@@ -32,6 +32,7 @@ export function describeAudioFile(
     sampleRate: SAMPLE_RATE,
     peaks: createOverviewPeaks(peaks),
     originalName: null,
+    bpm: null,
     firstBeatSec: null,
     remoteKey: null,
   };
