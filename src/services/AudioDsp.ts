@@ -1,5 +1,6 @@
 import type { EffectSettings, Mixer } from './AudioMixer';
 import type { StereoBlock } from './AudioOutput';
+import type { BeatAnalyzer } from './BeatAnalyzer';
 
 /** Converts one channel's sample rate. Output frame 0 is at the time of input frame 0. */
 export interface Resampler {
@@ -64,6 +65,7 @@ export interface AudioDsp {
   createLoudnessMeter(): StreamMeter;
   /** Measures the linear true peak. */
   createTruePeakMeter(): StreamMeter;
+  createBeatAnalyzer(channelCount: number): BeatAnalyzer;
   /** Returns the unsigned CRC-32 of a zip entry after `bytes`. `crc` is 0 for the first chunk. */
   updateCrc32(crc: number, bytes: Uint8Array): number;
 }

@@ -1,0 +1,27 @@
+import type { Idea } from '@/common/ideaSchema';
+import { forEachBlock, type TaskControl } from '@/src/audio/import/blockTask';
+import type { FrameRange } from '@/src/audio/playbackPath';
+import { MixRenderer, type RenderedBlock } from '@/src/audio/render/MixRenderer';
+import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
+
+/** An idea and the directory of its audio files. */
+export type MixSource = { idea: Idea; directory: string };
+
+/** Renders a range of the mix without blocking the UI. See `RenderOptions` for `ceilingDb`. */
+export async function renderRange(
+  services: AudioStorageServices,
+  { idea, directory }: MixSource,
+  { startFrame, endFrame, ceilingDb }: FrameRange & { ceilingDb?: number },
+  control: TaskControl,
+  onBlock: (block: RenderedBlock, startFrame: number) => void,
+): Promise<void> {
+  const path = { startFrame, loop: null };
+  const renderer = new MixRenderer(services, { directory, path, ceilingDb, getIdea: () => idea });
+  try {
+    await forEachBlock(endFrame - startFrame, control, (blockStart, blockEnd) =>
+      onBlock(renderer.renderBlock(blockEnd - blockStart), startFrame + blockStart),
+    );
+  } finally {
+    renderer.dispose();
+  }
+}
