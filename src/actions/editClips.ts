@@ -1,4 +1,4 @@
-import type { Clip } from '@/common/arrangementSchemas';
+import type { Clip, Take } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
 import {
   changeClip,
@@ -9,16 +9,17 @@ import {
   splitClip,
   type ClipChanges,
 } from '@/src/domain/clipEdits';
-import { putClip } from '@/src/domain/clipRanges';
+import { getClipRange, putClip } from '@/src/domain/clipRanges';
 import { trimClip } from '@/src/domain/clipTrim';
 import { getBeatDurationSec } from '@/src/domain/tempo';
-import type { RangeEdge } from '@/src/domain/timeRanges';
+import { containsPosition, type RangeEdge } from '@/src/domain/timeRanges';
 import type { Runtime } from '@/src/state/runtime';
 
 import { editIdea, getOpenIdea, previewEdit, type IdeaEdit } from './editIdea';
 import { selectClip } from './editorSelection';
 import { showNotice } from './notices';
-import { getPlayheadSec, seekTo } from './playback';
+import { getPlayheadSec, seekTo, startPlayback } from './playback';
+import { pickTake } from './takes';
 
 /** A gesture can end after its clip has gone, and then changes nothing. */
 function createClipEdit(clipId: string, edit: (idea: Idea, clip: Clip) => Idea): IdeaEdit {
@@ -34,6 +35,17 @@ function createChange(clipId: string, changes: ClipChanges): IdeaEdit {
 
 export function updateClip(runtime: Runtime, clipId: string, changes: ClipChanges): void {
   editIdea(runtime, createChange(clipId, changes));
+}
+
+/** Does nothing if there is no lane at `laneIndex`. */
+export function moveClipToLane(
+  runtime: Runtime,
+  clipId: string,
+  laneIndex: number,
+  startSec: number,
+): void {
+  const lane = getOpenIdea(runtime).lanes[laneIndex];
+  if (lane) updateClip(runtime, clipId, { laneId: lane.id, startSec });
 }
 
 /** One step of a slider. End it with `commitGesture`. */
@@ -82,4 +94,19 @@ export function trimClipEdge(
   if (shiftSec === 0) return;
   seekTo(runtime, playheadSec + shiftSec);
   showNotice(runtime, 'Everything moved later to make room for the pickup.');
+}
+
+export function trimClipToPlayhead(runtime: Runtime, clip: Clip, edge: RangeEdge): void {
+  const cutSec = findSplitSec({ ...clip, loopCount: 1 }, getPlayheadSec(runtime));
+  if (cutSec === null) showNotice(runtime, 'Move the playhead between the handles first.');
+  else trimClipEdge(runtime, clip.id, edge, cutSec);
+}
+
+/** Makes the clip play `take`, and plays from the clip's start unless it is being heard already. */
+export function playTakeInClip(runtime: Runtime, clip: Clip, take: Take): void {
+  if (take.audioFileId !== clip.audioFileId) pickTake(runtime, clip.id, take.id);
+  const { isPlaying } = runtime.playbackStore.getState();
+  if (isPlaying && containsPosition(getClipRange(clip), getPlayheadSec(runtime))) return;
+  seekTo(runtime, clip.startSec);
+  if (!isPlaying) void startPlayback(runtime, getOpenIdea(runtime).id);
 }

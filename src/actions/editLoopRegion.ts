@@ -1,7 +1,7 @@
 import type { LoopRegion } from '@/common/arrangementSchemas';
 import { getClipRange } from '@/src/domain/clipRanges';
 import { getDefaultLoopRange } from '@/src/domain/loopRegion';
-import type { TimeRange } from '@/src/domain/timeRanges';
+import { containsPosition, isSameRange, type TimeRange } from '@/src/domain/timeRanges';
 import type { Runtime } from '@/src/state/runtime';
 
 import { editIdea, getOpenIdea } from './editIdea';
@@ -26,10 +26,17 @@ export function toggleLoop(runtime: Runtime): void {
 }
 
 /** Moves the region. An idea's first region starts with looping on. */
-export function setLoopRange(runtime: Runtime, { startSec, endSec }: TimeRange): void {
+export function setLoopRange(runtime: Runtime, range: TimeRange): void {
   const { loopRegion } = getOpenIdea(runtime);
-  if (loopRegion?.startSec === startSec && loopRegion.endSec === endSec) return;
-  setLoopRegion(runtime, { startSec, endSec, enabled: loopRegion?.enabled ?? true });
+  if (loopRegion && isSameRange(loopRegion, range)) return;
+  setLoopRegion(runtime, { ...range, enabled: loopRegion?.enabled ?? true });
+}
+
+/** Inside the region this switches looping. Elsewhere it loops the bars at `positionSec`. */
+export function toggleLoopAt(runtime: Runtime, positionSec: number): void {
+  const idea = getOpenIdea(runtime);
+  if (idea.loopRegion && containsPosition(idea.loopRegion, positionSec)) toggleLoop(runtime);
+  else setLoopRegion(runtime, { ...getDefaultLoopRange(idea, positionSec), enabled: true });
 }
 
 /** The punch markers are the loop region's edges, so an idea without a region gets one. */

@@ -4,11 +4,30 @@ import { MIN_CLIP_DURATION_SEC } from '@/common/limits';
 
 import { getClipDurationSec, getClipEndSec, getClipFrames, type ClipFrames } from './clips';
 import { createLocalId } from './ids';
-import type { TimeRange } from './timeRanges';
+import { containsPosition, type TimeRange } from './timeRanges';
 import { toFrames, toSeconds } from './units';
 
 export function getClipRange(clip: Clip): TimeRange {
   return { startSec: clip.startSec, endSec: getClipEndSec(clip) };
+}
+
+/**
+ * Returns the lane's clip at `positionSec`. Where there is none, a clip that is shorter than
+ * `minDurationSec` counts as being that long, so that it can still be touched.
+ */
+export function findClipAt(
+  idea: Pick<Idea, 'clips'>,
+  laneId: string,
+  positionSec: number,
+  minDurationSec: number,
+): Clip | undefined {
+  const laneClips = idea.clips.filter((clip) => clip.laneId === laneId);
+  const isNear = (clip: Clip): boolean =>
+    Math.abs(clip.startSec + getClipDurationSec(clip) / 2 - positionSec) <= minDurationSec / 2;
+  return (
+    laneClips.find((clip) => containsPosition(getClipRange(clip), positionSec)) ??
+    laneClips.find(isNear)
+  );
 }
 
 export function clampFades(clip: Clip): Clip {

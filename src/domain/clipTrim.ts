@@ -1,4 +1,4 @@
-import type { Clip } from '@/common/arrangementSchemas';
+import type { AudioFile, Clip } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
 import { MIN_CLIP_DURATION_SEC } from '@/common/limits';
 
@@ -6,7 +6,13 @@ import { changeClip } from './clipEdits';
 import { getClipFrames, getClipPeriodSec } from './clips';
 import { getAudioFile } from './idea';
 import { getBarDurationSec } from './tempo';
-import { moveEdge, shiftRange, type RangeEdge, type TimeRange } from './timeRanges';
+import {
+  moveEdge,
+  shiftRange,
+  type RangeEdge,
+  type RangeLimits,
+  type TimeRange,
+} from './timeRanges';
 import { toFrames, toSeconds } from './units';
 
 /** The range between the trim handles: the clip's first repetition. */
@@ -15,8 +21,7 @@ export function getTrimRange(clip: Clip): TimeRange {
 }
 
 /** The whole audio file, aligned with the clip's first repetition. `startSec` can be negative. */
-export function getUntrimmedClip(idea: Idea, clip: Clip): Clip {
-  const { durationSec } = getAudioFile(idea, clip.audioFileId);
+export function getUntrimmedClip(clip: Clip, { durationSec }: AudioFile): Clip {
   const { startFrame, inFrame, outFrame } = getClipFrames(clip);
   const hiddenFrames = clip.reversed ? toFrames(durationSec) - outFrame : inFrame;
   return {
@@ -30,8 +35,11 @@ export function getUntrimmedClip(idea: Idea, clip: Clip): Clip {
   };
 }
 
-export function getTrimLimits(idea: Idea, clip: Clip): TimeRange & { minDurationSec: number } {
-  return { ...getTrimRange(getUntrimmedClip(idea, clip)), minDurationSec: MIN_CLIP_DURATION_SEC };
+export function getTrimLimits(clip: Clip, audioFile: AudioFile): RangeLimits {
+  return {
+    ...getTrimRange(getUntrimmedClip(clip, audioFile)),
+    minDurationSec: MIN_CLIP_DURATION_SEC,
+  };
 }
 
 /** Moves everything that has a timeline position. */
@@ -63,7 +71,7 @@ export function trimClip(idea: Idea, clip: Clip, edge: RangeEdge, positionSec: n
     { startSec: toSeconds(startFrame), endSec: toSeconds(endFrame) },
     edge,
     toSeconds(toFrames(positionSec)),
-    getTrimLimits(idea, clip),
+    getTrimLimits(clip, getAudioFile(idea, clip.audioFileId)),
   );
   const headFrames = toFrames(range.startSec) - startFrame;
   const tailFrames = endFrame - toFrames(range.endSec);

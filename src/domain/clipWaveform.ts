@@ -12,16 +12,16 @@ function getFadeGain(clip: Clip, offsetSec: number): number {
 
 /**
  * Returns the linear peak that `clip` plays in the `spanSec` around a timeline position, after
- * trim, reverse, loop, fades and gain. Returns null if the position is outside the clip.
+ * trim, reverse, loop, fades and gain. It is 0 outside the clip.
  */
 export function getClipPeak(
   clip: Clip,
   peaks: Uint8Array,
   positionSec: number,
   spanSec: number,
-): number | null {
+): number {
   const offsetSec = positionSec - clip.startSec;
-  if (offsetSec < 0 || offsetSec >= getClipDurationSec(clip)) return null;
+  if (offsetSec < 0 || offsetSec >= getClipDurationSec(clip)) return 0;
 
   const phaseSec = offsetSec % getClipPeriodSec(clip);
   const fileSec = clip.reversed ? clip.outSec - phaseSec : clip.inSec + phaseSec;

@@ -1,7 +1,9 @@
 import { clampValue } from './units';
 
 export type TimeRange = { startSec: number; endSec: number };
-export type RangeEdge = 'start' | 'end';
+export const RANGE_EDGES = ['start', 'end'] as const;
+export type RangeEdge = (typeof RANGE_EDGES)[number];
+export type RangeLimits = TimeRange & { minDurationSec: number };
 
 export function getEdgeSec(range: TimeRange, edge: RangeEdge): number {
   'worklet';
@@ -13,7 +15,7 @@ export function moveEdge(
   range: TimeRange,
   edge: RangeEdge,
   positionSec: number,
-  limits: TimeRange & { minDurationSec: number },
+  limits: RangeLimits,
 ): TimeRange {
   'worklet';
   const { startSec, endSec } = range;
@@ -44,4 +46,9 @@ export function containsPosition(range: TimeRange, positionSec: number): boolean
 export function shiftRange(range: TimeRange, offsetSec: number): TimeRange {
   'worklet';
   return { startSec: range.startSec + offsetSec, endSec: range.endSec + offsetSec };
+}
+
+export function isSameRange(first: TimeRange, second: TimeRange): boolean {
+  'worklet';
+  return first.startSec === second.startSec && first.endSec === second.endSec;
 }

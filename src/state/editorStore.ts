@@ -19,6 +19,8 @@ export type EditorState = {
   isSnapOn: boolean;
   /** A take then replaces audio only between the edges of the loop region. */
   isPunchInOn: boolean;
+  /** Playback resumes when the scrub that paused it ends. */
+  isPausedForScrub: boolean;
   undoStack: readonly Idea[];
   redoStack: readonly Idea[];
   /** The idea before the gesture that is in progress. */
@@ -37,6 +39,7 @@ export function createEditorStore(): StoreApi<EditorState> {
     isMetronomeOn: false,
     isSnapOn: true,
     isPunchInOn: false,
+    isPausedForScrub: false,
     undoStack: [],
     redoStack: [],
     gestureBase: null,

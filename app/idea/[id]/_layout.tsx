@@ -1,0 +1,1 @@
+export { EditorShell as default } from '@/src/screens/editor/EditorShell';

@@ -1,0 +1,69 @@
+import { useState, type ReactNode } from 'react';
+
+import { ActionMenu } from '@/src/components/ActionMenu';
+import { ICONS } from '@/src/components/icons';
+import { RoundButton } from '@/src/components/RoundButton';
+import { ScreenHeader } from '@/src/components/ScreenHeader';
+import { formatBpm } from '@/src/domain/formatting';
+import { useGoBack } from '@/src/hooks/useGoBack';
+
+import { EDITOR_ICONS } from './editorIcons';
+import { AllTakesSheet } from './takes/AllTakesSheet';
+import { TempoSheet } from './TempoSheet';
+import { useIsRecorderBusy } from './useIsRecorderBusy';
+import { useOpenIdea } from './useOpenIdea';
+
+export function EditorHeader(): ReactNode {
+  const goBack = useGoBack();
+  const name = useOpenIdea((idea) => idea.name);
+  const bpm = useOpenIdea((idea) => idea.bpm);
+  const timeSignature = useOpenIdea((idea) => idea.timeSignature);
+  const takeCount = useOpenIdea((idea) => idea.takes.length);
+  const isRecorderBusy = useIsRecorderBusy();
+  const [overlay, setOverlay] = useState<'menu' | 'tempo' | 'takes' | null>(null);
+  const closeOverlay = (): void => setOverlay(null);
+
+  const menuItems = [
+    {
+      title: 'Tempo and Count-in',
+      icon: EDITOR_ICONS.metronome,
+      value: formatBpm(bpm),
+      onPress: () => setOverlay('tempo'),
+    },
+    {
+      title: 'All Takes',
+      icon: EDITOR_ICONS.takes,
+      value: String(takeCount),
+      onPress: () => setOverlay('takes'),
+    },
+  ];
+
+  return (
+    <>
+      <ScreenHeader
+        title={name}
+        subtitle={`${formatBpm(bpm)} · ${timeSignature}`}
+        leading={
+          <RoundButton
+            accessibilityLabel="Close idea"
+            icon={ICONS.chevronDown}
+            size="small"
+            onPress={goBack}
+          />
+        }
+        trailing={
+          <RoundButton
+            accessibilityLabel="Idea menu"
+            icon={ICONS.more}
+            size="small"
+            disabled={isRecorderBusy}
+            onPress={() => setOverlay('menu')}
+          />
+        }
+      />
+      {overlay === 'menu' && <ActionMenu title={name} items={menuItems} onClose={closeOverlay} />}
+      {overlay === 'tempo' && <TempoSheet onClose={closeOverlay} />}
+      {overlay === 'takes' && <AllTakesSheet onClose={closeOverlay} />}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { useState, type ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
+import Animated, { useAnimatedProps, useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useStore } from 'zustand';
+
+import { getPlayheadSec, seekTo } from '@/src/actions/playback';
+import { formatTimecode } from '@/src/domain/formatting';
+import { snapPosition } from '@/src/domain/grid';
+import { getBeatDurationSec } from '@/src/domain/tempo';
+import { useRuntime } from '@/src/hooks/useRuntime';
+import { TYPOGRAPHY } from '@/src/theme/typography';
+import { createThemedStyles } from '@/src/theme/useTheme';
+
+import { createAdjustableProps } from '../adjustableProps';
+import { useIsRecorderBusy } from '../useIsRecorderBusy';
+import { useOpenIdea } from '../useOpenIdea';
+import { usePlayhead } from '../usePlayhead';
+
+// Unlike a Text, a TextInput takes its text as a prop, which the UI thread can set.
+const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
+
+/** The playhead's position. While it moves, screen readers get it in whole seconds. */
+export function Timecode(): ReactNode {
+  const styles = useStyles();
+  const runtime = useRuntime();
+  const { positionSec, audibleSec } = usePlayhead();
+  const isRecorderBusy = useIsRecorderBusy();
+  const beatSec = useOpenIdea(getBeatDurationSec);
+  const stoppedSec = useStore(runtime.playbackStore, (state) => state.positionSec);
+  const [runningSec, setRunningSec] = useState<number | null>(null);
+
+  useAnimatedReaction(
+    () => (audibleSec.get() === null ? null : Math.floor(positionSec.get())),
+    (wholeSec, previousSec) => {
+      if (wholeSec !== previousSec) scheduleOnRN(setRunningSec, wholeSec);
+    },
+  );
+  const animatedProps = useAnimatedProps(() => {
+    const text = formatTimecode(positionSec.get());
+    return { text, defaultValue: text };
+  });
+  const adjustableProps = createAdjustableProps({
+    label: 'Position',
+    valueText: formatTimecode(runningSec ?? stoppedSec),
+    onAdjust: (direction) =>
+      seekTo(runtime, snapPosition(getPlayheadSec(runtime) + direction * beatSec, beatSec)),
+  });
+
+  return (
+    <View {...adjustableProps} style={styles.container}>
+      <AnimatedTextInput
+        testID="timecode"
+        aria-hidden
+        tabIndex={-1}
+        readOnly
+        allowFontScaling={false}
+        animatedProps={animatedProps}
+        style={[styles.text, isRecorderBusy && styles.recordingText]}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { flex: 1, pointerEvents: 'box-only' },
+  text: {
+    ...TYPOGRAPHY.timecode,
+    height: TYPOGRAPHY.timecode.lineHeight,
+    padding: 0,
+    color: colors.text,
+    textAlign: 'center',
+  },
+  recordingText: { color: colors.record },
+}));

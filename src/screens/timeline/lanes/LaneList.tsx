@@ -1,0 +1,103 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '@/src/hooks/useRuntime';
+import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';
+import { applyOpacity } from '@/src/theme/colors';
+import { createThemedStyles } from '@/src/theme/useTheme';
+
+import { ClipLayer } from '../clips/ClipLayer';
+import { ClipSelection } from '../clips/ClipSelection';
+import { LiveTake } from '../clips/LiveTake';
+import { usePeaksCache } from '../clips/usePeaksCache';
+import { ClipMenu } from '../tools/ClipMenu';
+import { useSelectedClip } from '../useSelectedClip';
+import { AddLaneButton } from './AddLaneButton';
+import { LaneLabel } from './LaneLabel';
+import { getLaneLayouts } from './laneLayout';
+import { LaneMenu } from './LaneMenu';
+import { useLaneScroll } from './useLaneScroll';
+import { useLaneTapGesture, type SelectionKind } from './useLaneTapGesture';
+
+type Props = { scrubGesture: PanGesture };
+
+/**
+ * Touches go to views that span the screen, which find the clip from the touch's position. The
+ * clips' own views lie outside their parent's bounds, where Android delivers no touches.
+ */
+export function LaneList({ scrubGesture }: Props): ReactNode {
+  const styles = useStyles();
+  const runtime = useRuntime();
+  const windowHeight = useWindowDimensions().height;
+  const lanes = useOpenIdea((idea) => idea.lanes);
+  const selectedLaneId = useStore(runtime.editorStore, (state) => state.selectedLaneId);
+  const recorder = useStore(runtime.recordingStore, (state) => state.recorder);
+  const selectedClip = useSelectedClip();
+  const [openMenu, setOpenMenu] = useState<SelectionKind | null>(null);
+  const closeMenu = (): void => setOpenMenu(null);
+
+  const selectedLane = lanes.find(({ id }) => id === selectedLaneId) ?? lanes[0]!;
+  const recordingLaneIndex = recorder ? selectedLane.index : undefined;
+  const layouts = useMemo(
+    () => getLaneLayouts(lanes.length, windowHeight, recordingLaneIndex),
+    [lanes.length, windowHeight, recordingLaneIndex],
+  );
+  const selectedLayout = layouts[selectedLane.index]!;
+  const { scroll, scrollViewProps } = useLaneScroll(selectedLayout);
+  const tapGesture = useLaneTapGesture(layouts, setOpenMenu);
+  const getPeaks = usePeaksCache();
+
+  return (
+    <>
+      <Animated.ScrollView {...scrollViewProps} alwaysBounceVertical={false}>
+        <GestureDetector gesture={tapGesture} touchAction="pan-y">
+          <View collapsable={false}>
+            {lanes.map((lane) => (
+              <View
+                key={lane.id}
+                testID="lane"
+                style={[
+                  styles.lane,
+                  { height: layouts[lane.index]!.height },
+                  lane === selectedLane && { backgroundColor: applyOpacity(lane.colour, 0.07) },
+                ]}
+              />
+            ))}
+            <ClipLayer layouts={layouts} scroll={scroll} getPeaks={getPeaks} />
+            {recorder && <LiveTake recorder={recorder} layout={selectedLayout} />}
+            {selectedClip && (
+              <ClipSelection
+                key={selectedClip.id}
+                clip={selectedClip}
+                lane={selectedLane}
+                layouts={layouts}
+                scroll={scroll}
+                getPeaks={getPeaks}
+                scrubGesture={scrubGesture}
+              />
+            )}
+          </View>
+        </GestureDetector>
+        {lanes.map((lane) => (
+          <LaneLabel
+            key={lane.id}
+            lane={lane}
+            top={layouts[lane.index]!.top}
+            isSelected={lane === selectedLane}
+            onOpenMenu={setOpenMenu}
+          />
+        ))}
+        <AddLaneButton />
+      </Animated.ScrollView>
+      {openMenu === 'lane' && <LaneMenu lane={selectedLane} onClose={closeMenu} />}
+      {openMenu === 'clip' && selectedClip && <ClipMenu clip={selectedClip} onClose={closeMenu} />}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  lane: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.separator },
+}));

@@ -1,0 +1,48 @@
+import { useEffect, useMemo, useState } from 'react';
+import type Animated from 'react-native-reanimated';
+import {
+  useAnimatedRef,
+  useAnimatedScrollHandler,
+  useSharedValue,
+  type AnimatedRef,
+  type AnimatedScrollViewProps,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import type { LaneLayout } from './laneLayout';
+
+/** The vertical scroll view of the lanes. Worklets capture it. */
+export type LaneScroll = {
+  ref: AnimatedRef<Animated.ScrollView>;
+  offsetY: SharedValue<number>;
+  /** 0 until the first layout. */
+  height: number;
+};
+
+/** Tracks the lanes' scroll view, and scrolls `selectedLayout` into view when either changes. */
+export function useLaneScroll(selectedLayout: LaneLayout): {
+  scroll: LaneScroll;
+  scrollViewProps: AnimatedScrollViewProps;
+} {
+  const ref = useAnimatedRef<Animated.ScrollView>();
+  const offsetY = useSharedValue(0);
+  const [height, setHeight] = useState(0);
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => offsetY.set(contentOffset.y));
+
+  const selectedTop = selectedLayout.top;
+  const selectedBottom = selectedTop + selectedLayout.height;
+  useEffect(() => {
+    const y = Math.min(selectedTop, Math.max(offsetY.get(), selectedBottom - height));
+    if (height > 0 && y !== offsetY.get()) ref.current?.scrollTo({ y });
+  }, [height, offsetY, ref, selectedBottom, selectedTop]);
+
+  return {
+    scroll: useMemo(() => ({ ref, offsetY, height }), [ref, offsetY, height]),
+    scrollViewProps: {
+      ref,
+      onScroll,
+      scrollEventThrottle: 16,
+      onLayout: (event) => setHeight(event.nativeEvent.layout.height),
+    },
+  };
+}
