@@ -1,5 +1,3 @@
-/* global AudioWorkletProcessor, registerProcessor, sampleRate */
-
 const QUANTUM_FRAMES = 128;
 const BUFFER_DURATION_SEC = 0.05;
 const BUFFER_FRAMES =

@@ -21,6 +21,8 @@ function seedInterruptedTake(services: AudioStorageServices, description: IdeaDe
     laneId: idea.lanes[0]!.id,
     audioFileId: writeMonoAudioFile(services, idea.id, samples).id,
     startSec: getIdeaDurationSec(idea),
+    endSec: null,
+    isLooping: false,
     recordedAt: new Date().toISOString(),
   });
 }

@@ -11,7 +11,7 @@ import { countStoredFrames } from '@/src/storage/wavFormat';
 import { encodeMp3 } from '@/test/utilities/encodedAudio';
 import { readCoveredSamples, readStoredIdeas } from '@/test/utilities/storedIdeas';
 
-import { createLaunchOptions } from './support/chromium';
+import { addFileMicrophone } from './support/chromium';
 import { expect, test } from './support/fixtures';
 import { encodeMelodyWav, MELODY, MELODY_DURATION_SEC, transcribeMelody } from './support/melody';
 import { pickFile } from './support/pickFile';
@@ -23,11 +23,11 @@ const TAKE_DURATION_SEC = 3 * MELODY_DURATION_SEC;
 test.use({
   hasMicrophone: true,
   launchOptions: [
-    async ({}, provide, { project }) => {
+    async ({ launchOptions }, provide, { project }) => {
       const microphoneWavPath = path.join(project.outputDir, 'melody.wav');
       await mkdir(project.outputDir, { recursive: true });
       await writeFile(microphoneWavPath, encodeMelodyWav());
-      await provide(createLaunchOptions(microphoneWavPath));
+      await provide(addFileMicrophone(launchOptions, microphoneWavPath));
     },
     { scope: 'worker' },
   ],

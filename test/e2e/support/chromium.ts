@@ -15,14 +15,17 @@ function findChromium(): string {
   throw new Error(`Chromium (${command}) was not found. Add it to PATH, or set CHROMIUM_PATH.`);
 }
 
-/** With `microphoneWavPath`, Chromium has a microphone that plays that file in a loop. */
-export function createLaunchOptions(microphoneWavPath?: string): LaunchOptions {
-  const microphoneArguments = microphoneWavPath
-    ? [
-        '--use-fake-device-for-media-stream',
-        '--use-fake-ui-for-media-stream',
-        `--use-file-for-fake-audio-capture=${microphoneWavPath}`,
-      ]
-    : [];
-  return { executablePath: findChromium(), args: [...OFFLINE_ARGUMENTS, ...microphoneArguments] };
+export function createLaunchOptions(): LaunchOptions {
+  return { executablePath: findChromium(), args: OFFLINE_ARGUMENTS };
+}
+
+/** Gives Chromium a microphone that plays the file at `wavPath` in a loop. */
+export function addFileMicrophone(options: LaunchOptions, wavPath: string): LaunchOptions {
+  const args = [
+    ...(options.args ?? []),
+    '--use-fake-device-for-media-stream',
+    '--use-fake-ui-for-media-stream',
+    `--use-file-for-fake-audio-capture=${wavPath}`,
+  ];
+  return { ...options, args };
 }

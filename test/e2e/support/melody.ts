@@ -1,4 +1,3 @@
-import { SAMPLE_RATE } from '@/common/limits';
 import { encodeWav } from '@/test/utilities/encodedAudio';
 import { measureFrequencyHz, measureRms, sampleSignal } from '@/test/utilities/signals';
 
