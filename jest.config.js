@@ -35,11 +35,29 @@ const portableTests = [
   '<rootDir>/test/contracts/**/*.test.ts',
 ];
 
+const serverProject = {
+  displayName: 'server',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/test/server/**/*.test.ts'],
+  globalSetup: '<rootDir>/test/server/support/checkDatabase.ts',
+  transform: {
+    '\\.ts$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: ['@babel/preset-typescript'],
+        plugins: ['@babel/plugin-transform-modules-commonjs'],
+      },
+    ],
+  },
+};
+
 module.exports = {
   // The first render of the router transforms every screen.
   testTimeout: 120_000,
   projects: [
     createPlatformProject('ios', [...platformTests, ...portableTests]),
     createPlatformProject('android', platformTests),
+    serverProject,
   ],
 };

@@ -2,5 +2,7 @@ import * as fc from 'fast-check';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+// expo-router's testing library installs Reanimated's mock, which runs no frame callback.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 
 fc.configureGlobal({ seed: 16, numRuns: 100 });
