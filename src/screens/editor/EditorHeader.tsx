@@ -43,6 +43,11 @@ export function EditorHeader(): ReactNode {
       <ScreenHeader
         title={name}
         subtitle={`${formatBpm(bpm)} · ${timeSignature}`}
+        titleAction={{
+          accessibilityLabel: 'Change tempo',
+          disabled: isRecorderBusy,
+          onPress: () => setOverlay('tempo'),
+        }}
         leading={
           <RoundButton
             accessibilityLabel="Close idea"

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import Animated, { useAnimatedProps, useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
@@ -48,7 +48,7 @@ export function Timecode(): ReactNode {
   });
 
   return (
-    <View {...adjustableProps} style={styles.container}>
+    <View style={styles.container}>
       <AnimatedTextInput
         testID="timecode"
         aria-hidden
@@ -58,12 +58,13 @@ export function Timecode(): ReactNode {
         animatedProps={animatedProps}
         style={[styles.text, isRecorderBusy && styles.recordingText]}
       />
+      <View {...adjustableProps} style={StyleSheet.absoluteFill} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { flex: 1, pointerEvents: 'box-only' },
+  container: { flex: 1 },
   text: {
     ...TYPOGRAPHY.timecode,
     height: TYPOGRAPHY.timecode.lineHeight,

@@ -16,5 +16,5 @@ export function RangeView({ range, style, ...viewProps }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  range: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
+  range: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'none' },
 });

@@ -72,7 +72,6 @@ export function useLoopRegionGesture(
   const panGesture = drag.gesture
     .withTestId('loop-drag')
     .enabled(isEnabled)
-    .hitSlop({ top: 0, height: SIZES.touchTarget })
     .blocksExternalGesture(scrubGesture);
   const tapGesture = Gesture.Tap()
     .withTestId('loop-tap')
