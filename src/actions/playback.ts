@@ -1,6 +1,7 @@
 import type { Take } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
 import type { FrameRange } from '@/src/audio/playbackPath';
+import { getMixEndFrame } from '@/src/audio/render/mixEnd';
 import type { PlaybackRequest } from '@/src/audio/Transport';
 import { getOutputLatencySec } from '@/src/domain/audioRoutes';
 import { getIdeaDurationSec } from '@/src/domain/idea';
@@ -56,7 +57,8 @@ function createPlaybackRequest(
     outputLatencySec: getOutputLatencySec(refreshRoute(runtime)),
     isRecording: false,
     getIdea: getCurrentIdea,
-    getEndFrame: () => toFrames(getIdeaDurationSec(getCurrentIdea())),
+    getEndFrame: () =>
+      Math.max(toFrames(getIdeaDurationSec(getCurrentIdea())), getMixEndFrame(getCurrentIdea())),
     isClickAudible: () => runtime.editorStore.getState().isMetronomeOn,
     onEnded: () => stopPlaybackAt(runtime, getIdeaDurationSec(getCurrentIdea())),
     onError: (error) => handlePlaybackError(runtime, error),

@@ -38,7 +38,10 @@ export function updateIdea(
   ideaId: string,
   update: (idea: Idea) => Idea,
 ): boolean {
-  const idea = { ...update(getIdea(runtime, ideaId)), updatedAt: new Date().toISOString() };
+  const previous = getIdea(runtime, ideaId);
+  // The server orders versions by updatedAt, so it grows even if the phone's clock goes back.
+  const updatedAtMs = Math.max(Date.now(), Date.parse(previous.updatedAt) + 1);
+  const idea = { ...update(previous), updatedAt: new Date(updatedAtMs).toISOString() };
   setIdeaInMemory(runtime, idea);
   if (runtime.libraryStore.getState().draftIdeaId === ideaId) {
     if (!hasContent(idea)) return true;

@@ -1,8 +1,10 @@
 import type { AudioFile, Take } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
 import { MIN_CLIP_DURATION_SEC } from '@/common/limits';
+import { measureLoudness } from '@/src/audio/loudness';
 import { repeatBeatForFirstTake } from '@/src/domain/beat';
 import { createLocalId } from '@/src/domain/ids';
+import { getAutomaticGainDb } from '@/src/domain/takeGain';
 import { getTakeEndSec, putTakeBack } from '@/src/domain/takes';
 import { toFrames, toSeconds } from '@/src/domain/units';
 import type { FileSystem } from '@/src/services/FileSystem';
@@ -71,10 +73,14 @@ export function completeTake(
   const playedTake = takes.reduce((longest, take) =>
     toFrames(getTakeEndSec(take)) >= toFrames(getTakeEndSec(longest)) ? take : longest,
   );
+  const directory = getIdeaDirectory(services.fileSystem, idea.id);
+  const playedFile = audioFiles[takes.indexOf(playedTake)]!;
+  const loudness = measureLoudness(services, directory, playedFile, playedTake);
+  const gainDb = getAutomaticGainDb(idea, plan.laneId, loudness);
   const ideaWithTakes = {
     ...repeatBeatForFirstTake(idea, getTakeEndSec(playedTake)),
     audioFiles: [...idea.audioFiles, ...audioFiles],
-    takes: [...idea.takes, ...takes],
+    takes: [...idea.takes, ...takes.map((take) => ({ ...take, gainDb }))],
   };
-  return putTakeBack(ideaWithTakes, playedTake, idea.lanes[0]!.id);
+  return putTakeBack(ideaWithTakes, { ...playedTake, gainDb }, idea.lanes[0]!.id);
 }
