@@ -8,3 +8,9 @@ export function resolveArgumentPath(argument: string): string {
 export function printJsonLine(value: object): void {
   process.stdout.write(`${JSON.stringify(value)}\n`);
 }
+
+/** Returns the error's message, followed by those of its causes. */
+export function describeError(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  return error.cause ? `${error.message} (${describeError(error.cause)})` : error.message;
+}

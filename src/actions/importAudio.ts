@@ -37,13 +37,11 @@ function failImport(runtime: Runtime, file: PickedFile, error: unknown): void {
   runtime.importStore.setState({ status: 'failed', file, message }, true);
 }
 
-/** Stages `file` in place of any other import. Resolves to null if it fails or is discarded. */
-export async function importPickedFile(
+async function runImport(
   runtime: Runtime,
   file: PickedFile,
+  controller: AbortController,
 ): Promise<StagedAudio | null> {
-  discardImport(runtime);
-  const controller = new AbortController();
   const { signal } = controller;
   const setProgress = (progress: number | null): void => {
     if (signal.aborted) return;
@@ -65,6 +63,17 @@ export async function importPickedFile(
   }
 }
 
+/** Stages `file` in place of any other import. Resolves to null if it fails or is discarded. */
+export function importPickedFile(runtime: Runtime, file: PickedFile): Promise<StagedAudio | null> {
+  discardImport(runtime);
+  const controller = new AbortController();
+  // The decoder cannot be interrupted, so a discarded import cleans up without its caller waiting.
+  const cancellation = new Promise<null>((resolve) =>
+    controller.signal.addEventListener('abort', () => resolve(null)),
+  );
+  return Promise.race([runImport(runtime, file, controller), cancellation]);
+}
+
 /** Opens the picker and imports its file. A cancelled picker keeps the current import. */
 export async function pickAndImportAudio(runtime: Runtime): Promise<StagedAudio | null> {
   const file = await runtime.services.filePicker.pickFile().catch((error: unknown) => {
@@ -83,7 +92,7 @@ export function createIdeaFromImport(runtime: Runtime, bpm?: number): string | n
   if (state.status !== 'ready') return null;
   const { staged } = state;
   const emptyIdea = buildNewIdea(runtime, bpm ?? staged.detectedBpm ?? DEFAULT_BPM);
-  const idea = addBeat(emptyIdea, staged.audioFile);
+  const idea = addBeat(emptyIdea, staged.audioFile, staged.soundRange);
   try {
     addStagedIdea(runtime, idea, staged.directory);
   } catch (error) {
@@ -123,6 +132,6 @@ export async function importAudioOntoLane(runtime: Runtime, laneId: string): Pro
     failImport(runtime, state.file, error);
     return;
   }
-  editIdea(runtime, (idea) => addAudioToLane(idea, staged.audioFile, laneId, playheadSec));
+  editIdea(runtime, (idea) => addAudioToLane(idea, staged, laneId, playheadSec));
   discardImport(runtime);
 }

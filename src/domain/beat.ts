@@ -1,17 +1,78 @@
-import type { AudioFile } from '@/common/arrangementSchemas';
+import type { AudioFile, Clip } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
-import { MAX_LOOP_COUNT } from '@/common/limits';
+import type { SoundRange } from '@/src/services/BeatAnalyzer';
 
 import { putClip } from './clipRanges';
-import { createClip, getClipPeriodSec } from './clips';
-import { createLocalId } from './ids';
+import { createClip } from './clips';
 import { BEAT_COLOUR, createLane, insertLane } from './lanes';
+import { getBarDurationSec, getBeatDurationSec } from './tempo';
+
+export { repeatBeatForFirstTake } from './repeatBeat';
 
 const BEAT_GAIN_DB = -6;
-const MAX_REPEATED_BEAT_SEC = 30;
+/** A detected downbeat can be this far from the one at which a loop was cut. */
+const DOWNBEAT_TOLERANCE_SEC = 0.025;
+/** An encoder's padding can extend a loop's sound by up to this. */
+const MAX_PADDING_SEC = 0.08;
 
-/** Puts a beat on its own lane at the bottom. */
-export function addBeat(idea: Idea, audioFile: AudioFile): Idea {
+type ImportedAudio = { audioFile: AudioFile; soundRange?: SoundRange };
+
+/** Positions in an audio file. `downbeatSec` belongs on a grid line. */
+type BeatRange = Pick<Clip, 'inSec' | 'outSec'> & { downbeatSec: number };
+
+/** Trims the silence before audio with a steady beat, and the silence after its last bar. */
+function getBeatRange(idea: Idea, audioFile: AudioFile, soundRange?: SoundRange): BeatRange | null {
+  const { bpm, firstBeatSec, durationSec } = audioFile;
+  if (bpm === null || firstBeatSec === null) return null;
+  const { startSec, endSec } = soundRange ?? { startSec: 0, endSec: durationSec };
+
+  const barSec = getBarDurationSec({ ...idea, bpm });
+  const barCount = Math.ceil((endSec - MAX_PADDING_SEC - firstBeatSec) / barSec);
+  const barsEndSec = firstBeatSec + barCount * barSec;
+  // If the last bar only just overruns the file, the file is a loop and its downbeat is earlier.
+  const overrunSec = barsEndSec - durationSec;
+  const isDownbeatLate = overrunSec > 0 && overrunSec < DOWNBEAT_TOLERANCE_SEC;
+  const downbeatSec = isDownbeatLate ? Math.max(0, firstBeatSec - overrunSec) : firstBeatSec;
+  const hasOpening = downbeatSec - startSec > DOWNBEAT_TOLERANCE_SEC;
+  return {
+    inSec: hasOpening ? startSec : downbeatSec,
+    outSec: Math.min(durationSec, barsEndSec),
+    downbeatSec,
+  };
+}
+
+/** The downbeat goes on the beat nearest `positionSec`, or whole bars later to fit the opening. */
+function createImportedClip(
+  idea: Idea,
+  { audioFile, soundRange }: ImportedAudio,
+  laneId: string,
+  positionSec: number,
+): Clip {
+  const ids = { laneId, audioFileId: audioFile.id };
+  const range = getBeatRange(idea, audioFile, soundRange);
+  if (!range) return createClip({ ...ids, startSec: positionSec, outSec: audioFile.durationSec });
+
+  const { inSec, outSec, downbeatSec } = range;
+  const beatSec = getBeatDurationSec(idea);
+  let startSec = Math.round(positionSec / beatSec) * beatSec - (downbeatSec - inSec);
+  while (startSec < 0) startSec += getBarDurationSec(idea);
+  return createClip({ ...ids, startSec, inSec, outSec });
+}
+
+function putImportedAudio(
+  idea: Idea,
+  audio: ImportedAudio,
+  laneId: string,
+  positionSec: number,
+): Idea {
+  return {
+    ...putClip(idea, createImportedClip(idea, audio, laneId, positionSec)),
+    audioFiles: [...idea.audioFiles, audio.audioFile],
+  };
+}
+
+/** Puts a beat on its own lane at the bottom, with its first downbeat on a bar line. */
+export function addBeat(idea: Idea, audioFile: AudioFile, soundRange?: SoundRange): Idea {
   const lane = createLane(idea, {
     index: idea.lanes.length,
     kind: 'beat',
@@ -19,49 +80,16 @@ export function addBeat(idea: Idea, audioFile: AudioFile): Idea {
     colour: BEAT_COLOUR,
     gainDb: BEAT_GAIN_DB,
   });
-  const clip = createClip({
-    laneId: lane.id,
-    audioFileId: audioFile.id,
-    outSec: audioFile.durationSec,
-  });
-  return {
-    ...insertLane(idea, lane),
-    audioFiles: [...idea.audioFiles, audioFile],
-    clips: [...idea.clips, clip],
-  };
+  return putImportedAudio(insertLane(idea, lane), { audioFile, soundRange }, lane.id, 0);
 }
 
-/** Puts imported audio on a lane, where it trims whatever is beneath it. */
+/** Puts audio on a lane, over whatever is there. In an idea without clips, it sets the tempo. */
 export function addAudioToLane(
   idea: Idea,
-  audioFile: AudioFile,
+  audio: ImportedAudio,
   laneId: string,
-  startSec: number,
+  positionSec: number,
 ): Idea {
-  const outSec = audioFile.durationSec;
-  const clip = createClip({ laneId, audioFileId: audioFile.id, startSec, outSec });
-  return { ...putClip(idea, clip), audioFiles: [...idea.audioFiles, audioFile] };
-}
-
-/** Repeats a short beat until `endSec`, if the idea has no take yet and the beat is one clip. */
-export function repeatBeatForFirstTake(idea: Idea, endSec: number): Idea {
-  const beatLane = idea.lanes.find((lane) => lane.kind === 'beat');
-  const [clip, ...otherBeatClips] = idea.clips.filter(({ laneId }) => laneId === beatLane?.id);
-  if (idea.takes.length > 0 || !clip || otherBeatClips.length > 0) return idea;
-
-  const periodSec = getClipPeriodSec(clip);
-  const repetitionCount = Math.ceil((endSec - clip.startSec) / periodSec);
-  if (periodSec >= MAX_REPEATED_BEAT_SEC || repetitionCount <= clip.loopCount) return idea;
-
-  // One clip holds at most MAX_LOOP_COUNT repetitions, so further clips follow it.
-  const clipCount = Math.ceil(repetitionCount / MAX_LOOP_COUNT);
-  const beatClips = Array.from({ length: clipCount }, (_, index) => ({
-    ...clip,
-    id: index === 0 ? clip.id : createLocalId(),
-    startSec: clip.startSec + index * MAX_LOOP_COUNT * periodSec,
-    loopCount: Math.min(MAX_LOOP_COUNT, repetitionCount - index * MAX_LOOP_COUNT),
-    fadeInSec: index === 0 ? clip.fadeInSec : 0,
-    fadeOutSec: index === clipCount - 1 ? Math.min(clip.fadeOutSec, periodSec / 2) : 0,
-  }));
-  return { ...idea, clips: [...idea.clips.filter((other) => other !== clip), ...beatClips] };
+  const bpm = idea.clips.length === 0 ? (audio.audioFile.bpm ?? idea.bpm) : idea.bpm;
+  return putImportedAudio({ ...idea, bpm }, audio, laneId, positionSec);
 }

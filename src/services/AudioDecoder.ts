@@ -1,6 +1,9 @@
 export type AudioFormat = 'wav' | 'aiff' | 'mp3' | 'm4a' | 'aac' | 'flac' | 'ogg';
 
-/** One array a channel in WAV order, at the file's own rate, without encoder delay and padding. */
+/**
+ * One array a channel in WAV order, at the file's own rate. The encoder's delay and padding are
+ * removed where the file records them, except for the padding at the end of AAC.
+ */
 export type DecodedAudio = { sampleRate: number; channels: Float32Array[] };
 
 /**

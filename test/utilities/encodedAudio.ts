@@ -1,4 +1,6 @@
-import { createMp3Encoder, createOggEncoder } from 'wasm-media-encoders';
+import { readFileSync } from 'node:fs';
+
+import { createEncoder } from 'wasm-media-encoders';
 
 import { SAMPLE_RATE } from '@/common/limits';
 import { parseMpegFrameHeader } from '@/src/audio/import/mpegFrames';
@@ -89,6 +91,11 @@ export function encodeAiff(channels: Float32Array[], { isPiped = false } = {}) {
   return createChunk('FORM', Buffer.concat([Buffer.from('AIFF'), formatChunk, dataChunk]), options);
 }
 
+/** The library's own loader needs Node's `fetch`, which Expo replaces in Jest. */
+function readEncoderWasm(name: string) {
+  return readFileSync(require.resolve(`wasm-media-encoders/wasm/${name}`));
+}
+
 /** The frame in which LAME's command line records the encoder's delay and padding. */
 function createLameTagFrame(mpegFrames: Buffer, sampleCount: number, isVariable: boolean) {
   let mpegFrameCount = 0;
@@ -116,7 +123,7 @@ export async function encodeMp3(
   channels: Float32Array[],
   { sampleRate = SAMPLE_RATE, isVariable = false } = {},
 ) {
-  const encoder = await createMp3Encoder();
+  const encoder = await createEncoder('audio/mpeg', readEncoderWasm('mp3'));
   const quality = isVariable ? { vbrQuality: 2 } : { bitrate: 192 as const };
   encoder.configure({ sampleRate, channels: channels.length as 1 | 2, ...quality });
   // Each call reuses the encoder's output buffer, so its result is copied.
@@ -125,7 +132,7 @@ export async function encodeMp3(
 }
 
 export async function encodeOgg(channels: Float32Array[]) {
-  const encoder = await createOggEncoder();
+  const encoder = await createEncoder('audio/ogg', readEncoderWasm('ogg'));
   encoder.configure({ sampleRate: SAMPLE_RATE, channels: channels.length as 1 | 2, vbrQuality: 6 });
   return Buffer.concat([encoder.encode(channels).slice(), encoder.finalize()]);
 }

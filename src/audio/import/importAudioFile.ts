@@ -1,10 +1,10 @@
 import type { AudioFile } from '@/common/arrangementSchemas';
+import { createStepControl, forEachBlock, type TaskControl } from '@/src/domain/blockTask';
 import { createLocalId } from '@/src/domain/ids';
 import type { PickedFile } from '@/src/services/FilePicker';
 import type { Services } from '@/src/services/Services';
 import { AudioFileWriter } from '@/src/storage/AudioFileWriter';
 
-import { createStepControl, forEachBlock, type TaskControl } from './blockTask';
 import { decodeAudioFile } from './decodeAudioFile';
 import { downmixChannels } from './downmix';
 

@@ -1,10 +1,12 @@
 import type { AudioFile } from '@/common/arrangementSchemas';
+import { createStepControl, type TaskControl } from '@/src/domain/blockTask';
 import { createLocalId } from '@/src/domain/ids';
+import type { SoundRange } from '@/src/services/BeatAnalyzer';
 import type { PickedFile } from '@/src/services/FilePicker';
 import { joinUri } from '@/src/services/FileSystem';
 import { getStagingDirectory } from '@/src/storage/paths';
 
-import type { TaskControl } from './blockTask';
+import { detectTempo } from '../tempo/detectTempo';
 import { importAudioFile, type ImportServices } from './importAudioFile';
 
 /** Imported audio in a staging directory, before it belongs to an idea. */
@@ -13,8 +15,10 @@ export type StagedAudio = {
   audioFile: AudioFile;
   /** Null for audio without a steady beat. */
   detectedBpm: number | null;
-  leadingSilenceSec: number;
+  soundRange: SoundRange;
 };
+
+const CONVERSION_STEP_END = 0.6;
 
 /** Imports `file` into a new staging directory. A rejection leaves nothing on disk. */
 export async function stageAudio(
@@ -23,9 +27,17 @@ export async function stageAudio(
   control: TaskControl = {},
 ): Promise<StagedAudio> {
   const directory = joinUri(getStagingDirectory(services.fileSystem), createLocalId());
+  const conversionControl = createStepControl(control, 0, CONVERSION_STEP_END);
+  const tempoControl = createStepControl(control, CONVERSION_STEP_END, 1);
   try {
-    const audioFile = await importAudioFile(services, file, directory, control);
-    return { directory, audioFile, detectedBpm: null, leadingSilenceSec: 0 };
+    const audioFile = await importAudioFile(services, file, directory, conversionControl);
+    const { soundRange, ...tempo } = await detectTempo(
+      services,
+      directory,
+      audioFile,
+      tempoControl,
+    );
+    return { directory, audioFile: { ...audioFile, ...tempo }, detectedBpm: tempo.bpm, soundRange };
   } catch (error) {
     services.fileSystem.remove(directory);
     throw error;

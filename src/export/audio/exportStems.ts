@@ -1,6 +1,6 @@
 import type { Lane } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
-import { createStepControl, type TaskControl } from '@/src/audio/import/blockTask';
+import { createStepControl, type TaskControl } from '@/src/domain/blockTask';
 import { sanitizeFileName } from '@/src/domain/fileNames';
 import { toLinearGain } from '@/src/domain/units';
 import { joinUri } from '@/src/services/FileSystem';

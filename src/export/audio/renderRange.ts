@@ -1,7 +1,7 @@
 import type { Idea } from '@/common/ideaSchema';
-import { forEachBlock, type TaskControl } from '@/src/audio/import/blockTask';
 import type { FrameRange } from '@/src/audio/playbackPath';
 import { MixRenderer, type RenderedBlock } from '@/src/audio/render/MixRenderer';
+import { forEachBlock, type TaskControl } from '@/src/domain/blockTask';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 
 /** An idea and the directory of its audio files. */
