@@ -1,5 +1,5 @@
 import type { Idea } from '@/common/ideaSchema';
-import { repeatBeatForFirstTake } from '@/src/domain/beat';
+import { repeatBeatForFirstTake } from '@/src/domain/repeatBeat';
 import { clearLaneRange } from '@/src/domain/clipRanges';
 
 import type { RecordingPlan } from './takeJournal';

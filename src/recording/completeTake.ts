@@ -2,7 +2,7 @@ import type { AudioFile, Take } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
 import { MIN_CLIP_DURATION_SEC } from '@/common/limits';
 import { measureLoudness } from '@/src/audio/loudness';
-import { repeatBeatForFirstTake } from '@/src/domain/beat';
+import { repeatBeatForFirstTake } from '@/src/domain/repeatBeat';
 import { createLocalId } from '@/src/domain/ids';
 import { getAutomaticGainDb } from '@/src/domain/takeGain';
 import { getTakeEndSec, putTakeBack } from '@/src/domain/takes';
