@@ -6,7 +6,7 @@ import type { Runtime } from '@/src/state/runtime';
 
 import { editIdea, getOpenIdea } from './editIdea';
 import { getSelectedClip } from './editorSelection';
-import { getPlayheadSec } from './playback';
+import { getPlayheadSec, seekTo } from './playback';
 
 function setLoopRegion(runtime: Runtime, loopRegion: LoopRegion): void {
   editIdea(runtime, (idea) => ({ ...idea, loopRegion }));
@@ -19,10 +19,20 @@ function getInitialRange(runtime: Runtime): TimeRange {
   return getDefaultLoopRange(getOpenIdea(runtime), getPlayheadSec(runtime));
 }
 
+/** Moves a playhead that is outside the region to its start, unless playback is heading there. */
+function revealLoopRegion(runtime: Runtime): void {
+  const { loopRegion } = getOpenIdea(runtime);
+  const playheadSec = getPlayheadSec(runtime);
+  if (!loopRegion || containsPosition(loopRegion, playheadSec)) return;
+  const { isPlaying } = runtime.playbackStore.getState();
+  if (!isPlaying || playheadSec >= loopRegion.endSec) seekTo(runtime, loopRegion.startSec);
+}
+
 export function toggleLoop(runtime: Runtime): void {
   const { loopRegion } = getOpenIdea(runtime);
   const range = loopRegion ?? getInitialRange(runtime);
   setLoopRegion(runtime, { ...range, enabled: !loopRegion?.enabled });
+  if (!loopRegion?.enabled) revealLoopRegion(runtime);
 }
 
 /** Moves the region. An idea's first region starts with looping on. */
@@ -45,4 +55,5 @@ export function togglePunchIn(runtime: Runtime): void {
   const isPunchInOn = !loopRegion || !runtime.editorStore.getState().isPunchInOn;
   if (!loopRegion) setLoopRegion(runtime, { ...getInitialRange(runtime), enabled: false });
   runtime.editorStore.setState({ isPunchInOn });
+  if (isPunchInOn) revealLoopRegion(runtime);
 }

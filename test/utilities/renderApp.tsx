@@ -1,4 +1,4 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, cleanup, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 
 import { RuntimeProvider } from '@/src/components/RuntimeProvider';
@@ -7,6 +7,9 @@ import { createFakeServices, type FakeServices } from '../fakes/createFakeServic
 import { advanceAudio } from './advanceAudio';
 
 const TIME_STEP_SEC = 0.25;
+const FRAME_MS = 17;
+
+let isAppRendered = false;
 
 /** Runs the timers and promises that are due within `durationMs`. */
 export async function advanceTimers(durationMs = 0) {
@@ -22,12 +25,21 @@ export async function advanceTime(services: FakeServices, durationSec: number) {
   }
 }
 
+// Reanimated stops its frame callbacks in timers, which the next test's fake clock would discard.
+afterEach(async () => {
+  if (!isAppRendered) return;
+  isAppRendered = false;
+  cleanup();
+  await advanceTimers(FRAME_MS);
+});
+
 /** Mounts the real routes on fake services, with fake timers. */
 export async function renderApp(services = createFakeServices(), initialUrl = '/') {
   function Wrapper({ children }: { children: ReactNode }) {
     return <RuntimeProvider services={services}>{children}</RuntimeProvider>;
   }
   renderRouter('./app', { initialUrl, wrapper: Wrapper });
+  isAppRendered = true;
   await advanceTimers();
   return services;
 }

@@ -16,6 +16,7 @@ const HINTS = {
   clipping: { icon: ICONS.warning, text: 'Too loud. Move back from the microphone.' },
   silent: { icon: ICONS.microphoneOff, text: 'No sound is reaching the microphone.' },
   punchIn: { icon: EDITOR_ICONS.punchIn, text: 'Punch-in records between the red markers.' },
+  click: { icon: ICONS.headphones, text: 'Use headphones to hear the click in a take.' },
   speaker: { icon: ICONS.headphones, text: 'Headphones keep the beat out of your take.' },
 } satisfies Record<string, { icon: IconSource; text: string }>;
 
@@ -26,12 +27,15 @@ export function RecordingHint(): ReactNode {
   const inputWarning = useStore(runtime.recordingStore, (state) => state.inputWarning);
   const isPunchInOn = useStore(runtime.editorStore, (state) => state.isPunchInOn);
   const isOnSpeaker = useStore(runtime.deviceStore, ({ route }) => !hasHeadphones(route));
+  const isMetronomeOn = useStore(runtime.editorStore, (state) => state.isMetronomeOn);
+  const hasClips = useOpenIdea((idea) => idea.clips.length > 0);
   const hasLoopRegion = useOpenIdea((idea) => idea.loopRegion !== null);
 
   const hint =
     (inputWarning && HINTS[inputWarning]) ||
     (isPunchInOn && hasLoopRegion && HINTS.punchIn) ||
-    (isOnSpeaker && HINTS.speaker);
+    (isOnSpeaker && isMetronomeOn && HINTS.click) ||
+    (isOnSpeaker && hasClips && HINTS.speaker);
   if (!hint) return null;
 
   const color = inputWarning ? 'warning' : 'secondaryText';

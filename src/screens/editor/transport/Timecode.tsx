@@ -67,6 +67,8 @@ const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1 },
   text: {
     ...TYPOGRAPHY.timecode,
+    // iOS does not centre the text of an input that has a line height.
+    lineHeight: undefined,
     height: TYPOGRAPHY.timecode.lineHeight,
     padding: 0,
     color: colors.text,

@@ -30,8 +30,9 @@ export function useScrubGesture(
       'worklet';
       const gridSec = snapPosition(positionSec.get(), snapStepSec);
       const distance = Math.abs(gridSec - positionSec.get()) * livePointsPerSecond.get();
+      if (distance <= SNAP_DISTANCE) positionSec.set(gridSec);
       isScrubbing.set(false);
-      scheduleOnRN(handleEnd, distance <= SNAP_DISTANCE ? gridSec : positionSec.get());
+      scheduleOnRN(handleEnd, positionSec.get());
     };
 
     return Gesture.Pan()

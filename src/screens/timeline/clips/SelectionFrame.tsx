@@ -46,12 +46,9 @@ export function SelectionFrame({ clip, lane, range, laneHeight }: Props): ReactN
       <RangeView
         testID="selection-frame"
         range={range}
-        style={[
-          styles.frame,
-          { borderColor: lane.colour, backgroundColor: applyOpacity(lane.colour, 0.08) },
-        ]}
+        style={[styles.frame, { borderColor: lane.colour }]}
       >
-        <View style={{ backgroundColor: applyOpacity(lane.colour, 0.36) }}>
+        <View style={{ backgroundColor: applyOpacity(lane.colour, 0.42) }}>
           <Animated.View style={[styles.title, titleStyle]}>
             <AppText variant="micro" isCompact style={[styles.text, styles.name]}>
               {title}

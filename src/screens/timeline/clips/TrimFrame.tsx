@@ -7,7 +7,6 @@ import { trimClipEdge } from '@/src/actions/editClips';
 import { getTrimRange } from '@/src/domain/clipTrim';
 import { getEdgeSec, RANGE_EDGES, type TimeRange } from '@/src/domain/timeRanges';
 import { useRuntime } from '@/src/hooks/useRuntime';
-import { applyOpacity } from '@/src/theme/colors';
 import { createThemedStyles } from '@/src/theme/useTheme';
 
 import { CLIP_RADIUS, LANE_HEADER_HEIGHT } from '../canvas/canvasMetrics';
@@ -60,7 +59,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: CLIP_RADIUS + BORDER_WIDTH,
     borderWidth: BORDER_WIDTH,
     borderColor: colors.highlight,
-    backgroundColor: applyOpacity(colors.highlight, 0.08),
   },
   handle: {
     alignItems: 'center',

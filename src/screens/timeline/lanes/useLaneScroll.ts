@@ -11,7 +11,7 @@ import {
 
 import type { LaneLayout } from './laneLayout';
 
-/** The vertical scroll view of the lanes. Worklets capture it. */
+/** The vertical scroll view of the lanes. */
 export type LaneScroll = {
   ref: AnimatedRef<Animated.ScrollView>;
   offsetY: SharedValue<number>;

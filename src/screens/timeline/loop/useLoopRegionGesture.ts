@@ -1,5 +1,6 @@
 import { Gesture, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { setLoopRange, toggleLoopAt } from '@/src/actions/editLoopRegion';
 import { snapPosition, snapStart } from '@/src/domain/grid';
@@ -69,6 +70,7 @@ export function useLoopRegionGesture(
     onDrop: (range) => setLoopRange(runtime, range),
   });
 
+  const handleTap = (positionSec: number): void => toggleLoopAt(runtime, positionSec);
   const panGesture = drag.gesture
     .withTestId('loop-drag')
     .enabled(isEnabled)
@@ -77,8 +79,7 @@ export function useLoopRegionGesture(
     .withTestId('loop-tap')
     .enabled(isEnabled)
     .hitSlop({ top: 0, height: LOOP_STRIP_HEIGHT })
-    .runOnJS(true)
-    .onStart(({ x }) => toggleLoopAt(runtime, toPositionSec(viewport, x)));
+    .onStart(({ x }) => scheduleOnRN(handleTap, toPositionSec(viewport, x)));
 
   return {
     gesture: Gesture.Race(panGesture, tapGesture),

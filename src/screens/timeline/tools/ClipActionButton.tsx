@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppPressable } from '@/src/components/AppPressable';
 import { AppText } from '@/src/components/AppText';
@@ -9,11 +9,16 @@ import { createThemedStyles } from '@/src/theme/useTheme';
 
 import type { ClipAction } from './useClipActions';
 
+/** The toolbar's last visible button is cut off, which shows that more follow. */
+const VISIBLE_BUTTON_COUNT = 6.6;
+const MAX_WIDTH = 66;
+
 type Props = ClipAction & { variant: 'toolbar' | 'tile' };
 
 export function ClipActionButton(props: Props): ReactNode {
   const { title, icon, value, isDestructive, variant, ...buttonProps } = props;
   const styles = useStyles();
+  const toolbarWidth = Math.min(useWindowDimensions().width / VISIBLE_BUTTON_COUNT, MAX_WIDTH);
   const isTile = variant === 'tile';
   const activeColor = value === undefined ? 'text' : 'accent';
 
@@ -21,7 +26,7 @@ export function ClipActionButton(props: Props): ReactNode {
     <AppPressable
       {...buttonProps}
       accessibilityLabel={value === undefined ? title : `${title}, ${value}`}
-      style={isTile ? styles.tileTarget : styles.toolbarTarget}
+      style={isTile ? styles.tileTarget : { flexGrow: 1, minWidth: toolbarWidth }}
     >
       <View style={[styles.content, isTile && styles.tile]}>
         <View>
@@ -45,8 +50,6 @@ export function ClipActionButton(props: Props): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // At the common screen widths the last visible button is cut off, which shows that there are more.
-  toolbarTarget: { flexGrow: 1, minWidth: 58, paddingHorizontal: 4 },
   tileTarget: { width: '25%', height: 82, padding: 4 },
   content: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 4 },
   tile: { gap: 6, borderRadius: RADII.card, backgroundColor: colors.fill },

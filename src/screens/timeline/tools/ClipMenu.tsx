@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Clip } from '@/common/arrangementSchemas';
 import { Sheet } from '@/src/components/Sheet';
@@ -25,19 +25,21 @@ export function ClipMenu({ clip, onClose }: Props): ReactNode {
   }
 
   return (
-    <Sheet title={title} subtitle={subtitle} onClose={onClose} contentStyle={styles.grid}>
-      {actions.map((action) => (
-        <ClipActionButton
-          key={action.title}
-          {...action}
-          variant="tile"
-          onPress={() => selectAction(action)}
-        />
-      ))}
+    <Sheet title={title} subtitle={subtitle} onClose={onClose}>
+      <View testID="clip-menu" style={styles.grid}>
+        {actions.map((action) => (
+          <ClipActionButton
+            key={action.title}
+            {...action}
+            variant="tile"
+            onPress={() => selectAction(action)}
+          />
+        ))}
+      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 12 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -4 },
 });

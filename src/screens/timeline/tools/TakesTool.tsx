@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import type { Clip } from '@/common/arrangementSchemas';
@@ -16,6 +16,9 @@ import { applyOpacity } from '@/src/theme/colors';
 import { RADII } from '@/src/theme/metrics';
 import { createThemedStyles, useTheme } from '@/src/theme/useTheme';
 
+const CARD_WIDTH = 92;
+const CARD_GAP = 6;
+
 /** The takes of the clip's part of the song. A tap plays that one in the clip's place. */
 export function TakesTool({ clip }: { clip: Clip }): ReactNode {
   const styles = useStyles();
@@ -25,15 +28,24 @@ export function TakesTool({ clip }: { clip: Clip }): ReactNode {
   const takes = findAlternativeTakes(idea, clip);
   const { colour } = idea.lanes.find(({ id }) => id === clip.laneId)!;
   const currentStyle = { borderColor: colour, backgroundColor: applyOpacity(colour, 0.14) };
+  const currentIndex = takes.findIndex((take) => take.audioFileId === clip.audioFileId);
+  const scrollRef = useRef<ScrollView>(null);
+
+  function scrollToCurrentTake(): void {
+    const x = Math.max(0, currentIndex - 1.5) * (CARD_WIDTH + CARD_GAP);
+    scrollRef.current?.scrollTo({ x, animated: false });
+  }
 
   return (
     <ScrollView
+      ref={scrollRef}
+      onContentSizeChange={scrollToCurrentTake}
       horizontal
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.row}
     >
       {takes.map((take, index) => {
-        const isCurrent = take.audioFileId === clip.audioFileId;
+        const isCurrent = index === currentIndex;
         return (
           <AppPressable
             key={take.id}
@@ -67,10 +79,10 @@ export function TakesTool({ clip }: { clip: Clip }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { alignItems: 'center', gap: 6, paddingHorizontal: 10, paddingVertical: 8 },
+  row: { alignItems: 'center', gap: CARD_GAP, paddingHorizontal: 10, paddingVertical: 8 },
   card: {
     gap: 2,
-    minWidth: 96,
+    width: CARD_WIDTH,
     paddingHorizontal: 8,
     paddingVertical: 4,
     borderRadius: RADII.pill,
