@@ -1,0 +1,22 @@
+import type { Context } from '../Context';
+import type { UserRecord } from '../Repositories';
+import { runWithUserLock } from './userLock';
+
+/** Deletes the rows first. If the process stops before the files are gone, maintenance finishes. */
+export async function deleteAccount(
+  { database, mediaStore, rateLimiters }: Context,
+  user: UserRecord,
+): Promise<void> {
+  await runWithUserLock(database, user.id, async ({ users, codes, purchases }) => {
+    const ownedPurchases = await purchases.listByUser(user.id);
+    await users.deleteById(user.id);
+    await codes.deleteByEmail(user.email);
+    for (const purchase of ownedPurchases) {
+      // A revocation stays without an owner, or a new account could use the refunded proof.
+      if (!purchase.isRevoked) await purchases.deleteByKey(purchase);
+    }
+  });
+  await rateLimiters.hourlyCodesPerEmail.deleteCount(user.email);
+  await rateLimiters.dailyCodesPerEmail.deleteCount(user.email);
+  await mediaStore.deleteUserDirectory(user.id);
+}
