@@ -1,0 +1,157 @@
+import plist from '@expo/plist';
+import { AndroidConfig, IOSConfig, XML } from 'expo/config-plugins';
+import fs from 'node:fs';
+import path from 'node:path';
+
+import {
+  createTemporaryDirectory,
+  listLinkedDirectories,
+  ROOT_DIRECTORY,
+  runTool,
+} from './project';
+
+const { getMainActivityOrThrow, getMainApplicationOrThrow, readAndroidManifestAsync } =
+  AndroidConfig.Manifest;
+
+const projectDirectory = createTemporaryDirectory();
+
+function readProjectFile(relativePath: string) {
+  return fs.readFileSync(path.join(projectDirectory, relativePath), 'utf8');
+}
+
+// Prebuild writes into the project and edits its package.json, so it runs on a copy.
+beforeAll(() => {
+  for (const name of ['app.config.ts', 'package.json', 'assets']) {
+    fs.cpSync(path.join(ROOT_DIRECTORY, name), path.join(projectDirectory, name), {
+      recursive: true,
+    });
+  }
+  for (const name of ['node_modules', 'modules']) {
+    fs.symlinkSync(path.join(ROOT_DIRECTORY, name), path.join(projectDirectory, name));
+  }
+  runTool('expo', ['prebuild', '--no-install'], projectDirectory);
+});
+
+describe('Android project', () => {
+  const MANIFEST_PATH = 'src/main/AndroidManifest.xml';
+  const appDirectory = path.join(projectDirectory, 'android/app');
+  const readAppManifest = () => readAndroidManifestAsync(path.join(appDirectory, MANIFEST_PATH));
+
+  /** Merges the permissions of the app and its linked libraries, as the Gradle build does. */
+  async function readMergedPermissions() {
+    const manifestPaths = [appDirectory, ...listLinkedDirectories('android')]
+      .map((directory) => path.join(directory, MANIFEST_PATH))
+      .filter((manifestPath) => fs.existsSync(manifestPath));
+    const manifests = await Promise.all(
+      manifestPaths.map((manifestPath) => XML.readXMLAsync({ path: manifestPath })),
+    );
+    const elements = manifests.flatMap(({ manifest }: any) => manifest['uses-permission'] ?? []);
+    const names = new Set<string>(elements.map(({ $ }) => $['android:name']));
+    for (const { $ } of elements) {
+      if ($['tools:node'] === 'remove') names.delete($['android:name']);
+    }
+    return [...names].sort();
+  }
+
+  it('has only the permissions that the app needs', async () => {
+    expect(await readMergedPermissions()).toEqual([
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+      'android.permission.FOREGROUND_SERVICE_MICROPHONE',
+      'android.permission.INTERNET',
+      'android.permission.MODIFY_AUDIO_SETTINGS',
+      'android.permission.RECORD_AUDIO',
+    ]);
+  });
+
+  it('has one foreground service for playback and recording', async () => {
+    const { service: services } = getMainApplicationOrThrow(await readAppManifest());
+
+    expect(services!.map(({ $ }) => $)).toMatchObject([
+      {
+        'android:name': 'com.swmansion.audioapi.system.CentralizedForegroundService',
+        'android:foregroundServiceType': 'mediaPlayback|microphone',
+      },
+    ]);
+  });
+
+  it('turns automatic backup off', async () => {
+    const application = getMainApplicationOrThrow(await readAppManifest());
+
+    expect(application.$['android:allowBackup']).toBe('false');
+  });
+
+  it('stays in portrait', async () => {
+    const activity = getMainActivityOrThrow(await readAppManifest());
+
+    expect(activity.$['android:screenOrientation']).toBe('portrait');
+  });
+
+  it('opens sixteens:// links', async () => {
+    expect(AndroidConfig.Scheme.hasScheme('sixteens', await readAppManifest())).toBe(true);
+  });
+
+  it('has an adaptive icon with a monochrome layer', () => {
+    expect(readProjectFile('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml')).toContain(
+      '<monochrome',
+    );
+  });
+
+  it.each([
+    ['values', '#FFFFFF'],
+    ['values-night', '#000000'],
+  ])('has the splash background in %s', (resourceDirectory, expectedColor) => {
+    expect(readProjectFile(`android/app/src/main/res/${resourceDirectory}/colors.xml`)).toContain(
+      `<color name="splashscreen_background">${expectedColor}</color>`,
+    );
+  });
+});
+
+describe('iOS project', () => {
+  const readInfoPlist = () => plist.parse(readProjectFile('ios/Sixteens/Info.plist'));
+
+  it('is named Sixteens', () => {
+    expect(readInfoPlist().CFBundleDisplayName).toBe('Sixteens');
+  });
+
+  it('has only the usage descriptions that the app needs', () => {
+    const entries = Object.entries(readInfoPlist()).filter(([key]) =>
+      /UsageDescription$/.test(key),
+    );
+
+    expect(Object.fromEntries(entries)).toEqual({
+      NSMicrophoneUsageDescription: 'Sixteens uses the microphone to record your vocals.',
+      // expo-dev-client removes this one from release builds.
+      NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
+    });
+  });
+
+  it('has audio as its only background mode', () => {
+    expect(readInfoPlist().UIBackgroundModes).toEqual(['audio']);
+  });
+
+  it('has no entitlements', () => {
+    expect(plist.parse(readProjectFile('ios/Sixteens/Sixteens.entitlements'))).toEqual({});
+  });
+
+  it("follows the system's appearance", () => {
+    expect(readInfoPlist().UIUserInterfaceStyle).toBe('Automatic');
+  });
+
+  it('stays in portrait on an iPhone', () => {
+    expect(readInfoPlist().UISupportedInterfaceOrientations).toEqual([
+      'UIInterfaceOrientationPortrait',
+      'UIInterfaceOrientationPortraitUpsideDown',
+    ]);
+  });
+
+  it('opens sixteens:// links', () => {
+    expect(IOSConfig.Scheme.hasScheme('sixteens', readInfoPlist())).toBe(true);
+  });
+
+  it('targets iPhone and iPad', () => {
+    expect(readProjectFile('ios/Sixteens.xcodeproj/project.pbxproj')).toContain(
+      'TARGETED_DEVICE_FAMILY = "1,2"',
+    );
+  });
+});
