@@ -4,29 +4,29 @@
  */
 export const COSTS = {
   /** Any rhyme that is not perfect. */
-  nearRhyme: 2,
+  nearRhyme: 1.8,
   /** Each syllable before the rhyme. */
-  leadingSyllable: 0.6,
+  leadingSyllable: 0.9,
+  /** A stress before the rhyme, as compounds have: "Kofferraum". */
+  leadingStress: 1,
   /** Negative: the vowels before the rhyme match as well. */
   multiSyllable: -2.5,
-  /** One word is a compound of the other. */
-  compound: 1,
+  /** One word is a compound or the plural of the other. */
+  repetition: 1,
 
   /** Rhyming on an unstressed last syllable that can take a beat: "memory" with "free". */
-  promotedSyllable: 1,
-  /** Rhyming on the syllable directly after the stress: "money" with "free". */
-  weakSyllable: 4,
+  promotedSyllable: 3,
 
-  closeVowel: 1,
+  closeVowel: 1.3,
   relatedVowel: 3,
-  unrelatedVowel: 6,
+  unrelatedPhoneme: 6,
 
   consonantChange: 0.5,
-  voicingChange: 0.5,
-  placeChange: 0.5,
+  voicingChange: 0.8,
+  placeChange: 0.3,
   mannerChange: 1.5,
   sonorityChange: 0.5,
   /** One word has an extra s, z, t or d, as an inflection adds. */
   extraInflection: 1.2,
-  extraConsonant: 2.5,
+  extraPhoneme: 1.7,
 };

@@ -1,9 +1,13 @@
+import licenceTexts from './generated/licences.json';
+
 export type RhymeDataCredit = {
   name: string;
   licence: string;
   url: string;
   /** The attribution that the licence asks for. */
   notice: string;
+  /** The full text that ships with the source's package, where a link does not suffice. */
+  licenceText?: string;
 };
 
 /** The sources of the generated indexes. Their licences require that the app shows these. */
@@ -15,19 +19,16 @@ export const RHYME_DATA_CREDITS: readonly RhymeDataCredit[] = [
     notice:
       'English pronunciations. Copyright © 1993–2015 Carnegie Mellon University. Packaged as ' +
       'cmu-pronouncing-dictionary, copyright © 2015 Zeke Sikelianos, under the ISC License.',
+    licenceText: licenceTexts.cmuDictionary,
   },
   {
     name: 'SCOWL',
     licence: 'SCOWL licence',
     url: 'http://wordlist.aspell.net/',
     notice:
-      'English word lists. Copyright 2000-2016 by Kevin Atkinson. Permission to use, copy, ' +
-      'modify, distribute and sell these word lists, the associated scripts, the output created ' +
-      'from the scripts, and its documentation for any purpose is hereby granted without fee, ' +
-      'provided that the above copyright notice appears in all copies and that both that ' +
-      'copyright notice and this permission notice appear in supporting documentation. Kevin ' +
-      'Atkinson makes no representations about the suitability of this array for any purpose. ' +
-      'It is provided "as is" without express or implied warranty.',
+      'English word lists. Copyright 2000–2016 by Kevin Atkinson, with parts from WordNet 1.6 ' +
+      'by Princeton University and from Ispell by Geoff Kuenning.',
+    licenceText: licenceTexts.scowl,
   },
   {
     name: 'OpenSubtitles 2024',
@@ -37,6 +38,7 @@ export const RHYME_DATA_CREDITS: readonly RhymeDataCredit[] = [
       'English and German word frequencies. Contains information from OpenSubtitles, by its ' +
       'subtitle contributors, provided by OPUS (Helsinki-NLP) and counted by zxcvbn-ts. It is ' +
       'made available under the ODC Attribution License (opendatacommons.org/licenses/by/1-0).',
+    licenceText: licenceTexts.openSubtitles,
   },
   {
     name: 'German Wikipedia',

@@ -1,5 +1,5 @@
 import { COSTS } from './costs';
-import { getVowels, isReducedVowel, type Pronunciation } from './phonemes';
+import { getVowels, type Pronunciation } from './phonemes';
 
 /** A final part of a word on which it can rhyme. */
 export type Ending = {
@@ -9,17 +9,15 @@ export type Ending = {
   cost: number;
 };
 
-/** Returns the word's rhyme and, if it can carry a rhyme alone, its unstressed last syllable. */
+/** Returns the word's rhyme, and its last syllable if that is far enough from the stress. */
 export function getEndings({ rhyme, leadingVowels }: Pronunciation): Ending[] {
   const endings = [{ phonemes: rhyme, leadingVowels, cost: 0 }];
   const vowels = getVowels(rhyme);
-  const lastVowel = vowels.slice(-1);
-  const isPromoted = vowels.length > 2;
-  if (isPromoted || (vowels.length === 2 && !isReducedVowel(lastVowel))) {
+  if (vowels.length > 2) {
     endings.push({
-      phonemes: rhyme.slice(rhyme.lastIndexOf(lastVowel)),
+      phonemes: rhyme.slice(rhyme.lastIndexOf(vowels.slice(-1))),
       leadingVowels: vowels.slice(0, -1),
-      cost: isPromoted ? COSTS.promotedSyllable : COSTS.weakSyllable,
+      cost: COSTS.promotedSyllable,
     });
   }
   return endings;

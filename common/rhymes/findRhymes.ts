@@ -1,5 +1,4 @@
 import type { LyricsLanguage } from '../lyricsSchemas';
-import { isCompoundPair } from './compounds';
 import { COSTS } from './costs';
 import { type Ending, getEndings } from './endings';
 import { getPronunciations, normalizeWord } from './getPronunciations';
@@ -9,11 +8,15 @@ import { loadBucket } from './loadIndex';
 import { createDistanceFunction, getSimilarVowels } from './phonemeDistance';
 import { getVowels } from './phonemes';
 import { Ranking } from './Ranking';
+import { isRepetition } from './repetition';
+import { getSpellingVariants } from './words';
 
 export const MAX_RHYME_COUNT = 50;
 
 /** A word that costs more is too rare and too distant to suggest, even in a short list. */
-const MAX_COST = 16;
+const MAX_COST = 14;
+/** "memory" is a good suggestion for "free", but "free" follows "enemy" among those for "memory". */
+const QUERY_ENDING_WEIGHT = 2;
 
 /** Adds the words that end like `ending` of `word` to `ranking`. */
 function rankMatches(
@@ -22,26 +25,28 @@ function rankMatches(
   ending: Ending,
   language: LyricsLanguage,
 ): void {
+  const ownSpellings = getSpellingVariants(word);
   const vowels = getVowels(ending.phonemes);
+  const multiSyllableCost = ending.leadingVowels ? COSTS.multiSyllable : 0;
   // The bucket accounts for the first vowel, and the distance for the phonemes after it.
   const getDistance = createDistanceFunction(ending.phonemes.slice(1), language);
 
   for (const [vowel, vowelCost] of getSimilarVowels(vowels.charAt(0), language)) {
     for (const entry of loadBucket(getBucketKey(vowel, vowels.length), language)) {
-      let cost = ending.cost + vowelCost + entry.cost;
+      let cost = ending.cost * QUERY_ENDING_WEIGHT + vowelCost + entry.cost;
       // Buckets are in order of cost, so no later entry can enter the ranking either.
-      if (cost + COSTS.multiSyllable >= ranking.costLimit) break;
+      if (cost + multiSyllableCost >= ranking.costLimit) break;
 
-      if (ending.leadingVowels && entry.leadingVowels === ending.leadingVowels) {
-        cost += COSTS.multiSyllable;
-      }
+      if (entry.leadingVowels === ending.leadingVowels) cost += multiSyllableCost;
       if (entry.phonemes !== ending.phonemes) cost += COSTS.nearRhyme;
       if (cost >= ranking.costLimit) continue;
 
       cost += getDistance(entry.phonemes.slice(1));
+      if (cost >= ranking.costLimit) continue;
+
       const candidate = entry.word.toLowerCase();
-      if (isCompoundPair(candidate, word)) cost += COSTS.compound;
-      if (candidate !== word) ranking.addWord(entry.word, cost);
+      if (isRepetition(candidate, word)) cost += COSTS.repetition;
+      if (!ownSpellings.includes(candidate)) ranking.addWord(entry.word, cost);
     }
   }
 }
@@ -58,8 +63,8 @@ export function findRhymes(text: string, language: LyricsLanguage): string[] {
   }
 
   const candidates = ranking.getWords();
-  const compounds = candidates.filter((candidate) => isCompoundPair(candidate.toLowerCase(), word));
-  const others = candidates.filter((candidate) => !compounds.includes(candidate));
+  const repetitions = candidates.filter((candidate) => isRepetition(candidate.toLowerCase(), word));
+  const others = candidates.filter((candidate) => !repetitions.includes(candidate));
   const { perfect, near } = groupRhymes(word, others, language);
-  return [...perfect, ...near, ...compounds];
+  return [...perfect, ...near, ...repetitions];
 }

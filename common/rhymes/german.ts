@@ -21,7 +21,7 @@ const CONSONANT_RULES: [RegExp, string][] = [
   [/dt/g, 't'],
   [/ng/g, 'G'],
   [/nk/g, 'Gk'],
-  [/v/g, 'f'],
+  [/v|ph/g, 'f'],
   [/w/g, 'v'],
   [/[hq]/g, ''],
   [/^([lmnr]?)s$/, '$1z'],

@@ -12,7 +12,7 @@ const PREFIX = `^(?:${PARTICLE})?(?:be|ge|ver|zer|er|ent|emp)`;
 const ONSET = '(?:sch[lmnrw]?|s[pt]r?|pf[lr]?|[bfgkp][lr]|[dt]r|[gk]n|[kz]w|[^aeiouäöüy])?';
 /** The letters before a stem's vowel when an unstressed prefix precedes it: "verl" in "verletzt". */
 const PREFIXED_STEM_PATTERN = new RegExp(`${PREFIX}${ONSET}$`);
-const SUFFIX_LIKE_STEM_PATTERN = /^(?:ung|ich|e[^aeiouäöüy]+[eu])/;
+const SUFFIX_LIKE_STEM_PATTERN = /^(?:ung|ich|isch|e[^aeiouäöüy]+[eu])/;
 
 /** From a reduced e to the end of the word: "-en", "-ern", "-elte", "-enden", "-erung". */
 const REDUCED_ENDING_PATTERN = /^e(?:[lr](?:nd?|s?t|s)?|n[ds]?|s?t|[ms])?(?:$|e|ung|i[gn]|lich)/;
@@ -25,12 +25,13 @@ const UNSTRESSED_SUFFIX_PATTERNS = [
   /-(?:[aiouy]s?|um)$/,
 ];
 
-function respellLoanLetters(word: string): string {
+/** Makes each vowel group one syllable: "Qual" has one, "Station" two and "beeilen" three. */
+function respellVowelGroups(word: string): string {
   return word
     .replace(/qu/g, 'kw')
-    .replace(/ph/g, 'f')
     .replace(/tion/g, 'zjon')
     .replace(/([aeiouäöü][^aeiouäöü]+)i(?=[aouö]|ell|ent)/g, '$1j')
+    .replace(/^([bg]e)(?=e(?:i|h|nd|r[bdn]))/, '$1h')
     .replace(/^y(?=[aeiou])/, 'j');
 }
 
@@ -48,7 +49,7 @@ function getStress(word: string, vowel: string, vowelIndex: number): SpelledSyll
 
 /** Splits a lower-case German word at its vowels and estimates the stress of each. */
 export function splitGermanSyllables(lowerCaseWord: string): SpelledSyllable[] {
-  const word = respellLoanLetters(lowerCaseWord);
+  const word = respellVowelGroups(lowerCaseWord);
   const syllables: SpelledSyllable[] = [];
   for (const match of word.matchAll(SYLLABLE_PATTERN)) {
     const [, vowel = '', consonants = ''] = match;

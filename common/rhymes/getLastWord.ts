@@ -1,11 +1,12 @@
 import { splitWords } from './words';
 
-/** The closing bracket is optional, because it is missing while the ad-lib is being typed. */
-const AD_LIB_PATTERN = /\([^)]*\)?|\[[^\]]*\]?/g;
+/** Text in brackets, including a last bracket that is still being typed. */
+const AD_LIB_PATTERN = /[([][^()[\]]*[)\]]|[([](?!\s)[^()[\]]*$/g;
+const REPEAT_MARK_PATTERN = /\s(?:[x×]\d+|\d+[x×])\s*$/i;
 
 /** Returns the words of `line` outside brackets, or all of them if the whole line is an ad-lib. */
 export function getMainWords(line: string): string[] {
-  const words = splitWords(line.replace(AD_LIB_PATTERN, ' '));
+  const words = splitWords(line.replace(AD_LIB_PATTERN, ' ').replace(REPEAT_MARK_PATTERN, ''));
   return words.length > 0 ? words : splitWords(line);
 }
 

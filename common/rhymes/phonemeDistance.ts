@@ -1,13 +1,17 @@
 import type { LyricsLanguage } from '../lyricsSchemas';
 import { COSTS } from './costs';
 
+/** Manner of articulation: stops, fricatives and affricates, nasals, l, r, glides. */
 const MANNERS = ['pbtdkg', 'fvTDszSZhXCJ', 'mnG', 'l', 'r', 'wj'];
+/** Place of articulation: labial, dental and alveolar, palatal, velar and glottal. */
 const PLACES = ['pbmwfv', 'TDtdsznlr', 'SZCJjX', 'kgGh'];
 const VOICED_CONSONANTS = 'bdgvDzZJmnGlrwj';
 const SONORANTS = 'mnGlrwj';
 const INFLECTION_CONSONANTS = 'sztd';
 
-const CONSONANTS = new Map(
+type Consonant = { manner: number; place: number; isVoiced: boolean; isSonorant: boolean };
+
+const CONSONANTS = new Map<string, Consonant>(
   [...MANNERS.join('')].map((consonant) => [
     consonant,
     {
@@ -22,8 +26,8 @@ const CONSONANTS = new Map(
 /** Close vowels differ in length, rounding or stress only. Related ones are neighbours. */
 const VOWEL_PAIRS: Record<LyricsLanguage, { close: string[]; related: string[] }> = {
   en: {
-    close: ['xI', 'xA', 'xE', 'Uu', 'UA', 'co', 'Uc'],
-    related: 'Ii IE Ee E@ @a Aa Ao Au ao ac ou oW YO Yi ei RA Rx Rc RE ix ox'.split(' '),
+    close: ['xI', 'xA', 'xE', 'xR', 'Uu', 'UA', 'co', 'Uc'],
+    related: 'Ii IE Ee E@ @a Aa Ao Au ao ac ou oW YO Yi ei RA Rc RE ix ox'.split(' '),
   },
   de: {
     close: ['iy', 'IV', 'eq', 'EQ', 'YO', 'aA', 'eE', 'iI', 'oc', 'uU', 'yV', 'qQ', 'Ra'],
@@ -45,24 +49,37 @@ export function getSimilarVowels(vowel: string, language: LyricsLanguage): Map<s
   return costs;
 }
 
-function getSubstitutionCosts(phoneme: string, language: LyricsLanguage): Map<string, number> {
-  const features = CONSONANTS.get(phoneme);
-  if (!features) return getSimilarVowels(phoneme, language);
-  const costs = new Map<string, number>();
-  for (const [consonant, other] of CONSONANTS) {
-    let cost = COSTS.consonantChange;
-    if (other.isVoiced !== features.isVoiced) cost += COSTS.voicingChange;
-    if (other.place !== features.place) cost += COSTS.placeChange;
-    if (other.manner !== features.manner) cost += COSTS.mannerChange;
-    if (other.isSonorant !== features.isSonorant) cost += COSTS.sonorityChange;
-    costs.set(consonant, cost);
-  }
-  return costs.set(phoneme, 0);
+function getConsonantCost(first: Consonant, second: Consonant): number {
+  if (first === second) return 0;
+  let cost = COSTS.consonantChange;
+  if (first.isVoiced !== second.isVoiced) cost += COSTS.voicingChange;
+  if (first.place !== second.place) cost += COSTS.placeChange;
+  if (first.manner !== second.manner) cost += COSTS.mannerChange;
+  if (first.isSonorant !== second.isSonorant) cost += COSTS.sonorityChange;
+  return cost;
 }
 
-function getInsertionCost(phoneme: string): number {
-  return INFLECTION_CONSONANTS.includes(phoneme) ? COSTS.extraInflection : COSTS.extraConsonant;
+/** Returns costs by the phoneme's character code, which the inner loop reads without a call. */
+function createCostTable(defaultCost: number, costs: Iterable<[string, number]>): number[] {
+  const table = new Array<number>(128).fill(defaultCost);
+  for (const [phoneme, cost] of costs) table[phoneme.charCodeAt(0)] = cost;
+  return table;
 }
+
+function createSubstitutionCosts(phoneme: string, language: LyricsLanguage): number[] {
+  const consonant = CONSONANTS.get(phoneme);
+  return createCostTable(
+    COSTS.unrelatedPhoneme,
+    consonant
+      ? [...CONSONANTS].map(([symbol, other]) => [symbol, getConsonantCost(consonant, other)])
+      : getSimilarVowels(phoneme, language),
+  );
+}
+
+const INSERTION_COSTS = createCostTable(
+  COSTS.extraPhoneme,
+  [...INFLECTION_CONSONANTS].map((consonant) => [consonant, COSTS.extraInflection]),
+);
 
 /** Returns a function that gives the weighted edit distance from `source` to its argument. */
 export function createDistanceFunction(
@@ -70,25 +87,27 @@ export function createDistanceFunction(
   language: LyricsLanguage,
 ): (target: string) => number {
   const sourcePhonemes = [...source].map((phoneme) => ({
-    deletionCost: getInsertionCost(phoneme),
-    substitutionCosts: getSubstitutionCosts(phoneme, language),
+    deletionCost: INSERTION_COSTS[phoneme.charCodeAt(0)]!,
+    substitutionCosts: createSubstitutionCosts(phoneme, language),
   }));
+  /** One row of the Wagner-Fischer matrix, reused by every call. */
+  const row = [0];
 
   return (target) => {
-    const row = [0];
+    row[0] = 0;
     for (let index = 0; index < target.length; index++) {
-      row.push(row[index]! + getInsertionCost(target.charAt(index)));
+      row[index + 1] = row[index]! + INSERTION_COSTS[target.charCodeAt(index)]!;
     }
     for (const { deletionCost, substitutionCosts } of sourcePhonemes) {
-      let diagonal = row[0]!;
+      let diagonal: number = row[0];
       row[0] = diagonal + deletionCost;
       for (let index = 0; index < target.length; index++) {
-        const phoneme = target.charAt(index);
+        const code = target.charCodeAt(index);
         const above = row[index + 1]!;
         row[index + 1] = Math.min(
-          diagonal + (substitutionCosts.get(phoneme) ?? COSTS.unrelatedVowel),
+          diagonal + substitutionCosts[code]!,
           above + deletionCost,
-          row[index]! + getInsertionCost(phoneme),
+          row[index]! + INSERTION_COSTS[code]!,
         );
         diagonal = above;
       }

@@ -4,9 +4,6 @@
  */
 const VOWEL_PATTERN = /[a@AcWYERIeioOUuxqQyV]/g;
 
-/** The vowels of unstressed syllables such as "-en" and "-er". */
-const REDUCED_VOWELS = 'xR';
-
 /** The parts of a word's sound that matter for rhyme and metre. */
 export type Pronunciation = {
   syllableCount: number;
@@ -18,8 +15,4 @@ export type Pronunciation = {
 
 export function getVowels(phonemes: string): string {
   return phonemes.match(VOWEL_PATTERN)?.join('') ?? '';
-}
-
-export function isReducedVowel(vowel: string): boolean {
-  return REDUCED_VOWELS.includes(vowel);
 }

@@ -21,6 +21,11 @@ export function splitWords(text: string): string[] {
   return words.map((word) => restoreEnding(word.slice(-MAX_WORD_LENGTH)));
 }
 
+/** Returns `word` and its other spellings: "nothing" for "nothin", "gehn" for "geh'n". */
+export function getSpellingVariants(word: string): string[] {
+  return [word, word.replace(/'/g, ''), restoreEnding(`${word}'`)];
+}
+
 export function removeAccents(word: string): string {
   return word.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
 }

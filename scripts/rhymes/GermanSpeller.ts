@@ -54,7 +54,7 @@ export class GermanSpeller {
       const modifier = word.slice(0, index);
       const head = word.slice(index);
       if (!nounForms.has(head) || !this.ranks.has(head)) continue;
-      const isNoun = nounForms.has(modifier) || nounForms.has(modifier.replace(/s$/, ''));
+      const isNoun = nounForms.has(modifier) || nounForms.has(modifier.replace(/[es]$/, ''));
       if (isNoun || adjectives.has(modifier) || formsByInfinitive.has(`${modifier}en`)) return head;
     }
     return undefined;

@@ -12,20 +12,22 @@ import { readWordPattern } from './sources';
 export type Suggestion = { word: string; rank: number; pronunciations: Pronunciation[] };
 
 /** Ranks well below this cost about the same, so function words do not outrank everything. */
-const RANK_SCALE = 500;
+const RANK_SCALE = 1500;
+
+function getLengthCost({ syllableCount, rhyme, leadingVowels }: Pronunciation): number {
+  const leadingCount = syllableCount - getVowels(rhyme).length;
+  return leadingCount * COSTS.leadingSyllable + (leadingVowels ? COSTS.leadingStress : 0);
+}
 
 function createEntries({ word, rank, pronunciations }: Suggestion): BucketEntry[] {
-  const frequencyCost = Math.log2(1 + rank / RANK_SCALE);
-  const entries = pronunciations.flatMap((pronunciation) =>
-    getEndings(pronunciation).map((ending) => {
-      const leadingCount = pronunciation.syllableCount - getVowels(ending.phonemes).length;
-      const cost = ending.cost + frequencyCost + leadingCount * COSTS.leadingSyllable;
-      return { ...ending, word, cost };
-    }),
-  );
-  return entries.filter(
-    (entry) => entry === entries.find(({ phonemes }) => phonemes === entry.phonemes),
-  );
+  return pronunciations.flatMap((pronunciation) => {
+    const wordCost = Math.log2(1 + rank / RANK_SCALE) + getLengthCost(pronunciation);
+    return getEndings(pronunciation).map((ending) => ({
+      ...ending,
+      word,
+      cost: ending.cost + wordCost,
+    }));
+  });
 }
 
 /** Files each suggestion under its endings. Slurs of either language are left out. */

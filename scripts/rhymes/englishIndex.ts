@@ -1,7 +1,8 @@
 import { dictionary } from 'cmu-pronouncing-dictionary';
 import { isDeepStrictEqual } from 'node:util';
 
-import { getSpelledSuffixes, pronounceInflection } from '../../common/rhymes/english';
+import { pronounceInflection } from '../../common/rhymes/englishInflections';
+import { getSpelledSuffixes } from '../../common/rhymes/englishSuffixes';
 import { encodeTable, type RhymeIndex } from '../../common/rhymes/indexFormat';
 import { getVowels, type Pronunciation } from '../../common/rhymes/phonemes';
 import { parseArpabet } from './arpabet';
@@ -66,8 +67,13 @@ function collectSuffixes(words: PronunciationMap): PronunciationMap {
 
   const result: PronunciationMap = new Map();
   for (const [suffix, counts] of rhymeCounts) {
-    const [rhyme] = [...counts].reduce((best, item) => (item[1] > best[1] ? item : best));
-    result.set(suffix, [{ syllableCount: getVowels(rhyme).length, rhyme, leadingVowels: '' }]);
+    const [rhyme, wordCount] = [...counts].reduce((best, item) =>
+      item[1] > best[1] ? item : best,
+    );
+    const syllableCount = getVowels(rhyme).length;
+    // A long suffix of a single word rarely ends another word, and would double the table.
+    if (wordCount === 1 && syllableCount > 1) continue;
+    result.set(suffix, [{ syllableCount, rhyme, leadingVowels: '' }]);
   }
   return result;
 }

@@ -67,6 +67,10 @@ export function buildEnglishVocabulary(): EnglishVocabulary {
       Math.min(subtitleRanks.get(word.toLowerCase()) ?? Infinity, LISTED_WORD_RANK),
     );
   }
-  const allWords = [...subtitleRanks.keys(), ...typicalRanks.keys(), ...listedWords];
+  // The CMU dictionary reads "goin" as a surname. Unlisted, it is read as "going".
+  const subtitleWords = [...subtitleRanks.keys()].filter(
+    (word) => !(word.endsWith('in') && typicalRanks.has(`${word}g`)),
+  );
+  const allWords = [...subtitleWords, ...typicalRanks.keys(), ...listedWords];
   return { knownWords: new Set(allWords.map((word) => word.toLowerCase())), suggestedRanks };
 }

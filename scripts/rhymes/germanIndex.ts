@@ -27,12 +27,24 @@ function respellVerbForms({ formsByInfinitive, nounLemmas }: GermanLexicon): Map
   return respellings;
 }
 
+/** The i of "Heldin" is short, as its plural "Heldinnen" shows. That of "Termin" is long. */
+function respellFeminineNouns({ nounLemmas, nounForms }: GermanLexicon): Map<string, string[]> {
+  const nouns = [...nounLemmas].filter(
+    (noun) => noun.endsWith('in') && nounForms.has(`${noun}nen`),
+  );
+  return new Map(nouns.map((noun) => [noun, [`${noun}n`]]));
+}
+
 export function buildGermanIndex(): RhymeIndex {
   const lexicon = readGermanLexicon();
   const ranks = getGermanRanks();
   const speller = new GermanSpeller(lexicon, ranks);
   const listedRespellings = readWordMap('germanPronunciations.txt');
-  const respellings = new Map([...respellVerbForms(lexicon), ...listedRespellings]);
+  const respellings = new Map([
+    ...respellVerbForms(lexicon),
+    ...respellFeminineNouns(lexicon),
+    ...listedRespellings,
+  ]);
 
   /** A compound takes the respelling of its last part: "Tagebuch" that of "Buch". */
   function findRespellings(word: string): string[] | undefined {

@@ -5,15 +5,19 @@ import type { GermanSpeller } from './GermanSpeller';
 import { getRanks, LISTED_WORD_RANK, readWordList, readWordPattern } from './sources';
 
 const SUBTITLE_WORDS = german['commonWords-de'];
-/** Wikipedia's long words are technical terms, and its short ones fill gaps in the subtitles. */
-const MAX_WIKIPEDIA_WORD_LENGTH = 9;
+/** Wikipedia's shorter words are mostly abbreviations, and its longer ones technical terms. */
+const WIKIPEDIA_WORD_PATTERN = /^.{4,10}$/;
 
 /** Ranks the words of the subtitles first, and after them the words that only Wikipedia has. */
 export function getGermanRanks(): Map<string, number> {
-  const wikipediaWords = german['wikipedia-de'].filter(
-    (word) => word.length <= MAX_WIKIPEDIA_WORD_LENGTH,
-  );
+  const wikipediaWords = german['wikipedia-de'].filter((word) => WIKIPEDIA_WORD_PATTERN.test(word));
   return getRanks([...new Set([...SUBTITLE_WORDS, ...wikipediaWords])]);
+}
+
+/** Detects spellings from before 1996 ("Paß") and Swiss ones ("gross"). */
+function isRareSpelling(word: string, rank: number, ranks: Map<string, number>): boolean {
+  const otherSpelling = word.replace(/ß|ss/, (letters) => (letters === 'ß' ? 'ss' : 'ß'));
+  return (ranks.get(otherSpelling) ?? Infinity) < rank;
 }
 
 /** Returns the words to suggest, as displayed, with their frequency rank. */
@@ -33,6 +37,7 @@ export function buildGermanVocabulary(
   const vocabulary = new Map<string, number>();
   for (const [word, rank] of ranks) {
     if (lowerCaseListedWords.has(word) || excludedPattern.test(word)) continue;
+    if (isRareSpelling(word, rank, ranks)) continue;
     const mayBeDerived = rank < SUBTITLE_WORDS.length && !names.has(word);
     const spelling =
       speller.spellListedWord(word) ?? (mayBeDerived ? speller.spellDerivedWord(word) : null);

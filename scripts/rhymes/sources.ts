@@ -4,9 +4,13 @@ import path from 'node:path';
 /** The frequency rank of a word from `wordLists/`, unless the subtitles rank it higher. */
 export const LISTED_WORD_RANK = 4000;
 
+export function readPackageFile(specifier: string): string {
+  return readFileSync(require.resolve(specifier), 'utf8');
+}
+
 /** Reads a package's JSON file at run time, which keeps it out of type checking. */
 export function readPackageJson<Content>(specifier: string): Content {
-  return JSON.parse(readFileSync(require.resolve(specifier), 'utf8'));
+  return JSON.parse(readPackageFile(specifier));
 }
 
 /** Returns the entries of a file in `wordLists/`. White space separates them; # starts a comment. */
