@@ -12,7 +12,7 @@ const UNOWNED_PURCHASE_RETENTION_DAYS = 400;
 
 /** Removes expired uploads, and the files that a stopped process left without a record. */
 async function removeUnreferencedMedia(
-  { database, mediaStore, getNow }: Dependencies,
+  { database, mediaStore, logger, getNow }: Dependencies,
   userId: string,
 ): Promise<void> {
   // A file and its record are created under the lock, so the files are listed before it is taken.
@@ -26,7 +26,8 @@ async function removeUnreferencedMedia(
     },
   );
 
-  if (recordIds === null) return mediaStore.deleteUserDirectory(userId);
+  // Deleting such a directory would erase all media after one start with a wrong DATABASE_URL.
+  if (recordIds === null) return logger.warn({ userId }, 'media directory has no user');
   const orphanIds = fileIds.filter((id) => !recordIds.has(id));
   await mediaStore.deleteFiles(userId, orphanIds);
 }

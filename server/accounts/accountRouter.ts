@@ -3,7 +3,7 @@ import { Router } from 'express';
 import type { AccountResponse } from '../../common/api/account';
 import { codeRequestSchema, verifyRequestSchema } from '../../common/api/auth';
 import type { Context } from '../Context';
-import { parseInput, readJsonBody } from '../http/parseInput';
+import { readJsonBody } from '../http/parseInput';
 import { getClientKey } from '../http/rateLimiters';
 import { getSyncStatus } from '../subscriptions/syncStatus';
 import { consumeCode, sendCode } from './codes';
@@ -17,13 +17,13 @@ export function createAccountRouter(context: Context): Router {
   const router = Router();
 
   router.post('/auth/request-code', async (request, response) => {
-    const { email } = parseInput(codeRequestSchema, await readJsonBody(request, response));
+    const { email } = await readJsonBody(codeRequestSchema, request, response);
     await sendCode(context, { email, purpose: 'signIn' }, getClientKey(request));
     response.sendStatus(204);
   });
 
   router.post('/auth/verify', async (request, response) => {
-    const body = parseInput(verifyRequestSchema, await readJsonBody(request, response));
+    const body = await readJsonBody(verifyRequestSchema, request, response);
     await consumeCode(context, body);
     response.json(await createSession(context, body.email));
   });

@@ -2,7 +2,7 @@ import type { Context } from '../Context';
 import type { UserRecord } from '../Repositories';
 import { runWithUserLock } from './userLock';
 
-/** Deletes the rows first. If the process stops before the files are gone, maintenance finishes. */
+/** Commits only once the files are gone, so the user can repeat a deletion that failed. */
 export async function deleteAccount(
   { database, mediaStore, rateLimiters }: Context,
   user: UserRecord,
@@ -15,8 +15,8 @@ export async function deleteAccount(
       // A revocation stays without an owner, or a new account could use the refunded proof.
       if (!purchase.isRevoked) await purchases.deleteByKey(purchase);
     }
+    await mediaStore.deleteUserDirectory(user.id);
   });
   await rateLimiters.hourlyCodesPerEmail.deleteCount(user.email);
   await rateLimiters.dailyCodesPerEmail.deleteCount(user.email);
-  await mediaStore.deleteUserDirectory(user.id);
 }

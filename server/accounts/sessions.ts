@@ -12,7 +12,7 @@ const SESSION_IDLE_TIMEOUT_DAYS = 365;
 
 /** Creates the account on the first sign-in. */
 export async function createSession(
-  { database, getNow }: Dependencies,
+  { database, getNow }: Pick<Dependencies, 'database' | 'getNow'>,
   email: string,
 ): Promise<VerifyResponse> {
   const user = await database.users.findOrCreate({ id: randomUUID(), email, createdAt: getNow() });

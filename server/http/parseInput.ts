@@ -1,11 +1,17 @@
 import { promisify } from 'node:util';
 
 import { json, type Request, type Response } from 'express';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { HttpError } from './HttpError';
 
 const MAX_BODY_BYTES = 64 * 2 ** 10;
+
+/**
+ * `safeParse` collects every issue: a large invalid body has millions, which would exhaust the
+ * memory. Above this size `z.validate` runs first, and stops at the first issue without naming it.
+ */
+const MAX_DIAGNOSED_BODY_BYTES = 16 * 2 ** 10;
 
 /** Throws a 400 that describes the first issue. */
 export function parseInput<Value>(schema: z.ZodType<Value>, input: unknown): Value {
@@ -19,14 +25,26 @@ export function parseInput<Value>(schema: z.ZodType<Value>, input: unknown): Val
 }
 
 /** Routes call this after authentication, so a guest cannot make the server parse a large body. */
-export async function readJsonBody(
+export async function readJsonBody<Value>(
+  schema: z.ZodType<Value>,
   request: Request,
   response: Response,
   maxBytes = MAX_BODY_BYTES,
-): Promise<unknown> {
-  await promisify(json({ limit: maxBytes }))(request, response);
-  if (request.body === undefined) {
+): Promise<Value> {
+  let byteCount = 0;
+  const parser = json({
+    limit: maxBytes,
+    verify(_request, _response, bytes) {
+      byteCount = bytes.length;
+    },
+  });
+  await promisify(parser)(request, response);
+  const body: unknown = request.body;
+  if (body === undefined) {
     throw new HttpError(400, 'The request needs a body with Content-Type application/json.');
   }
-  return request.body;
+  if (byteCount > MAX_DIAGNOSED_BODY_BYTES && !z.validate(schema, body)) {
+    throw new HttpError(400, "The request body does not match this route's schema.");
+  }
+  return parseInput(schema, body);
 }

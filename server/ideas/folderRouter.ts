@@ -44,8 +44,7 @@ export function createFolderRouter(context: Context): Router {
 
   router.put('/', async (request, response) => {
     const { userId } = await requireSession(context, request);
-    const body = await readJsonBody(request, response, MAX_DOCUMENT_BYTES);
-    const folderList = parseInput(folderListSchema, body);
+    const folderList = await readJsonBody(folderListSchema, request, response, MAX_DOCUMENT_BYTES);
     response.json(
       await runWithUserLock(context.database, userId, (repositories) =>
         saveFolderList(repositories, userId, folderList),

@@ -54,8 +54,7 @@ export function createIdeaRouter(context: Context, collection: Collection): Rout
 
   router.put('/:id', async (request, response) => {
     const key = await authorizeIdea(request);
-    const body = await readJsonBody(request, response, MAX_DOCUMENT_BYTES);
-    const document = parseInput(remoteIdeaSchema, body);
+    const document = await readJsonBody(remoteIdeaSchema, request, response, MAX_DOCUMENT_BYTES);
     const { id, updatedAt } = document.idea;
     if (id.toLowerCase() !== key.id) {
       throw new HttpError(400, `idea.id (${id}) must equal the id in the path (${key.id}).`);

@@ -8,7 +8,7 @@ import {
 import { requireSession } from '../accounts/sessions';
 import type { Context } from '../Context';
 import { HttpError } from '../http/HttpError';
-import { parseInput, readJsonBody } from '../http/parseInput';
+import { readJsonBody } from '../http/parseInput';
 import type { PurchaseVerifiers, VerifiedPurchase } from './PurchaseVerifiers';
 import { recordPurchase } from './recordPurchase';
 import { getSyncStatus } from './syncStatus';
@@ -33,7 +33,7 @@ export function createSubscriptionRouter(context: Context): Router {
 
   router.put('/', async (request, response) => {
     const { userId } = await requireSession(context, request);
-    const proof = parseInput(purchaseProofSchema, await readJsonBody(request, response));
+    const proof = await readJsonBody(purchaseProofSchema, request, response);
     await rateLimiters.purchases.countRequest(userId);
 
     const purchase = await verifyProof(purchaseVerifiers, proof);
@@ -47,7 +47,7 @@ export function createSubscriptionRouter(context: Context): Router {
 
   // The payload's signature authenticates the App Store.
   router.post('/apple-notifications', async (request, response) => {
-    const body = parseInput(appleNotificationSchema, await readJsonBody(request, response));
+    const body = await readJsonBody(appleNotificationSchema, request, response);
     const verifier = requireVerifier(purchaseVerifiers.apple);
     const purchase = await verifier.verifyNotification(body.signedPayload);
     if (purchase) await recordPurchase(database, purchase, null);
