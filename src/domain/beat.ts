@@ -7,8 +7,6 @@ import { createClip } from './clips';
 import { BEAT_COLOUR, createLane, insertLane } from './lanes';
 import { getBarDurationSec, getBeatDurationSec } from './tempo';
 
-export { repeatBeatForFirstTake } from './repeatBeat';
-
 const BEAT_GAIN_DB = -6;
 /** A detected downbeat can be this far from the one at which a loop was cut. */
 const DOWNBEAT_TOLERANCE_SEC = 0.025;
