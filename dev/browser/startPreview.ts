@@ -18,6 +18,7 @@ import { createBrowserKeyValueStore } from './keyValueStore';
 import { BrowserMicrophone, deniedMicrophone } from './microphone';
 import { loadPersistentFileSystem } from './persistentFileSystem';
 import { openScenarioDatabase, type ScenarioDatabase } from './scenarioDatabase';
+import { createBrowserShareSheet } from './shareSheet';
 import { loadSystemFont } from './systemFont';
 
 /** The router drops `?scenario=` from the address when it navigates, so the tab stores it. */
@@ -76,6 +77,7 @@ export async function startPreview(): Promise<Services> {
     haptics: { playImpact() {}, playSelection() {} },
     keyValueStore: createBrowserKeyValueStore(database),
     microphone: isMicrophoneDenied ? deniedMicrophone : microphone,
+    shareSheet: createBrowserShareSheet(fileSystem),
     systemSettings: {
       openAppSettings: async () => alert('On a phone, this opens the settings for Sixteens.'),
     },

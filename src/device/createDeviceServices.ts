@@ -12,6 +12,7 @@ import { createDeviceFilePlayer } from './filePlayer';
 import { createDeviceFileSystem } from './fileSystem';
 import { createDeviceHaptics } from './haptics';
 import { createDeviceMicrophone } from './microphone';
+import { createDeviceShareSheet } from './shareSheet';
 import { createDeviceWakeLock } from './wakeLock';
 
 /** Claims no audio hardware and asks for no permission, so other apps' music keeps playing. */
@@ -28,6 +29,7 @@ export function createDeviceServices(): Services {
     haptics: createDeviceHaptics(),
     keyValueStore: AsyncStorage,
     microphone: createDeviceMicrophone(),
+    shareSheet: createDeviceShareSheet(),
     systemSettings: { openAppSettings: () => Linking.openSettings() },
     wakeLock: createDeviceWakeLock(),
   };

@@ -8,6 +8,7 @@ import type { FileSystem } from './FileSystem';
 import type { Haptics } from './Haptics';
 import type { KeyValueStore } from './KeyValueStore';
 import type { Microphone } from './Microphone';
+import type { ShareSheet } from './ShareSheet';
 import type { SystemSettings } from './SystemSettings';
 import type { WakeLock } from './WakeLock';
 
@@ -23,6 +24,7 @@ export type Services = {
   haptics: Haptics;
   keyValueStore: KeyValueStore;
   microphone: Microphone;
+  shareSheet: ShareSheet;
   systemSettings: SystemSettings;
   wakeLock: WakeLock;
 };

@@ -7,6 +7,7 @@ import { FakeAudioOutput } from './FakeAudioOutput';
 import { FakeAudioSession } from './FakeAudioSession';
 import { FakeFilePicker } from './FakeFilePicker';
 import { FakeMicrophone } from './FakeMicrophone';
+import { FakeShareSheet } from './FakeShareSheet';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -39,6 +40,7 @@ export function createFakeServices({
     haptics: { playImpact: jest.fn(), playSelection: jest.fn() },
     keyValueStore,
     microphone: new FakeMicrophone(() => audioOutput.getCurrentTimeSec()),
+    shareSheet: new FakeShareSheet(fileSystem),
     systemSettings: { openAppSettings: jest.fn(async () => {}) },
     wakeLock: { acquire: jest.fn(), release: jest.fn() },
   } satisfies Services;
