@@ -7,14 +7,14 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { DISABLED_OPACITY } from '@/src/theme/metrics';
+import { DISABLED_OPACITY, PRESSED_OPACITY } from '@/src/theme/metrics';
 
 /** The props that every button accepts. */
 export type ButtonProps = Omit<PressableProps, 'children' | 'style'> & {
   style?: StyleProp<ViewStyle>;
 };
 
-type Props = ButtonProps & { accessibilityLabel: string; children: ReactNode };
+type Props = ButtonProps & { accessibilityLabel: string; children?: ReactNode };
 
 /** The base of every button: it has a role and a label, and dims when pressed or disabled. */
 export function AppPressable({ style, ...pressableProps }: Props): ReactNode {
@@ -32,6 +32,6 @@ export function AppPressable({ style, ...pressableProps }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pressed: { opacity: 0.6 },
+  pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: DISABLED_OPACITY },
 });

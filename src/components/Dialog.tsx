@@ -66,7 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
   dialog: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 320,
+    maxWidth: 304,
     borderRadius: RADII.dialog,
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.separator,

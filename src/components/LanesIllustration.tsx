@@ -23,7 +23,7 @@ function getBeatPeak(index: number): number {
 
 const LANES = [
   { color: LANE_COLOURS[1], getPeak: getVocalPeak },
-  { color: LANE_COLOURS[0], getPeak: (index: number) => 0.85 * getVocalPeak(index + 41) },
+  { color: LANE_COLOURS[0], getPeak: (index: number) => getVocalPeak(index + 41) },
   { color: BEAT_COLOUR, getPeak: getBeatPeak },
 ];
 

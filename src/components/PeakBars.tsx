@@ -2,14 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { normalizePeaks } from '@/src/domain/ideaWaveform';
 import { SIZES } from '@/src/theme/metrics';
 
-import { buildWaveformPath } from './waveformPath';
+import { buildWaveformPath, resamplePeaks } from './waveformPath';
 
 const BAR_PITCH = SIZES.waveformBar + SIZES.waveformGap;
 
 type Props = {
-  /** From 0 to 1. They are resampled to the number of bars that fit. */
+  /** Linear peaks. They are resampled to the number of bars that fit, and scaled to `height`. */
   peaks: readonly number[];
   height: number;
   tintColor: string;
@@ -26,7 +27,7 @@ export function PeakBars({ peaks, height, tintColor }: Props): ReactNode {
     >
       <Svg width="100%" height={height}>
         <Path
-          d={buildWaveformPath(peaks, layout)}
+          d={buildWaveformPath(normalizePeaks(resamplePeaks(peaks, barCount)), layout)}
           stroke={tintColor}
           strokeWidth={SIZES.waveformBar}
           strokeLinecap="round"

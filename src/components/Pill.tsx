@@ -11,7 +11,7 @@ type Props = ButtonProps & {
   /** Also the accessibility label, unless `accessibilityLabel` is given. */
   label: string;
   isSelected?: boolean;
-  /** Takes an equal share of its row instead of the width of its label. */
+  /** Grows to fill the free space of its row. */
   isStretched?: boolean;
 };
 
@@ -49,7 +49,7 @@ export function Pill({
 
 const useStyles = createThemedStyles((colors) => ({
   target: { justifyContent: 'center', minWidth: SIZES.touchTarget, height: SIZES.touchTarget },
-  stretchedTarget: { flex: 1 },
+  stretchedTarget: { flexGrow: 1, flexShrink: 1 },
   pill: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -58,7 +58,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.control,
   },
-  stretchedPill: { paddingHorizontal: 0 },
+  stretchedPill: { paddingHorizontal: 4 },
   selected: { backgroundColor: colors.accentFill },
   label: { fontSize: 14, fontWeight: '500' },
   selectedLabel: { fontWeight: '700' },

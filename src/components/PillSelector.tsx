@@ -3,6 +3,9 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Pill } from './Pill';
 
+/** With more options than this, pills of equal width are too narrow for the longest label. */
+const MAX_EQUAL_WIDTH_COUNT = 4;
+
 export type SelectorProps<Value> = {
   accessibilityLabel: string;
   options: readonly { value: Value; label: string }[];
@@ -33,6 +36,7 @@ export function PillSelector<Value>({
           label={option.label}
           isSelected={option.value === value}
           isStretched
+          style={options.length <= MAX_EQUAL_WIDTH_COUNT && styles.equalWidth}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -40,4 +44,7 @@ export function PillSelector<Value>({
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 6 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 6 },
+  equalWidth: { flexBasis: 0 },
+});

@@ -36,7 +36,9 @@ export function RecordDisc({
       ]}
       {...buttonProps}
     >
-      {hasRing && <View style={[styles.ring, { borderRadius }]} />}
+      {hasRing && (
+        <View style={[styles.ring, glyph === 'rec' && styles.textRing, { borderRadius }]} />
+      )}
       {glyph === 'plus' && <Icon icon={PLUS_ICON} size={28} color="onFill" />}
       {glyph === 'rec' && (
         <AppText variant="label" color="onFill" allowFontScaling={false} style={styles.rec}>
@@ -52,6 +54,7 @@ const useStyles = createThemedStyles((colors) => ({
   disc: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.record },
   raised: { boxShadow: SHADOWS.floating },
   ring: { position: 'absolute', inset: 7, borderWidth: 4, borderColor: colors.onFill },
+  textRing: { backgroundColor: colors.recordFill },
   rec: { fontWeight: '800' },
   dot: { width: 16, height: 16, borderRadius: 8, backgroundColor: colors.onFill },
   stop: { width: 18, height: 18, borderRadius: 4, backgroundColor: colors.onFill },

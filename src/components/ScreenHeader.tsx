@@ -1,30 +1,54 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SCREEN_MARGIN, SIZES } from '@/src/theme/metrics';
+import { PRESSED_OPACITY, SCREEN_MARGIN, SIZES } from '@/src/theme/metrics';
 
+import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 
 type Props = {
   title: string;
   subtitle?: string;
+  /** Makes the title and the subtitle a button. */
+  titleAction?: { accessibilityLabel: string; disabled?: boolean; onPress: () => void };
   /** `leading` and `trailing` each have room for two small round buttons. */
   leading?: ReactNode;
   trailing?: ReactNode;
 };
 
-export function ScreenHeader({ title, subtitle, leading, trailing }: Props): ReactNode {
+export function ScreenHeader({
+  title,
+  subtitle,
+  titleAction,
+  leading,
+  trailing,
+}: Props): ReactNode {
+  const [isPressed, setIsPressed] = useState(false);
+  const isActionEnabled = titleAction !== undefined && !titleAction.disabled;
   return (
     <View style={styles.header}>
       <View style={styles.side}>{leading}</View>
-      <View style={styles.titles}>
+      <View style={[styles.titles, isPressed && styles.pressed]}>
         <AppText accessibilityRole="header" variant="headline" isCompact style={styles.text}>
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="caption" color="secondaryText" isCompact style={styles.text}>
+          <AppText
+            variant="caption"
+            color={isActionEnabled ? 'accent' : 'secondaryText'}
+            isCompact
+            style={styles.text}
+          >
             {subtitle}
           </AppText>
+        )}
+        {titleAction && (
+          <AppPressable
+            {...titleAction}
+            onPressIn={() => setIsPressed(true)}
+            onPressOut={() => setIsPressed(false)}
+            style={StyleSheet.absoluteFill}
+          />
         )}
       </View>
       <View style={[styles.side, styles.trailing]}>{trailing}</View>
@@ -42,6 +66,7 @@ const styles = StyleSheet.create({
   },
   side: { flexDirection: 'row', alignItems: 'center', minWidth: 2 * SIZES.touchTarget },
   trailing: { justifyContent: 'flex-end' },
-  titles: { flex: 1 },
+  titles: { flex: 1, justifyContent: 'center', minHeight: SIZES.touchTarget },
+  pressed: { opacity: PRESSED_OPACITY },
   text: { textAlign: 'center' },
 });

@@ -1,18 +1,27 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { useTheme } from '@/src/theme/useTheme';
+import { TRANSITION_TIMING } from '@/src/hooks/useEntranceProgress';
+import { SHADOWS } from '@/src/theme/metrics';
+import { createThemedStyles } from '@/src/theme/useTheme';
 
 import { Row, type RowProps } from './Row';
+
+const THUMB_TRAVEL = 20;
 
 type Props = Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'accessory' | 'disabled'> & {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 };
 
-/** The whole row is the control, so the switch in it only shows the state. */
+/** The whole row is the control, so the switch in it is a drawing of the state. */
 export function SwitchRow({ isOn, onChange, accessory, ...rowProps }: Props): ReactNode {
-  const { colors } = useTheme();
+  const styles = useStyles();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, TRANSITION_TIMING) }],
+  }));
+
   return (
     <Row
       {...rowProps}
@@ -22,12 +31,8 @@ export function SwitchRow({ isOn, onChange, accessory, ...rowProps }: Props): Re
       accessory={
         <>
           {accessory}
-          <View aria-hidden style={styles.indicator}>
-            <Switch
-              value={isOn}
-              thumbColor={colors.onFill}
-              trackColor={{ false: colors.track, true: colors.success }}
-            />
+          <View style={[styles.track, isOn && styles.activeTrack]}>
+            <Animated.View style={[styles.thumb, thumbStyle]} />
           </View>
         </>
       }
@@ -35,4 +40,19 @@ export function SwitchRow({ isOn, onChange, accessory, ...rowProps }: Props): Re
   );
 }
 
-const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });
+const useStyles = createThemedStyles((colors) => ({
+  track: {
+    padding: 2,
+    paddingRight: 2 + THUMB_TRAVEL,
+    borderRadius: 16,
+    backgroundColor: colors.track,
+  },
+  activeTrack: { backgroundColor: colors.success },
+  thumb: {
+    width: 27,
+    height: 27,
+    borderRadius: 14,
+    backgroundColor: colors.onFill,
+    boxShadow: SHADOWS.control,
+  },
+}));

@@ -27,6 +27,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 12,
     borderRadius: RADII.pill,
     backgroundColor: colors.fill,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     color: colors.text,
     fontSize: TYPOGRAPHY.body.fontSize,
   },

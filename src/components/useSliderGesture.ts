@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -34,11 +34,12 @@ export function useSliderGesture(
 ): SliderGesture {
   const { haptics } = useRuntime().services;
   const displayedValue = useSharedValue(value);
-  const dragStartValue = useSharedValue<number | null>(null);
+  const dragStartValue = useSharedValue(value);
+  const [isDragging, setIsDragging] = useState(false);
 
   useEffect(() => {
-    if (dragStartValue.get() === null) displayedValue.set(value);
-  }, [value, displayedValue, dragStartValue]);
+    if (!isDragging) displayedValue.set(value);
+  }, [value, displayedValue, isDragging]);
 
   const reportChange = (nextValue: number): void => {
     if (nextValue === range.detentValue) haptics.playSelection();
@@ -51,24 +52,29 @@ export function useSliderGesture(
     onCommit(nextValue);
   };
 
+  const finishDrag = (finalValue: number): void => {
+    onCommit(finalValue);
+    setIsDragging(false);
+  };
+
   // A drag is relative to the value at its start, so touching the track never makes a level jump.
   const drag = Gesture.Pan()
     .withTestId(`${accessibilityLabel} drag`)
     .enabled(!disabled)
     .activeOffsetX([-4, 4])
     .failOffsetY([-12, 12])
-    .onStart(() => dragStartValue.set(displayedValue.get()))
+    .onStart(() => {
+      dragStartValue.set(displayedValue.get());
+      scheduleOnRN(setIsDragging, true);
+    })
     .onUpdate(({ translationX }) => {
-      const startValue = dragStartValue.get() ?? value;
+      const startValue = dragStartValue.get();
       const nextValue = getDraggedValue(range, startValue, translationX, trackWidth.get());
       if (nextValue === displayedValue.get()) return;
       displayedValue.set(nextValue);
       scheduleOnRN(reportChange, nextValue);
     })
-    .onEnd(() => {
-      dragStartValue.set(null);
-      scheduleOnRN(onCommit, displayedValue.get());
-    });
+    .onEnd(() => scheduleOnRN(finishDrag, displayedValue.get()));
 
   const doubleTap = Gesture.Tap()
     .withTestId(`${accessibilityLabel} reset`)

@@ -1,6 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
-import { isSameYear } from 'date-fns/isSameYear';
 
 import { TIME_EPSILON_SEC } from '@/common/limits';
 
@@ -28,12 +27,12 @@ export function formatTimecode(timeSec: number): string {
   return `${minutes}:${seconds}.${padTwoDigits(hundredths % 100)}`;
 }
 
-/** "Today", "Tue" within the last week, "3 Jan" within this year, otherwise "28 Dec 2025". */
+/** "Today", "Tue" within the last week, "3 Jan" within the last year, otherwise "Dec 2025". */
 export function formatRelativeDate(date: Date, now: Date = new Date()): string {
   const ageDays = differenceInCalendarDays(now, date);
   if (ageDays === 0) return 'Today';
   if (ageDays > 0 && ageDays < 7) return format(date, 'EEE');
-  return format(date, isSameYear(date, now) ? 'd MMM' : 'd MMM yyyy');
+  return format(date, ageDays < 365 ? 'd MMM' : 'MMM yyyy');
 }
 
 /** "92" or "92.5": at most two decimals, without the unit. */

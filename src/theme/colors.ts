@@ -24,6 +24,8 @@ export const DARK_COLORS = {
   /** Text and icons on `accentFill`, `record` and covers. */
   onFill: '#FFFFFF',
   record: '#FF453A',
+  /** The record colour under `onFill` text. */
+  recordFill: '#E3291F',
   destructive: '#FF453A',
   destructiveFill: '#D70015',
   warning: '#FF9F0A',
@@ -54,6 +56,7 @@ export const LIGHT_COLORS: Colors = {
   accentOnTint: '#0059C2',
   onFill: '#FFFFFF',
   record: '#FF3B30',
+  recordFill: '#E3291F',
   destructive: '#D70015',
   destructiveFill: '#D70015',
   warning: '#B25000',

@@ -21,6 +21,7 @@ export const SIZES = {
 
 export const MOTION_DURATION_MS = 200;
 
+export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.35;
 
 export const SHADOWS = {

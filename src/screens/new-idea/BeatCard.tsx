@@ -10,17 +10,16 @@ import { Card } from '@/src/components/Card';
 import { Icon } from '@/src/components/Icon';
 import { ICONS } from '@/src/components/icons';
 import { ImportProgress } from '@/src/components/ImportProgress';
-import { PeakBars } from '@/src/components/PeakBars';
 import { RoundButton } from '@/src/components/RoundButton';
 import { formatDuration } from '@/src/domain/formatting';
-import { normalizePeaks } from '@/src/domain/ideaWaveform';
 import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import type { ImportState, StagedAudio } from '@/src/state/importStore';
 import { SCREEN_MARGIN, SIZES } from '@/src/theme/metrics';
-import { createThemedStyles, useTheme } from '@/src/theme/useTheme';
+import { createThemedStyles } from '@/src/theme/useTheme';
 
 import { AuditionButton } from './AuditionButton';
+import { BeatWaveform } from './BeatWaveform';
 
 type Props = { onChoose: () => void };
 type PickedBeatProps = { state: Extract<ImportState, { status: 'importing' | 'ready' }> };
@@ -33,7 +32,6 @@ function describeBeat({ audioFile, detectedBpm }: StagedAudio): string {
 function PickedBeat({ state }: PickedBeatProps): ReactNode {
   const runtime = useRuntime();
   const styles = useStyles();
-  const { colors } = useTheme();
   const waveformHeight = useIsShortWindow() ? 32 : 44;
   const isReady = state.status === 'ready';
 
@@ -46,7 +44,7 @@ function PickedBeat({ state }: PickedBeatProps): ReactNode {
             {state.file.name}
           </AppText>
           <AppText variant="caption" color="secondaryText">
-            {isReady ? describeBeat(state.staged) : 'You can listen already'}
+            {isReady ? describeBeat(state.staged) : 'Listen while it imports'}
           </AppText>
         </View>
         <RoundButton
@@ -60,11 +58,7 @@ function PickedBeat({ state }: PickedBeatProps): ReactNode {
       </View>
       <View style={[styles.waveform, { minHeight: waveformHeight }]}>
         {isReady ? (
-          <PeakBars
-            peaks={normalizePeaks(state.staged.audioFile.peaks)}
-            height={waveformHeight}
-            tintColor={colors.accent}
-          />
+          <BeatWaveform staged={state.staged} height={waveformHeight} />
         ) : (
           <ImportProgress progress={state.progress} />
         )}

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -28,6 +28,7 @@ import { HeadphonesHint } from './HeadphonesHint';
 export function NewIdeaScreen(): ReactNode {
   const runtime = useRuntime();
   const { deviceStore, importStore, settingsStore } = runtime;
+  const navigation = useNavigation();
   const goBack = useGoBack();
   const runAction = useExclusiveAction();
   const isShortWindow = useIsShortWindow();
@@ -41,7 +42,9 @@ export function NewIdeaScreen(): ReactNode {
 
   async function chooseBeat(): Promise<void> {
     const staged = await pickAndImportAudio(runtime);
-    if (staged?.detectedBpm) setBpmText(formatBpmValue(staged.detectedBpm));
+    // The picker can still be copying a file when the user leaves.
+    if (staged && !navigation.isFocused()) discardImport(runtime);
+    else if (staged?.detectedBpm) setBpmText(formatBpmValue(staged.detectedBpm));
   }
 
   async function recordIdea(): Promise<void> {
@@ -78,16 +81,16 @@ export function NewIdeaScreen(): ReactNode {
             <CountInSelector value={countInBars} onChange={setCountInBars} />
           </Card>
         </ScrollView>
-        <View style={styles.footer}>
-          <HeadphonesHint />
-          <RecordDisc
-            accessibilityLabel="REC"
-            glyph="rec"
-            disabled={bpm === null || isImporting || isDenied}
-            onPress={() => runAction(recordIdea)}
-          />
-        </View>
       </KeyboardAvoidingView>
+      <View style={styles.footer}>
+        <HeadphonesHint />
+        <RecordDisc
+          accessibilityLabel="REC"
+          glyph="rec"
+          disabled={bpm === null || isImporting || isDenied}
+          onPress={() => runAction(recordIdea)}
+        />
+      </View>
     </Screen>
   );
 }

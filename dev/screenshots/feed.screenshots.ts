@@ -1,0 +1,44 @@
+import { pickStalledFile, pickTextFile } from './beatFile';
+import { test } from './support/fixtures';
+
+test('empty', async ({ openScenario, captureState }) => {
+  await openScenario('new-install');
+  await captureState('empty');
+});
+
+test('grid', async ({ page, openScenario, captureState }) => {
+  await openScenario('demo');
+  await captureState('grid');
+  await page.mouse.move(180, 300);
+  await page.mouse.wheel(0, 1000);
+  await captureState('grid-end');
+});
+
+test('damaged library', async ({ openScenario, captureState }) => {
+  await openScenario('damaged-library');
+  await captureState('damaged-library');
+});
+
+test('microphone denied', async ({ openScenario, captureState }) => {
+  await openScenario('microphone-denied');
+  await captureState('microphone-denied');
+});
+
+test('importing', async ({ page, openScenario, captureState }) => {
+  await openScenario('demo');
+  await pickStalledFile(page.getByRole('button', { name: 'Import audio' }));
+  await page.getByRole('progressbar', { name: 'Import progress' }).waitFor();
+  await captureState('importing');
+});
+
+test('import failed', async ({ page, openScenario, captureState }) => {
+  await openScenario('demo');
+  await pickTextFile(page.getByRole('button', { name: 'Import audio' }));
+  await page.getByText('Import failed').waitFor();
+  await captureState('import-failed');
+});
+
+test('unknown route', async ({ openScenario, captureState }) => {
+  await openScenario('new-install', '/unknown');
+  await captureState('unknown-route');
+});
