@@ -30,6 +30,7 @@ const config: ExpoConfig = {
     // Expo's template and libraries declare these for features that the app does not use.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.VIBRATE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -58,6 +59,25 @@ const config: ExpoConfig = {
         ],
       },
     ],
+    [
+      'expo-image-picker',
+      // `microphonePermission: false` would remove the microphone from the whole app.
+      {
+        cameraPermission: "Sixteens uses the camera to take a photo for an idea's cover.",
+        photosPermission: "Sixteens uses the photo you choose as an idea's cover.",
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Sixteens tags new ideas with the place and the weather.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    './plugins/withoutPushEntitlement',
     [
       'expo-splash-screen',
       {

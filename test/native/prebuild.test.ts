@@ -21,7 +21,7 @@ function readProjectFile(relativePath: string) {
 
 // Prebuild writes into the project and edits its package.json, so it runs on a copy.
 beforeAll(() => {
-  for (const name of ['app.config.ts', 'package.json', 'assets']) {
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins']) {
     fs.cpSync(path.join(ROOT_DIRECTORY, name), path.join(projectDirectory, name), {
       recursive: true,
     });
@@ -55,11 +55,16 @@ describe('Android project', () => {
 
   it('has only the permissions that the app needs', async () => {
     expect(await readMergedPermissions()).toEqual([
+      'android.permission.ACCESS_COARSE_LOCATION',
+      'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.ACCESS_NETWORK_STATE',
+      'android.permission.CAMERA',
       'android.permission.FOREGROUND_SERVICE',
       'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
       'android.permission.FOREGROUND_SERVICE_MICROPHONE',
       'android.permission.INTERNET',
       'android.permission.MODIFY_AUDIO_SETTINGS',
+      'android.permission.POST_NOTIFICATIONS',
       'android.permission.RECORD_AUDIO',
     ]);
   });
@@ -120,6 +125,10 @@ describe('iOS project', () => {
     );
 
     expect(Object.fromEntries(entries)).toEqual({
+      NSCameraUsageDescription: "Sixteens uses the camera to take a photo for an idea's cover.",
+      NSPhotoLibraryUsageDescription: "Sixteens uses the photo you choose as an idea's cover.",
+      NSLocationWhenInUseUsageDescription:
+        'Sixteens tags new ideas with the place and the weather.',
       NSMicrophoneUsageDescription: 'Sixteens uses the microphone to record your vocals.',
       // expo-dev-client removes this one from release builds.
       NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
