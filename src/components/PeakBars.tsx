@@ -10,15 +10,18 @@ import { buildWaveformPath, resamplePeaks } from './waveformPath';
 const BAR_PITCH = SIZES.waveformBar + SIZES.waveformGap;
 
 type Props = {
-  /** Linear peaks. They are resampled to the number of bars that fit, and scaled to `height`. */
+  /** From 0 to 1. They are resampled to the number of bars that fit. */
   peaks: readonly number[];
   height: number;
   tintColor: string;
+  /** Scales the bars so that the highest fills `height`. */
+  shouldNormalize?: boolean;
 };
 
 /** A static waveform that fills the width of its parent. */
-export function PeakBars({ peaks, height, tintColor }: Props): ReactNode {
+export function PeakBars({ peaks, height, tintColor, shouldNormalize = false }: Props): ReactNode {
   const [barCount, setBarCount] = useState(0);
+  const barPeaks = shouldNormalize ? normalizePeaks(resamplePeaks(peaks, barCount)) : peaks;
   const layout = { width: barCount * BAR_PITCH, height, barWidth: SIZES.waveformBar, barCount };
   return (
     <View
@@ -27,7 +30,7 @@ export function PeakBars({ peaks, height, tintColor }: Props): ReactNode {
     >
       <Svg width="100%" height={height}>
         <Path
-          d={buildWaveformPath(normalizePeaks(resamplePeaks(peaks, barCount)), layout)}
+          d={buildWaveformPath(barPeaks, layout)}
           stroke={tintColor}
           strokeWidth={SIZES.waveformBar}
           strokeLinecap="round"

@@ -19,5 +19,5 @@ export function BeatWaveform({ staged, height }: Props): ReactNode {
     const detailedPeaks = loadPeaks(services, staged.directory, staged.audioFile);
     return createOverviewPeaks(detailedPeaks, PEAK_COUNT);
   }, [services, staged]);
-  return <PeakBars peaks={peaks} height={height} tintColor={colors.accent} />;
+  return <PeakBars peaks={peaks} height={height} tintColor={colors.accent} shouldNormalize />;
 }
