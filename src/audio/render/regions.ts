@@ -42,15 +42,19 @@ export function createClipRegions(clip: Clip, audioFile: AudioFile): Region[] {
   if (clip.fadeInSec > 0) fades.push(createFadeIn(startFrame, getFadeFrames(clip.fadeInSec)));
   if (clip.fadeOutSec > 0) fades.push(createFadeOut(endFrame, getFadeFrames(clip.fadeOutSec)));
 
-  return Array.from({ length: clip.loopCount }, (_, index) => ({
-    startFrame: startFrame + index * periodFrames,
-    endFrame: startFrame + (index + 1) * periodFrames,
-    audioFile,
-    sourceFrame: clip.reversed ? outFrame : inFrame,
-    isReversed: clip.reversed,
-    gain: toLinearGain(clip.gainDb),
-    fades,
-  }));
+  const regions: Region[] = [];
+  for (let frame = startFrame; frame < endFrame; frame += periodFrames) {
+    regions.push({
+      startFrame: frame,
+      endFrame: frame + periodFrames,
+      audioFile,
+      sourceFrame: clip.reversed ? outFrame : inFrame,
+      isReversed: clip.reversed,
+      gain: toLinearGain(clip.gainDb),
+      fades: [...fades],
+    });
+  }
+  return regions;
 }
 
 function hasFadeAt(region: Region, edgeFrame: number): boolean {
@@ -76,25 +80,24 @@ function needsEdgeFade(region: Region, edgeFrame: number): boolean {
   return isCut && !hasFadeAt(region, edgeFrame);
 }
 
-function addEdgeFades(region: Region): Region {
-  const { startFrame, endFrame } = region;
-  const fades = [...region.fades];
+function addEdgeFades(region: Region): void {
+  const { startFrame, endFrame, fades } = region;
   if (needsEdgeFade(region, startFrame)) fades.push(createFadeIn(startFrame, EDGE_FADE_FRAMES));
   if (needsEdgeFade(region, endFrame)) fades.push(createFadeOut(endFrame, EDGE_FADE_FRAMES));
-  return { ...region, fades };
 }
 
-/** Sorts one lane's regions, joins the parts of a split, and fades the edges that remain. */
+/** Sorts one lane's regions, joins split parts, and fades the other edges. Mutates `regions`. */
 export function joinRegions(regions: Region[]): Region[] {
   const joined: Region[] = [];
-  for (const region of [...regions].sort((a, b) => a.startFrame - b.startFrame)) {
+  for (const region of regions.sort((a, b) => a.startFrame - b.startFrame)) {
     const previous = joined.at(-1);
     if (previous && isContinuation(previous, region)) {
-      const fades = [...previous.fades, ...region.fades];
-      joined[joined.length - 1] = { ...previous, endFrame: region.endFrame, fades };
+      previous.endFrame = region.endFrame;
+      previous.fades.push(...region.fades);
     } else {
       joined.push(region);
     }
   }
-  return joined.map(addEdgeFades);
+  joined.forEach(addEdgeFades);
+  return joined;
 }

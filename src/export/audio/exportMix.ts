@@ -10,7 +10,7 @@ import { writeMasteredMix } from './writeMasteredMix';
 
 export const WAV_CEILING_DBTP = -1;
 /** AAC encoding raises true peaks, so its input is limited lower. */
-export const AAC_CEILING_DBTP = -2;
+export const AAC_CEILING_DBTP = -2.5;
 
 export type MixRequest = MixSource & {
   /** In an existing directory. */

@@ -2,12 +2,11 @@ import { getMixEndFrame, getTailFrames } from '@/src/audio/render/mixEnd';
 import { toLinearGain } from '@/src/domain/units';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 
-import { renderRange, type MixSource } from './renderRange';
+import { EXPORT_BLOCK_FRAMES, renderRange, type MixSource } from './renderRange';
 
 const TAIL_THRESHOLD_DB = -70;
 /** The tail of the loudest possible lane is under the threshold after this much decay. */
 const MAX_DECAY_DB = 100;
-const WINDOW_FRAMES = 2048;
 
 /** Returns the frame count of an export that applies `gainDb` to the mix. */
 export type MixLengthGetter = (gainDb: number) => number;
@@ -30,24 +29,17 @@ export async function measureMixLength(
     ceilingDb: Infinity,
   };
 
-  const windows: { endFrame: number; peak: number }[] = [];
-  await renderRange(services, reverbSource, range, { signal }, (block, startFrame) => {
-    for (const samples of [block.left, block.right]) {
-      for (let offset = 0; offset < samples.length; offset += WINDOW_FRAMES) {
-        const peak = services.audioDsp.measurePeak(
-          samples.subarray(offset, offset + WINDOW_FRAMES),
-        );
-        windows.push({ endFrame: startFrame + offset + WINDOW_FRAMES, peak });
-      }
-    }
-  });
+  const blocks: { startFrame: number; peak: number }[] = [];
+  await renderRange(services, reverbSource, range, { signal }, (block, startFrame) =>
+    blocks.push({ startFrame, peak: block.masterPeak }),
+  );
 
   return (gainDb) => {
     const threshold = toLinearGain(TAIL_THRESHOLD_DB - gainDb);
-    // The export ends with one window that is under the threshold.
-    const endFrames = windows
-      .filter((window) => window.peak >= threshold)
-      .map((window) => window.endFrame + WINDOW_FRAMES);
+    // The export ends with one whole block that is under the threshold.
+    const endFrames = blocks
+      .filter((block) => block.peak >= threshold)
+      .map((block) => block.startFrame + 2 * EXPORT_BLOCK_FRAMES);
     return Math.max(getMixEndFrame(idea, 0), ...endFrames);
   };
 }

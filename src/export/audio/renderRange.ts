@@ -4,6 +4,9 @@ import { MixRenderer, type RenderedBlock } from '@/src/audio/render/MixRenderer'
 import { forEachBlock, type TaskControl } from '@/src/domain/blockTask';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 
+/** Small enough for the PCM of 16 lanes to stay in the processor's cache. */
+export const EXPORT_BLOCK_FRAMES = 4096;
+
 /** An idea and the directory of its audio files. */
 export type MixSource = { idea: Idea; directory: string };
 
@@ -18,9 +21,12 @@ export async function renderRange(
   const path = { startFrame, loop: null };
   const renderer = new MixRenderer(services, { directory, path, ceilingDb, getIdea: () => idea });
   try {
-    await forEachBlock(endFrame - startFrame, control, (blockStart, blockEnd) =>
-      onBlock(renderer.renderBlock(blockEnd - blockStart), startFrame + blockStart),
-    );
+    await forEachBlock(endFrame - startFrame, control, (blockStart, blockEnd) => {
+      for (let frame = blockStart; frame < blockEnd; frame += EXPORT_BLOCK_FRAMES) {
+        const frameCount = Math.min(EXPORT_BLOCK_FRAMES, blockEnd - frame);
+        onBlock(renderer.renderBlock(frameCount), startFrame + frame);
+      }
+    });
   } finally {
     renderer.dispose();
   }
