@@ -1,5 +1,6 @@
 import { yieldToEventLoop } from '@/src/domain/yieldToEventLoop';
 import type { Runtime } from '@/src/state/runtime';
+import { readFolders } from '@/src/storage/folderFile';
 
 const PAGE_IDEA_COUNT = 12;
 
@@ -30,6 +31,7 @@ export function loadIdeas(runtime: Runtime, ideaIds: readonly string[]): void {
 
 /** Loads the newest page before it first yields, and each further page in a task of its own. */
 export async function loadLibrary(runtime: Runtime): Promise<void> {
+  runtime.libraryStore.setState({ folders: readFolders(runtime.services.fileSystem) });
   const pendingIds = runtime.ideaRepository.listIdeaIds();
   loadIdeas(runtime, pendingIds.splice(0, PAGE_IDEA_COUNT));
   while (pendingIds.length > 0) {

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Idea } from '@/common/ideaSchema';
+import type { Folder, Idea } from '@/common/ideaSchema';
 
 export type UnreadableReason = 'invalid' | 'newerFormat';
 
@@ -9,6 +9,8 @@ export type LibraryState = {
   status: 'loading' | 'partial' | 'complete';
   /** The current value of every loaded idea by id, including the draft. */
   ideas: Readonly<Record<string, Idea>>;
+  /** In the order of creation. A `folderId` that matches none of them means no folder. */
+  folders: readonly Folder[];
   /** A new idea without content. It is not stored and not listed. */
   draftIdeaId: string | null;
   /** Ideas whose latest value is only in memory, because saving failed. */
@@ -24,10 +26,16 @@ export function createLibraryStore(): StoreApi<LibraryState> {
   return createStore<LibraryState>(() => ({
     status: 'loading',
     ideas: {},
+    folders: [],
     draftIdeaId: null,
     unsavedIdeaIds: [],
     recoveredIdeaIds: [],
     unreadableIdeas: {},
     missingAudioFileIds: {},
   }));
+}
+
+/** The loaded ideas that the feed lists: neither the draft nor those in Recently Deleted. */
+export function listActiveIdeas({ ideas, draftIdeaId }: LibraryState): Idea[] {
+  return Object.values(ideas).filter((idea) => idea.id !== draftIdeaId && idea.deletedAt === null);
 }

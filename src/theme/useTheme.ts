@@ -1,4 +1,7 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
+
+import type { Settings } from '@/src/domain/settings';
 
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
 
@@ -7,8 +10,13 @@ export type Theme = { isDark: boolean; colors: Colors };
 const DARK_THEME: Theme = { isDark: true, colors: DARK_COLORS };
 const LIGHT_THEME: Theme = { isDark: false, colors: LIGHT_COLORS };
 
+export const AppearanceContext = createContext<Settings['appearance']>('system');
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const appearance = useContext(AppearanceContext);
+  const systemScheme = useColorScheme();
+  const colorScheme = appearance === 'system' ? systemScheme : appearance;
+  return colorScheme === 'dark' ? DARK_THEME : LIGHT_THEME;
 }
 
 /** Builds a StyleSheet once for each theme, and returns the hook that selects the current one. */
