@@ -29,6 +29,7 @@ const config: ExpoConfig = {
     },
     // Expo's template and libraries declare these for features that the app does not use.
     blockedPermissions: [
+      'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',

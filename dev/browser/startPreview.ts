@@ -14,9 +14,11 @@ import type { Services } from '@/src/services/Services';
 import { BrowserAudioSession } from './audioSession';
 import { createBrowserFilePicker } from './filePicker';
 import { createBrowserFilePlayer } from './filePlayer';
+import { fixedGeolocation } from './geolocation';
 import { createBrowserKeyValueStore } from './keyValueStore';
 import { BrowserMicrophone, deniedMicrophone } from './microphone';
 import { loadPersistentFileSystem } from './persistentFileSystem';
+import { createBrowserPhotos } from './photos';
 import { openScenarioDatabase, type ScenarioDatabase } from './scenarioDatabase';
 import { createBrowserShareSheet } from './shareSheet';
 import { loadSystemFont } from './systemFont';
@@ -74,10 +76,13 @@ export async function startPreview(): Promise<Services> {
     filePicker: createBrowserFilePicker(fileSystem),
     filePlayer: createBrowserFilePlayer(fileSystem),
     fileSystem,
+    geolocation: fixedGeolocation,
     haptics: { playImpact() {}, playSelection() {} },
     keyValueStore: createBrowserKeyValueStore(database),
     microphone: isMicrophoneDenied ? deniedMicrophone : microphone,
+    photos: createBrowserPhotos(fileSystem),
     shareSheet: createBrowserShareSheet(fileSystem),
+    systemAppearance: { setColorScheme() {} },
     systemSettings: {
       openAppSettings: async () => alert('On a phone, this opens the settings for Sixteens.'),
     },

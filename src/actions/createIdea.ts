@@ -3,6 +3,7 @@ import { createEmptyIdea } from '@/src/domain/idea';
 import { createUniqueName, formatIdeaName } from '@/src/domain/naming';
 import type { Runtime } from '@/src/state/runtime';
 
+import { tagIdeaWithPlace } from './placeTagging';
 import { setIdeaInMemory } from './updateIdea';
 
 /** Returns an empty, automatically named idea that is not in the library yet. */
@@ -30,6 +31,7 @@ export function createDraftIdea(runtime: Runtime, bpm: number): string {
   const idea = buildNewIdea(runtime, bpm);
   runtime.libraryStore.setState({ draftIdeaId: idea.id });
   setIdeaInMemory(runtime, idea);
+  void tagIdeaWithPlace(runtime, idea.id);
   return idea.id;
 }
 

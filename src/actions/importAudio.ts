@@ -11,6 +11,7 @@ import { getIdeaDirectory } from '@/src/storage/paths';
 import { addStagedIdea, buildNewIdea } from './createIdea';
 import { editIdea, getOpenIdea } from './editIdea';
 import { reportError, showNotice } from './notices';
+import { tagIdeaWithPlace } from './placeTagging';
 import { getPlayheadSec } from './playback';
 
 /** Cancels the import, and removes its staged files and the picker's copy. */
@@ -100,6 +101,7 @@ export function createIdeaFromImport(runtime: Runtime, bpm?: number): string | n
     return null;
   }
   discardImport(runtime);
+  void tagIdeaWithPlace(runtime, idea.id);
   return idea.id;
 }
 

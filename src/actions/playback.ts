@@ -23,6 +23,11 @@ export function getLoopFrames({ loopRegion }: Pick<Idea, 'loopRegion'>): FrameRa
   return { startFrame: toFrames(loopRegion.startSec), endFrame: toFrames(loopRegion.endSec) };
 }
 
+/** The loop region is a tool of the editor. The feed plays an idea from start to end. */
+export function getActiveLoopFrames(runtime: Runtime, idea: Idea): FrameRange | null {
+  return runtime.editorStore.getState().ideaId === idea.id ? getLoopFrames(idea) : null;
+}
+
 /** The playhead, whether the transport runs or not. Negative during a count-in before 0:00. */
 export function getPlayheadSec(runtime: Runtime): number {
   const { positionSec, auditionedTakeId } = runtime.playbackStore.getState();
@@ -53,7 +58,7 @@ function createPlaybackRequest(
 ): PlaybackRequest {
   return {
     directory: getIdeaDirectory(runtime.services.fileSystem, getCurrentIdea().id),
-    path: { startFrame: toFrames(startSec), loop: getLoopFrames(getCurrentIdea()) },
+    path: { startFrame: toFrames(startSec), loop: getActiveLoopFrames(runtime, getCurrentIdea()) },
     outputLatencySec: getOutputLatencySec(refreshRoute(runtime)),
     isRecording: false,
     getIdea: getCurrentIdea,
@@ -77,7 +82,10 @@ export async function startPlayback(runtime: Runtime, ideaId: string): Promise<v
   if (isRecorderBusy(runtime)) return;
   pausePlayback(runtime);
   const idea = getIdea(runtime, ideaId);
-  const endFrame = Math.max(toFrames(getIdeaDurationSec(idea)), getLoopFrames(idea)?.endFrame ?? 0);
+  const endFrame = Math.max(
+    toFrames(getIdeaDurationSec(idea)),
+    getActiveLoopFrames(runtime, idea)?.endFrame ?? 0,
+  );
   const previous = runtime.playbackStore.getState();
   const canResume = previous.ideaId === ideaId && toFrames(previous.positionSec) < endFrame;
   const positionSec = canResume ? previous.positionSec : 0;

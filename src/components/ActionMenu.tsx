@@ -23,8 +23,8 @@ export function ActionMenu({ items, ...sheetProps }: Props): ReactNode {
 
   return (
     <Sheet {...sheetProps} contentStyle={styles.content}>
-      {items.map((item) => (
-        <Row key={item.title} {...item} onPress={() => selectItem(item)} />
+      {items.map((item, index) => (
+        <Row key={index} {...item} onPress={() => selectItem(item)} />
       ))}
     </Sheet>
   );

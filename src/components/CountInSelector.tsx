@@ -4,7 +4,7 @@ import type { CountInBars } from '@/src/domain/settings';
 
 import { PillSelector, type SelectorProps } from './PillSelector';
 
-const OPTIONS = [
+export const COUNT_IN_OPTIONS = [
   { value: 0, label: 'Off' },
   { value: 1, label: '1 bar' },
   { value: 2, label: '2 bars' },
@@ -13,5 +13,5 @@ const OPTIONS = [
 type Props = Pick<SelectorProps<CountInBars>, 'value' | 'onChange'>;
 
 export function CountInSelector(props: Props): ReactNode {
-  return <PillSelector accessibilityLabel="Count-in" options={OPTIONS} {...props} />;
+  return <PillSelector accessibilityLabel="Count-in" options={COUNT_IN_OPTIONS} {...props} />;
 }

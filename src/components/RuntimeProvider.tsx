@@ -6,6 +6,8 @@ import { RuntimeContext } from '@/src/hooks/useRuntime';
 import type { Services } from '@/src/services/Services';
 import { createRuntime } from '@/src/state/runtime';
 
+import { AppearanceProvider } from './AppearanceProvider';
+
 type Props = { services: Services; children: ReactNode };
 
 export function RuntimeProvider({ services, children }: Props): ReactNode {
@@ -20,5 +22,9 @@ export function RuntimeProvider({ services, children }: Props): ReactNode {
     return () => subscription.remove();
   }, [runtime]);
 
-  return <RuntimeContext value={runtime}>{children}</RuntimeContext>;
+  return (
+    <RuntimeContext value={runtime}>
+      <AppearanceProvider>{children}</AppearanceProvider>
+    </RuntimeContext>
+  );
 }

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 
 import type { Services } from '@/src/services/Services';
 
@@ -10,8 +10,10 @@ import { createDeviceAudioSession } from './audioSession';
 import { createDeviceFilePicker } from './filePicker';
 import { createDeviceFilePlayer } from './filePlayer';
 import { createDeviceFileSystem } from './fileSystem';
+import { createDeviceGeolocation } from './geolocation';
 import { createDeviceHaptics } from './haptics';
 import { createDeviceMicrophone } from './microphone';
+import { createDevicePhotos } from './photos';
 import { createDeviceShareSheet } from './shareSheet';
 import { createDeviceWakeLock } from './wakeLock';
 
@@ -26,10 +28,13 @@ export function createDeviceServices(): Services {
     filePicker: createDeviceFilePicker(),
     filePlayer: createDeviceFilePlayer(),
     fileSystem,
+    geolocation: createDeviceGeolocation(),
     haptics: createDeviceHaptics(),
     keyValueStore: AsyncStorage,
     microphone: createDeviceMicrophone(),
+    photos: createDevicePhotos(),
     shareSheet: createDeviceShareSheet(),
+    systemAppearance: Appearance,
     systemSettings: { openAppSettings: () => Linking.openSettings() },
     wakeLock: createDeviceWakeLock(),
   };

@@ -4,7 +4,11 @@ import { lyricsLanguageSchema } from '@/common/lyricsSchemas';
 
 /** A missing or invalid field gets its default, so stored settings always load. */
 export const settingsSchema = z.object({
+  appearance: z.enum(['system', 'light', 'dark']).catch('system'),
   defaultCountInBars: z.literal([0, 1, 2]).catch(1),
+  feedLayout: z.enum(['grid', 'list']).catch('grid'),
+  /** `undecided` is off, and makes the feed offer it. */
+  placeTagging: z.enum(['undecided', 'on', 'off']).catch('undecided'),
   rhymeLanguage: lyricsLanguageSchema.catch('en'),
 });
 

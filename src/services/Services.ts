@@ -5,10 +5,13 @@ import type { AudioSession } from './AudioSession';
 import type { FilePicker } from './FilePicker';
 import type { FilePlayer } from './FilePlayer';
 import type { FileSystem } from './FileSystem';
+import type { Geolocation } from './Geolocation';
 import type { Haptics } from './Haptics';
 import type { KeyValueStore } from './KeyValueStore';
 import type { Microphone } from './Microphone';
+import type { Photos } from './Photos';
 import type { ShareSheet } from './ShareSheet';
+import type { SystemAppearance } from './SystemAppearance';
 import type { SystemSettings } from './SystemSettings';
 import type { WakeLock } from './WakeLock';
 
@@ -21,10 +24,13 @@ export type Services = {
   filePicker: FilePicker;
   filePlayer: FilePlayer;
   fileSystem: FileSystem;
+  geolocation: Geolocation;
   haptics: Haptics;
   keyValueStore: KeyValueStore;
   microphone: Microphone;
+  photos: Photos;
   shareSheet: ShareSheet;
+  systemAppearance: SystemAppearance;
   systemSettings: SystemSettings;
   wakeLock: WakeLock;
 };

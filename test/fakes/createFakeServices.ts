@@ -3,10 +3,12 @@ import { createNodeAudioDsp } from '@/dev/dsp/nodeAudioDsp';
 import { MemoryFileSystem } from '@/dev/files/MemoryFileSystem';
 import type { Services } from '@/src/services/Services';
 
+import { createFakeGeolocation } from './createFakeGeolocation';
 import { FakeAudioOutput } from './FakeAudioOutput';
 import { FakeAudioSession } from './FakeAudioSession';
 import { FakeFilePicker } from './FakeFilePicker';
 import { FakeMicrophone } from './FakeMicrophone';
+import { FakePhotos } from './FakePhotos';
 import { FakeShareSheet } from './FakeShareSheet';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -37,10 +39,13 @@ export function createFakeServices({
       stop: jest.fn(),
     },
     fileSystem,
+    geolocation: createFakeGeolocation(),
     haptics: { playImpact: jest.fn(), playSelection: jest.fn() },
     keyValueStore,
     microphone: new FakeMicrophone(() => audioOutput.getCurrentTimeSec()),
+    photos: new FakePhotos(fileSystem),
     shareSheet: new FakeShareSheet(fileSystem),
+    systemAppearance: { setColorScheme: jest.fn() },
     systemSettings: { openAppSettings: jest.fn(async () => {}) },
     wakeLock: { acquire: jest.fn(), release: jest.fn() },
   } satisfies Services;

@@ -56,7 +56,6 @@ describe('Android project', () => {
   it('has only the permissions that the app needs', async () => {
     expect(await readMergedPermissions()).toEqual([
       'android.permission.ACCESS_COARSE_LOCATION',
-      'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.ACCESS_NETWORK_STATE',
       'android.permission.CAMERA',
       'android.permission.FOREGROUND_SERVICE',

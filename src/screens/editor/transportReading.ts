@@ -1,8 +1,7 @@
 import { shallow } from 'zustand/shallow';
 
 import { SAMPLE_RATE } from '@/common/limits';
-import { getOpenIdea } from '@/src/actions/editIdea';
-import { getLoopFrames, getPlayheadSec } from '@/src/actions/playback';
+import { getActiveLoopFrames, getPlayheadSec } from '@/src/actions/playback';
 import { getTimelineFrame, type PlaybackPath } from '@/src/audio/playbackPath';
 import { toFrames, toSeconds } from '@/src/domain/units';
 import type { Unsubscribe } from '@/src/services/AudioSession';
@@ -32,7 +31,9 @@ function readTransport(runtime: Runtime, previous: TransportReading | null): Tra
   const plan = runtime.recordingStore.getState().recorder?.plan;
   const isPunchIn = plan !== undefined && plan.endSec !== null && !plan.isLooping;
   const startFrame = toFrames(getPlayheadSec(runtime));
-  const loop = !plan || plan.isLooping ? getLoopFrames(getOpenIdea(runtime)) : null;
+  const { ideaId } = runtime.playbackStore.getState();
+  const idea = ideaId === null ? undefined : runtime.libraryStore.getState().ideas[ideaId];
+  const loop = idea && (!plan || plan.isLooping) ? getActiveLoopFrames(runtime, idea) : null;
   return {
     path: { startFrame, loop },
     timeMs: Date.now(),
