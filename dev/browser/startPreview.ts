@@ -73,6 +73,7 @@ export async function startPreview(): Promise<Services> {
     audioDsp,
     audioOutput: createWebAudioOutput(() => context),
     audioSession,
+    clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
     filePicker: createBrowserFilePicker(fileSystem),
     filePlayer: createBrowserFilePlayer(fileSystem),
     fileSystem,

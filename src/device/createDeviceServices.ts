@@ -7,6 +7,7 @@ import { createDeviceAudioDecoder } from './audioDecoder';
 import { createDeviceAudioDsp } from './audioDsp';
 import { createDeviceAudioOutput } from './audioOutput';
 import { createDeviceAudioSession } from './audioSession';
+import { createDeviceClipboard } from './clipboard';
 import { createDeviceFilePicker } from './filePicker';
 import { createDeviceFilePlayer } from './filePlayer';
 import { createDeviceFileSystem } from './fileSystem';
@@ -25,6 +26,7 @@ export function createDeviceServices(): Services {
     audioDsp: createDeviceAudioDsp(),
     audioOutput: createDeviceAudioOutput(),
     audioSession: createDeviceAudioSession(),
+    clipboard: createDeviceClipboard(),
     filePicker: createDeviceFilePicker(),
     filePlayer: createDeviceFilePlayer(),
     fileSystem,

@@ -21,6 +21,11 @@ export type EditorState = {
   isPunchInOn: boolean;
   /** Playback resumes when the scrub that paused it ends. */
   isPausedForScrub: boolean;
+  selectedLineId: string | null;
+  /** The lyric line that has the keyboard. */
+  focusedLineId: string | null;
+  /** Asks a lyric line to take the keyboard, with the caret at `offset`. */
+  caretRequest: { lineId: string; offset: number } | null;
   undoStack: readonly Idea[];
   redoStack: readonly Idea[];
   /** The idea before the gesture that is in progress. */
@@ -40,6 +45,9 @@ export function createEditorStore(): StoreApi<EditorState> {
     isSnapOn: true,
     isPunchInOn: false,
     isPausedForScrub: false,
+    selectedLineId: null,
+    focusedLineId: null,
+    caretRequest: null,
     undoStack: [],
     redoStack: [],
     gestureBase: null,

@@ -33,6 +33,7 @@ export function createFakeServices({
     audioDsp: createNodeAudioDsp(),
     audioOutput,
     audioSession: new FakeAudioSession(),
+    clipboard: { copyText: jest.fn(async (_text: string) => {}) },
     filePicker: new FakeFilePicker(fileSystem),
     filePlayer: {
       play: jest.fn(async (_uri: string, _onEnded: () => void) => {}),
