@@ -1,5 +1,7 @@
+import { mergeTests } from '@playwright/test';
+
 import { getSeededIdeaId } from '@/dev/scenarios/IdeaDescription';
-import { TimelinePage } from '@/test/e2e/support/TimelinePage';
+import { test as timelineTest } from '@/test/e2e/support/timelineFixtures';
 import { moveFingers, pinchFingers, pressAndHold } from '@/test/e2e/support/touchInput';
 
 import { test as screenshotTest } from './support/fixtures';
@@ -8,10 +10,7 @@ const FIRST_IDEA_PATH = `/idea/${getSeededIdeaId(0)}`;
 const HOOK_LANE_INDEX = 1;
 const HOOK_SEC = 12.6;
 
-const test = screenshotTest.extend<{ timeline: TimelinePage }>({
-  timeline: ({ page, devToolsSession }, provide) =>
-    provide(new TimelinePage(page, devToolsSession)),
-});
+const test = mergeTests(screenshotTest, timelineTest);
 
 test.describe('at the hook', () => {
   test.beforeEach(async ({ openScenario, timeline }) => {
@@ -32,8 +31,9 @@ test.describe('at the hook', () => {
     }
   });
 
-  test('long-press menu', async ({ devToolsSession, timeline, captureState }) => {
+  test('long-press menu', async ({ page, devToolsSession, timeline, captureState }) => {
     await pressAndHold(devToolsSession, await timeline.getLanePoint(HOOK_LANE_INDEX, HOOK_SEC));
+    await page.getByTestId('clip-menu').waitFor();
     await captureState('long-press-menu');
   });
 

@@ -1,11 +1,11 @@
 import type { RecordingProblem, RecordingProblemKind } from '@/src/state/recordingStore';
 
 const PROBLEM_TEXTS: Record<RecordingProblemKind, { title: string; advice: string }> = {
-  storageFull: { title: 'Your phone is out of space', advice: 'Free up some to record more.' },
+  storageFull: { title: 'Your phone is out of space', advice: 'Free up space to record more.' },
   writeFailed: { title: "The recording couldn't be written", advice: 'Try again.' },
   interrupted: {
     title: 'Recording was interrupted',
-    advice: 'A call or another app took over the audio.',
+    advice: 'A call or another app cut in.',
   },
   routeChanged: {
     title: 'Your audio output changed',

@@ -16,6 +16,7 @@ import { createThemedStyles } from '@/src/theme/useTheme';
 import { LaneList } from '../lanes/LaneList';
 import { LoopRegionEditor } from '../loop/LoopRegionEditor';
 import { BeatGrid } from './BeatGrid';
+import { CanvasGesturesContext } from './canvasGestures';
 import { CountInNumeral } from './CountInNumeral';
 import { NoClipsHint } from './NoClipsHint';
 import { PlayheadLine } from './PlayheadLine';
@@ -45,16 +46,23 @@ export function TimelineCanvas(): ReactNode {
   );
 
   const scrubGesture = useScrubGesture(viewport, durationSec, !isRecorderBusy);
-  const zoomGesture = useZoomGesture(viewport, setPointsPerSecond);
+  const isMultiTouch = useSharedValue(false);
+  const zoomGesture = useZoomGesture(viewport, setPointsPerSecond, isMultiTouch);
+  const gestures = useMemo(
+    () => ({ scrubGesture, zoomGesture, isMultiTouch }),
+    [scrubGesture, zoomGesture, isMultiTouch],
+  );
 
   return (
     <ViewportContext value={viewport}>
       <GestureDetector gesture={Gesture.Simultaneous(zoomGesture, scrubGesture)}>
         <View testID="timeline" collapsable={false} style={styles.canvas}>
           <BeatGrid />
-          <LoopRegionEditor scrubGesture={scrubGesture}>
-            <LaneList scrubGesture={scrubGesture} />
-          </LoopRegionEditor>
+          <CanvasGesturesContext value={gestures}>
+            <LoopRegionEditor>
+              <LaneList />
+            </LoopRegionEditor>
+          </CanvasGesturesContext>
           <PlayheadLine />
           {durationSec === 0 && !isRecorderBusy && <NoClipsHint />}
           <CountInNumeral />

@@ -9,6 +9,7 @@ import { useRuntime } from '@/src/hooks/useRuntime';
 import { usePlayhead } from '@/src/screens/editor/usePlayhead';
 import { SIZES } from '@/src/theme/metrics';
 
+import { useCanvasGestures } from './canvasGestures';
 import { getEdgeScrollVelocity } from './edgeScroll';
 import { toPositionSec, useViewport } from './viewport';
 
@@ -57,6 +58,7 @@ export function useRangeDrag(options: Options): RangeDrag {
   const runtime = useRuntime();
   const viewport = useViewport();
   const playhead = usePlayhead();
+  const { scrubGesture, zoomGesture, isMultiTouch } = useCanvasGestures();
   const [activeTarget, setActiveTarget] = useState<DragTarget | null>(null);
   const range = useSharedValue<TimeRange>({ startSec, endSec });
   const target = useSharedValue<DragTarget | null>(null);
@@ -79,6 +81,8 @@ export function useRangeDrag(options: Options): RangeDrag {
 
   const advanceDrag = (elapsedSec: number): void => {
     'worklet';
+    // A second finger makes the touch a pinch, which must not move anything.
+    if (isMultiTouch.get()) target.set(null);
     const currentTarget = target.get();
     const heldCentreSec = viewport.heldCentreSec.get();
     if (currentTarget === null || heldCentreSec === null) return;
@@ -113,6 +117,8 @@ export function useRangeDrag(options: Options): RangeDrag {
   const gesture = Gesture.Pan()
     .minDistance(ACTIVATION_DISTANCE)
     .maxPointers(1)
+    .blocksExternalGesture(scrubGesture)
+    .simultaneousWithExternalGesture(zoomGesture)
     .onTouchesDown(({ allTouches }, stateManager) => {
       if (findTargetAt(allTouches[0]!.x, allTouches[0]!.y) === null) stateManager.fail();
     })
@@ -122,6 +128,7 @@ export function useRangeDrag(options: Options): RangeDrag {
       offset.set({ x: 0, y: 0 });
     })
     .onStart(() => {
+      if (isMultiTouch.get()) return;
       originSec.set(toPositionSec(viewport, origin.get().x));
       viewport.heldCentreSec.set(viewport.centreSec.get());
       onStart?.();

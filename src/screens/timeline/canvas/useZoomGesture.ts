@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { Gesture, type PinchGesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { clampValue } from '@/src/domain/units';
@@ -14,6 +14,7 @@ const REDRAW_SCALE = 1.25;
 export function useZoomGesture(
   { livePointsPerSecond }: Viewport,
   setPointsPerSecond: (pointsPerSecond: number) => void,
+  isMultiTouch: SharedValue<boolean>,
 ): PinchGesture {
   const initialZoom = useSharedValue(0);
   const drawnZoom = useSharedValue(0);
@@ -22,6 +23,9 @@ export function useZoomGesture(
     () =>
       Gesture.Pinch()
         .withTestId('zoom')
+        .onTouchesDown(({ numberOfTouches }) => {
+          isMultiTouch.set(numberOfTouches > 1);
+        })
         .onStart(() => {
           initialZoom.set(livePointsPerSecond.get());
           drawnZoom.set(livePointsPerSecond.get());
@@ -37,6 +41,6 @@ export function useZoomGesture(
         .onEnd(() => {
           scheduleOnRN(setPointsPerSecond, livePointsPerSecond.get());
         }),
-    [drawnZoom, initialZoom, livePointsPerSecond, setPointsPerSecond],
+    [drawnZoom, initialZoom, isMultiTouch, livePointsPerSecond, setPointsPerSecond],
   );
 }

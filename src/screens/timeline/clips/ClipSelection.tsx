@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
@@ -23,12 +23,10 @@ type Props = {
   layouts: readonly LaneLayout[];
   scroll: LaneScroll;
   getPeaks: PeaksGetter;
-  scrubGesture: PanGesture;
 };
 
 /** Frames the selected clip and lets it be dragged. The idea changes only when it is dropped. */
-export function ClipSelection(props: Props): ReactNode {
-  const { clip, lane, layouts, scroll, getPeaks, scrubGesture } = props;
+export function ClipSelection({ clip, lane, layouts, scroll, getPeaks }: Props): ReactNode {
   const audioFile = useOpenIdea((idea) => getAudioFile(idea, clip.audioFileId));
   const isTrimming = useStore(useRuntime().editorStore, (state) => state.activeTool === 'trim');
   const laneIndex = lane.index;
@@ -56,9 +54,7 @@ export function ClipSelection(props: Props): ReactNode {
 
   return (
     <>
-      <GestureDetector
-        gesture={gesture.withTestId('clip-drag').blocksExternalGesture(scrubGesture)}
-      >
+      <GestureDetector gesture={gesture.withTestId('clip-drag')}>
         <View collapsable={false} style={[styles.row, layout]}>
           {isMoving && <MovedClipOrigin clip={clip} />}
         </View>

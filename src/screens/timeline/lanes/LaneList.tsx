@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
@@ -22,13 +22,16 @@ import { LaneMenu } from './LaneMenu';
 import { useLaneScroll } from './useLaneScroll';
 import { useLaneTapGesture, type SelectionKind } from './useLaneTapGesture';
 
-type Props = { scrubGesture: PanGesture };
+/** Keeps the release of a long press from clicking the menu that has opened under the finger. */
+function preventClick(event: GestureResponderEvent): void {
+  if (event.cancelable) event.preventDefault();
+}
 
 /**
  * Touches go to views that span the screen, which find the clip from the touch's position. The
  * clips' own views lie outside their parent's bounds, where Android delivers no touches.
  */
-export function LaneList({ scrubGesture }: Props): ReactNode {
+export function LaneList(): ReactNode {
   const styles = useStyles();
   const runtime = useRuntime();
   const windowHeight = useWindowDimensions().height;
@@ -54,7 +57,7 @@ export function LaneList({ scrubGesture }: Props): ReactNode {
     <>
       <Animated.ScrollView {...scrollViewProps} alwaysBounceVertical={false}>
         <GestureDetector gesture={tapGesture} touchAction="pan-y">
-          <View collapsable={false}>
+          <View collapsable={false} onTouchEnd={preventClick}>
             {lanes.map((lane) => (
               <View
                 key={lane.id}
@@ -76,7 +79,6 @@ export function LaneList({ scrubGesture }: Props): ReactNode {
                 layouts={layouts}
                 scroll={scroll}
                 getPeaks={getPeaks}
-                scrubGesture={scrubGesture}
               />
             )}
           </View>

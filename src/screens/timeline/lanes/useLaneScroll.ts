@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import {
   useAnimatedRef,
@@ -19,7 +20,7 @@ export type LaneScroll = {
   height: number;
 };
 
-/** Tracks the lanes' scroll view, and scrolls `selectedLayout` into view when either changes. */
+/** Tracks the lanes' scroll view, and scrolls `selectedLayout` into view when it changes. */
 export function useLaneScroll(selectedLayout: LaneLayout): {
   scroll: LaneScroll;
   scrollViewProps: AnimatedScrollViewProps;
@@ -31,10 +32,21 @@ export function useLaneScroll(selectedLayout: LaneLayout): {
 
   const selectedTop = selectedLayout.top;
   const selectedBottom = selectedTop + selectedLayout.height;
-  useEffect(() => {
-    const y = Math.min(selectedTop, Math.max(offsetY.get(), selectedBottom - height));
-    if (height > 0 && y !== offsetY.get()) ref.current?.scrollTo({ y });
-  }, [height, offsetY, ref, selectedBottom, selectedTop]);
+
+  function revealSelectedLane(viewHeight: number): void {
+    const y = Math.min(selectedTop, Math.max(offsetY.get(), selectedBottom - viewHeight));
+    if (viewHeight > 0 && y !== offsetY.get()) ref.current?.scrollTo({ y });
+  }
+
+  const handleSelectionChange = useEffectEvent(() => revealSelectedLane(height));
+  useEffect(() => handleSelectionChange(), [selectedTop, selectedBottom]);
+
+  /** A toolbar that opens must not cover the selected lane, unless that was scrolled away. */
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const wasInView = selectedBottom > offsetY.get() && selectedTop < offsetY.get() + height;
+    if (wasInView || height === 0) revealSelectedLane(layout.height);
+    setHeight(layout.height);
+  }
 
   return {
     scroll: useMemo(() => ({ ref, offsetY, height }), [ref, offsetY, height]),
@@ -42,7 +54,7 @@ export function useLaneScroll(selectedLayout: LaneLayout): {
       ref,
       onScroll,
       scrollEventThrottle: 16,
-      onLayout: (event) => setHeight(event.nativeEvent.layout.height),
+      onLayout: handleLayout,
     },
   };
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { setLoopRange } from '@/src/actions/editLoopRegion';
@@ -17,16 +17,16 @@ import { RangeView } from '../canvas/RangeView';
 import { useViewport } from '../canvas/viewport';
 import { useLoopRegionGesture } from './useLoopRegionGesture';
 
-type Props = { scrubGesture: PanGesture; children: ReactNode };
+type Props = { children: ReactNode };
 
 /** Puts the loop strip above the lanes, and marks the region's edges across them. */
-export function LoopRegionEditor({ scrubGesture, children }: Props): ReactNode {
+export function LoopRegionEditor({ children }: Props): ReactNode {
   const styles = useStyles();
   const runtime = useRuntime();
   const { snapStepSec } = useViewport();
   const loopRegion = useOpenIdea((idea) => idea.loopRegion);
   const isPunchInOn = useStore(runtime.editorStore, (state) => state.isPunchInOn);
-  const { gesture, range, isDragging } = useLoopRegionGesture(loopRegion, scrubGesture);
+  const { gesture, range, isDragging } = useLoopRegionGesture(loopRegion);
   const isLoopOn = loopRegion?.enabled ?? true;
 
   return (

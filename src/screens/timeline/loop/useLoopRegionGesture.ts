@@ -1,4 +1,4 @@
-import { Gesture, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -28,10 +28,7 @@ type LoopRegionGesture = {
 };
 
 /** Dragging moves an edge or the whole region, or draws a new region beside it. */
-export function useLoopRegionGesture(
-  loopRegion: TimeRange | null,
-  scrubGesture: PanGesture,
-): LoopRegionGesture {
+export function useLoopRegionGesture(loopRegion: TimeRange | null): LoopRegionGesture {
   const runtime = useRuntime();
   const viewport = useViewport();
   const isEnabled = !useIsRecorderBusy();
@@ -71,10 +68,7 @@ export function useLoopRegionGesture(
   });
 
   const handleTap = (positionSec: number): void => toggleLoopAt(runtime, positionSec);
-  const panGesture = drag.gesture
-    .withTestId('loop-drag')
-    .enabled(isEnabled)
-    .blocksExternalGesture(scrubGesture);
+  const panGesture = drag.gesture.withTestId('loop-drag').enabled(isEnabled);
   const tapGesture = Gesture.Tap()
     .withTestId('loop-tap')
     .enabled(isEnabled)
