@@ -55,3 +55,19 @@ export function retryFailedSaves(runtime: Runtime): void {
     saveIdea(runtime, getIdea(runtime, ideaId));
   }
 }
+
+/**
+ * Saves `syncState` and remote keys. That is not a new version of the idea, so `updatedAt` stays.
+ * Does nothing if the idea has been deleted for good.
+ */
+export function updateSyncFields(
+  runtime: Runtime,
+  ideaId: string,
+  getFields: (idea: Idea) => Partial<Pick<Idea, 'syncState' | 'audioFiles'>>,
+): void {
+  const previous = runtime.libraryStore.getState().ideas[ideaId];
+  if (!previous) return;
+  const idea = { ...previous, ...getFields(previous) };
+  setIdeaInMemory(runtime, idea);
+  saveIdea(runtime, idea);
+}

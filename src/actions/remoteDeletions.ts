@@ -1,0 +1,41 @@
+import type { Collection } from '@/common/api/ideas';
+import { isSyncRunning } from '@/src/state/accountStore';
+import type { Runtime } from '@/src/state/runtime';
+import type { RemoteDeletion } from '@/src/sync/accountFile';
+import type { Connection } from '@/src/sync/apiRequest';
+import { deleteRemoteIdea } from '@/src/sync/ideaApi';
+
+/** Queues the removal of ideas that were deleted for good from Cloud Sync and the cloud backup. */
+export function queueRemoteDeletions(runtime: Runtime, ideaIds: readonly string[]): void {
+  const { lastUserId: userId, syncChoice, pendingDeletions } = runtime.accountStore.getState();
+  if (userId === null || ideaIds.length === 0) return;
+  const collections: Collection[] = syncChoice === 'undecided' ? ['backup'] : ['backup', 'sync'];
+  const deletions = ideaIds.flatMap((ideaId) =>
+    collections.map((collection) => ({ userId, collection, ideaId })),
+  );
+  runtime.accountStore.setState({ pendingDeletions: [...pendingDeletions, ...deletions] });
+}
+
+/** The others wait until their user signs in, or until Cloud Sync runs again. */
+export function listDueDeletions(runtime: Runtime): RemoteDeletion[] {
+  const state = runtime.accountStore.getState();
+  return state.pendingDeletions.filter(
+    ({ userId, collection }) =>
+      userId === state.account?.userId && (collection === 'backup' || isSyncRunning(state)),
+  );
+}
+
+export async function sendDeletions(
+  runtime: Runtime,
+  connection: Connection,
+  collection: Collection,
+): Promise<void> {
+  for (const deletion of listDueDeletions(runtime)) {
+    if (deletion.collection !== collection) continue;
+    const isRestored = deletion.ideaId in runtime.libraryStore.getState().ideas;
+    if (!isRestored) await deleteRemoteIdea(connection, collection, deletion.ideaId);
+    runtime.accountStore.setState(({ pendingDeletions }) => ({
+      pendingDeletions: pendingDeletions.filter((other) => other !== deletion),
+    }));
+  }
+}
