@@ -7,10 +7,12 @@ import wasmAsset from '@/dev/dsp/audio-dsp.wasm';
 import { createWasmAudioDsp } from '@/dev/dsp/wasmAudioDsp';
 import { createSnapshot } from '@/dev/files/fileSystemChanges';
 import { parseScenarioName, SCENARIOS, type ScenarioName } from '@/dev/scenarios/scenarios';
+import { createHttpClient } from '@/src/device/httpClient';
 import { createWebAudioOutput } from '@/src/device/webAudioOutput';
 import type { AudioDsp } from '@/src/services/AudioDsp';
 import type { Services } from '@/src/services/Services';
 
+import { getPreviewApiUrl } from './apiUrl';
 import { BrowserAudioSession } from './audioSession';
 import { createBrowserFilePicker } from './filePicker';
 import { createBrowserFilePlayer } from './filePlayer';
@@ -45,7 +47,7 @@ async function resetScenario(database: ScenarioDatabase): Promise<void> {
 /** Loads the font and the selected scenario, sets `window.preview`, and returns the stand-ins. */
 export async function startPreview(): Promise<Services> {
   const scenarioName = selectScenario();
-  const { seedLibrary, availableBytes, isMicrophoneDenied } = SCENARIOS[scenarioName];
+  const { seedLibrary, availableBytes, isMicrophoneDenied, isOffline } = SCENARIOS[scenarioName];
   const [database, audioDsp] = await Promise.all([
     openScenarioDatabase(scenarioName),
     loadAudioDsp(),
@@ -79,9 +81,11 @@ export async function startPreview(): Promise<Services> {
     fileSystem,
     geolocation: fixedGeolocation,
     haptics: { playImpact() {}, playSelection() {} },
+    httpClient: createHttpClient(isOffline ? undefined : getPreviewApiUrl()),
     keyValueStore: createBrowserKeyValueStore(database),
     microphone: isMicrophoneDenied ? deniedMicrophone : microphone,
     photos: createBrowserPhotos(fileSystem),
+    secureStore: createBrowserKeyValueStore(database),
     shareSheet: createBrowserShareSheet(fileSystem),
     systemAppearance: { setColorScheme() {} },
     systemSettings: {

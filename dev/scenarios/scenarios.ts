@@ -15,6 +15,7 @@ type Scenario = {
   /** Free space at each launch. */
   availableBytes?: number;
   isMicrophoneDenied?: boolean;
+  isOffline?: boolean;
 };
 
 /** Includes the pre-roll of up to one bar that a take stores. */
@@ -32,6 +33,7 @@ const scenariosByName = {
   demo: { seedLibrary: seedDemoLibrary },
   'new-install': {},
   'microphone-denied': { seedLibrary: seedOneIdea, isMicrophoneDenied: true },
+  offline: { seedLibrary: seedOneIdea, isOffline: true },
   'storage-full': {
     seedLibrary: seedOneIdea,
     availableBytes:

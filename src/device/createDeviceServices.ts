@@ -13,8 +13,10 @@ import { createDeviceFilePlayer } from './filePlayer';
 import { createDeviceFileSystem } from './fileSystem';
 import { createDeviceGeolocation } from './geolocation';
 import { createDeviceHaptics } from './haptics';
+import { createHttpClient } from './httpClient';
 import { createDeviceMicrophone } from './microphone';
 import { createDevicePhotos } from './photos';
+import { createDeviceSecureStore } from './secureStore';
 import { createDeviceShareSheet } from './shareSheet';
 import { createDeviceWakeLock } from './wakeLock';
 
@@ -32,9 +34,11 @@ export function createDeviceServices(): Services {
     fileSystem,
     geolocation: createDeviceGeolocation(),
     haptics: createDeviceHaptics(),
+    httpClient: createHttpClient(process.env.EXPO_PUBLIC_API_URL),
     keyValueStore: AsyncStorage,
     microphone: createDeviceMicrophone(),
     photos: createDevicePhotos(),
+    secureStore: createDeviceSecureStore(),
     shareSheet: createDeviceShareSheet(),
     systemAppearance: Appearance,
     systemSettings: { openAppSettings: () => Linking.openSettings() },

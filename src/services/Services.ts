@@ -8,6 +8,7 @@ import type { FilePlayer } from './FilePlayer';
 import type { FileSystem } from './FileSystem';
 import type { Geolocation } from './Geolocation';
 import type { Haptics } from './Haptics';
+import type { HttpClient } from './HttpClient';
 import type { KeyValueStore } from './KeyValueStore';
 import type { Microphone } from './Microphone';
 import type { Photos } from './Photos';
@@ -28,9 +29,12 @@ export type Services = {
   fileSystem: FileSystem;
   geolocation: Geolocation;
   haptics: Haptics;
+  httpClient: HttpClient;
   keyValueStore: KeyValueStore;
   microphone: Microphone;
   photos: Photos;
+  /** Encrypted by the system. On iOS it survives a reinstall. */
+  secureStore: KeyValueStore;
   shareSheet: ShareSheet;
   systemAppearance: SystemAppearance;
   systemSettings: SystemSettings;

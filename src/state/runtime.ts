@@ -6,6 +6,7 @@ import type { Settings } from '@/src/domain/settings';
 import type { Services } from '@/src/services/Services';
 import { IdeaRepository } from '@/src/storage/IdeaRepository';
 
+import { createAccountStore, type AccountState } from './accountStore';
 import { createDeviceStore, type DeviceState } from './deviceStore';
 import { createEditorStore, type EditorState } from './editorStore';
 import { createImportStore, type ImportState } from './importStore';
@@ -14,6 +15,7 @@ import { createNoticeStore, type NoticeState } from './noticeStore';
 import { createPlaybackStore, type PlaybackState } from './playbackStore';
 import { createRecordingStore, type RecordingState } from './recordingStore';
 import { createSettingsStore } from './settingsStore';
+import { createSyncStore, type SyncState } from './syncStore';
 
 /** The services and state of one launch of the app. Every action takes it as its first argument. */
 export type Runtime = {
@@ -21,6 +23,7 @@ export type Runtime = {
   audioHardware: AudioHardware;
   ideaRepository: IdeaRepository;
   transport: Transport;
+  accountStore: StoreApi<AccountState>;
   deviceStore: StoreApi<DeviceState>;
   editorStore: StoreApi<EditorState>;
   importStore: StoreApi<ImportState>;
@@ -29,6 +32,7 @@ export type Runtime = {
   playbackStore: StoreApi<PlaybackState>;
   recordingStore: StoreApi<RecordingState>;
   settingsStore: StoreApi<Settings>;
+  syncStore: StoreApi<SyncState>;
 };
 
 export function createRuntime(services: Services): Runtime {
@@ -37,6 +41,7 @@ export function createRuntime(services: Services): Runtime {
     audioHardware: new AudioHardware(services),
     ideaRepository: new IdeaRepository(services.fileSystem),
     transport: new Transport(services),
+    accountStore: createAccountStore(services.fileSystem),
     deviceStore: createDeviceStore(services.audioSession.getRoute()),
     editorStore: createEditorStore(),
     importStore: createImportStore(),
@@ -45,5 +50,6 @@ export function createRuntime(services: Services): Runtime {
     playbackStore: createPlaybackStore(),
     recordingStore: createRecordingStore(),
     settingsStore: createSettingsStore(services.keyValueStore),
+    syncStore: createSyncStore(),
   };
 }

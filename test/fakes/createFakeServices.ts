@@ -1,6 +1,7 @@
 import { createNodeAudioDecoder } from '@/dev/decoder/nodeAudioDecoder';
 import { createNodeAudioDsp } from '@/dev/dsp/nodeAudioDsp';
 import { MemoryFileSystem } from '@/dev/files/MemoryFileSystem';
+import type { HttpClient } from '@/src/services/HttpClient';
 import type { Services } from '@/src/services/Services';
 
 import { createFakeGeolocation } from './createFakeGeolocation';
@@ -22,10 +23,14 @@ function createMemoryKeyValueStore() {
   };
 }
 
+const offlineHttpClient: HttpClient = { sendRequest: () => Promise.reject(new Error('offline')) };
+
 /** Creates a new phone. Pass earlier services to get the same phone after a restart of the app. */
 export function createFakeServices({
   fileSystem = new MemoryFileSystem(),
+  httpClient = offlineHttpClient,
   keyValueStore = createMemoryKeyValueStore(),
+  secureStore = createMemoryKeyValueStore(),
 } = {}) {
   const audioOutput = new FakeAudioOutput();
   return {
@@ -42,9 +47,11 @@ export function createFakeServices({
     fileSystem,
     geolocation: createFakeGeolocation(),
     haptics: { playImpact: jest.fn(), playSelection: jest.fn() },
+    httpClient,
     keyValueStore,
     microphone: new FakeMicrophone(() => audioOutput.getCurrentTimeSec()),
     photos: new FakePhotos(fileSystem),
+    secureStore,
     shareSheet: new FakeShareSheet(fileSystem),
     systemAppearance: { setColorScheme: jest.fn() },
     systemSettings: { openAppSettings: jest.fn(async () => {}) },
