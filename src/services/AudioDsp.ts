@@ -35,6 +35,13 @@ export interface StreamMeter {
   dispose(): void;
 }
 
+export interface Hasher {
+  write(bytes: Uint8Array): void;
+  /** Returns the digest in lower-case hex. */
+  finish(): string;
+  dispose(): void;
+}
+
 /**
  * Every per-sample loop of the app. PCM is interleaved, signed, 24-bit and little-endian.
  * Arguments can be views of larger buffers, and returned arrays belong to the caller.
@@ -68,4 +75,5 @@ export interface AudioDsp {
   createBeatAnalyzer(channelCount: number): BeatAnalyzer;
   /** Returns the unsigned CRC-32 of a zip entry after `bytes`. `crc` is 0 for the first chunk. */
   updateCrc32(crc: number, bytes: Uint8Array): number;
+  createMd5Hasher(): Hasher;
 }

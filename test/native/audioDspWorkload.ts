@@ -37,6 +37,10 @@ function processSamples(samples: Float32Array) {
   }
   const pcm = audioDsp.encodePcm([samples, audioDsp.mixChannels([samples], [0.5])], 4);
   audioDsp.updateCrc32(0, pcm);
+  const hasher = audioDsp.createMd5Hasher();
+  hasher.write(pcm);
+  hasher.finish();
+  hasher.dispose();
   audioDsp.addClick({ left: samples.slice(), right: samples.slice() }, -5, true);
   const analyzer = audioDsp.createBeatAnalyzer(2);
   analyzer.process(pcm);
