@@ -1,0 +1,29 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { PurchaseProof } from '@/common/api/subscription';
+import type { Entitlement, ProFeature } from '@/src/domain/entitlement';
+import type { Product } from '@/src/services/Billing';
+
+/** An action that is suspended until the Paywall closes. */
+export type PaywallRequest = { feature: ProFeature; resumeAction: () => void };
+
+export type EntitlementState = {
+  /** Null until the cache has loaded. */
+  entitlement: Entitlement | null;
+  pendingProducts: readonly Product[];
+  /** The store's proof of an active Cloud Sync subscription. It is not cached. */
+  syncProof: PurchaseProof | null;
+  /** Identifies the latest query to the store. The response to an earlier one is discarded. */
+  latestQueryId: number;
+  paywallRequest: PaywallRequest | null;
+};
+
+export function createEntitlementStore(): StoreApi<EntitlementState> {
+  return createStore<EntitlementState>(() => ({
+    entitlement: null,
+    pendingProducts: [],
+    syncProof: null,
+    latestQueryId: 0,
+    paywallRequest: null,
+  }));
+}
