@@ -5,6 +5,7 @@ import { SAMPLE_RATE } from '@/common/limits';
 import { createBrowserAudioDecoder } from '@/dev/decoder/browserAudioDecoder';
 import wasmAsset from '@/dev/dsp/audio-dsp.wasm';
 import { createWasmAudioDsp } from '@/dev/dsp/wasmAudioDsp';
+import { BrowserMediaEncoder } from '@/dev/encoder/BrowserMediaEncoder';
 import { createSnapshot } from '@/dev/files/fileSystemChanges';
 import { parseScenarioName, SCENARIOS, type ScenarioName } from '@/dev/scenarios/scenarios';
 import { createHttpClient } from '@/src/device/httpClient';
@@ -24,6 +25,7 @@ import { createBrowserPhotos } from './photos';
 import { openScenarioDatabase, type ScenarioDatabase } from './scenarioDatabase';
 import { createBrowserShareSheet } from './shareSheet';
 import { loadSystemFont } from './systemFont';
+import { createBrowserViewCapture } from './viewCapture';
 
 /** The router drops `?scenario=` from the address when it navigates, so the tab stores it. */
 function selectScenario(): ScenarioName {
@@ -83,6 +85,7 @@ export async function startPreview(): Promise<Services> {
     haptics: { playImpact() {}, playSelection() {} },
     httpClient: createHttpClient(isOffline ? undefined : getPreviewApiUrl()),
     keyValueStore: createBrowserKeyValueStore(database),
+    mediaEncoder: new BrowserMediaEncoder({ audioDsp, fileSystem }),
     microphone: isMicrophoneDenied ? deniedMicrophone : microphone,
     photos: createBrowserPhotos(fileSystem),
     secureStore: createBrowserKeyValueStore(database),
@@ -91,6 +94,7 @@ export async function startPreview(): Promise<Services> {
     systemSettings: {
       openAppSettings: async () => alert('On a phone, this opens the settings for Sixteens.'),
     },
+    viewCapture: createBrowserViewCapture(fileSystem),
     wakeLock: { acquire() {}, release() {} },
   };
 }

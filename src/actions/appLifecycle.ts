@@ -1,4 +1,5 @@
 import { isSameOutput } from '@/src/domain/audioRoutes';
+import { removeOldExports } from '@/src/export/exportFiles';
 import type { Unsubscribe } from '@/src/services/AudioSession';
 import type { RecordingProblemKind } from '@/src/state/recordingStore';
 import type { Runtime } from '@/src/state/runtime';
@@ -30,6 +31,7 @@ async function openLibrary(runtime: Runtime): Promise<void> {
   const { fileSystem } = runtime.services;
   fileSystem.remove(getStagingDirectory(fileSystem));
   recoverTakes(runtime);
+  removeOldExports(fileSystem, 0);
   await loadLibrary(runtime);
 }
 

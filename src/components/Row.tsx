@@ -12,7 +12,10 @@ const ICON_SIZE = 24;
 const GAP = 12;
 export const ROW_TEXT_INSET = SCREEN_MARGIN + ICON_SIZE + GAP;
 
-export type RowProps = Pick<ButtonProps, 'accessibilityRole' | 'aria-checked'> & {
+export type RowProps = Pick<
+  ButtonProps,
+  'accessibilityLabel' | 'accessibilityRole' | 'aria-checked'
+> & {
   title: string;
   subtitle?: string;
   icon?: IconSource;

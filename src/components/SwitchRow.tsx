@@ -10,7 +10,10 @@ import { Row, type RowProps } from './Row';
 
 const THUMB_TRAVEL = 20;
 
-type Props = Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'accessory' | 'disabled'> & {
+type Props = Pick<
+  RowProps,
+  'accessibilityLabel' | 'title' | 'subtitle' | 'icon' | 'accessory' | 'disabled'
+> & {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 };

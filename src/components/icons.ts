@@ -15,6 +15,7 @@ export const ICONS = {
   microphone: { ios: 'mic', android: 'mic' },
   microphoneOff: { ios: 'mic.slash', android: 'mic_off' },
   more: { ios: 'ellipsis', android: 'more_horiz' },
+  share: { ios: 'square.and.arrow.up', android: 'share' },
   subtract: { ios: 'minus', android: 'remove' },
   warning: { ios: 'exclamationmark.triangle', android: 'warning' },
   // Material symbols are outlines only, so the filled transport icons are paths.

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Appearance, Linking } from 'react-native';
 
+import { mediaEncoderModule } from '@/modules/media-encoder';
 import type { Services } from '@/src/services/Services';
 
 import { createDeviceAudioDecoder } from './audioDecoder';
@@ -18,6 +19,7 @@ import { createDeviceMicrophone } from './microphone';
 import { createDevicePhotos } from './photos';
 import { createDeviceSecureStore } from './secureStore';
 import { createDeviceShareSheet } from './shareSheet';
+import { createDeviceViewCapture } from './viewCapture';
 import { createDeviceWakeLock } from './wakeLock';
 
 /** Claims no audio hardware and asks for no permission, so other apps' music keeps playing. */
@@ -36,12 +38,14 @@ export function createDeviceServices(): Services {
     haptics: createDeviceHaptics(),
     httpClient: createHttpClient(process.env.EXPO_PUBLIC_API_URL),
     keyValueStore: AsyncStorage,
+    mediaEncoder: mediaEncoderModule,
     microphone: createDeviceMicrophone(),
     photos: createDevicePhotos(),
     secureStore: createDeviceSecureStore(),
     shareSheet: createDeviceShareSheet(),
     systemAppearance: Appearance,
     systemSettings: { openAppSettings: () => Linking.openSettings() },
+    viewCapture: createDeviceViewCapture(),
     wakeLock: createDeviceWakeLock(),
   };
 }

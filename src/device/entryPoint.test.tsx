@@ -15,6 +15,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@/modules/audio-route', () => jest.requireActual('@/test/mocks/audioRoute'));
+jest.mock('@/modules/media-encoder', () => ({ mediaEncoderModule: {} }));
 jest.mock('@/src/routeContext', () => ({
   routeContext: jest.requireActual('expo-router/testing-library').getMockContext('./app'),
 }));

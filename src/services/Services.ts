@@ -10,11 +10,13 @@ import type { Geolocation } from './Geolocation';
 import type { Haptics } from './Haptics';
 import type { HttpClient } from './HttpClient';
 import type { KeyValueStore } from './KeyValueStore';
+import type { MediaEncoder } from './MediaEncoder';
 import type { Microphone } from './Microphone';
 import type { Photos } from './Photos';
 import type { ShareSheet } from './ShareSheet';
 import type { SystemAppearance } from './SystemAppearance';
 import type { SystemSettings } from './SystemSettings';
+import type { ViewCapture } from './ViewCapture';
 import type { WakeLock } from './WakeLock';
 
 /** Everything outside the app's own code. The entry point supplies the implementations. */
@@ -31,6 +33,7 @@ export type Services = {
   haptics: Haptics;
   httpClient: HttpClient;
   keyValueStore: KeyValueStore;
+  mediaEncoder: MediaEncoder;
   microphone: Microphone;
   photos: Photos;
   /** Encrypted by the system. On iOS it survives a reinstall. */
@@ -38,5 +41,6 @@ export type Services = {
   shareSheet: ShareSheet;
   systemAppearance: SystemAppearance;
   systemSettings: SystemSettings;
+  viewCapture: ViewCapture;
   wakeLock: WakeLock;
 };

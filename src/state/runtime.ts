@@ -9,6 +9,7 @@ import { IdeaRepository } from '@/src/storage/IdeaRepository';
 import { createAccountStore, type AccountState } from './accountStore';
 import { createDeviceStore, type DeviceState } from './deviceStore';
 import { createEditorStore, type EditorState } from './editorStore';
+import { createExportStore, type ExportState } from './exportStore';
 import { createImportStore, type ImportState } from './importStore';
 import { createLibraryStore, type LibraryState } from './libraryStore';
 import { createNoticeStore, type NoticeState } from './noticeStore';
@@ -26,6 +27,7 @@ export type Runtime = {
   accountStore: StoreApi<AccountState>;
   deviceStore: StoreApi<DeviceState>;
   editorStore: StoreApi<EditorState>;
+  exportStore: StoreApi<ExportState>;
   importStore: StoreApi<ImportState>;
   libraryStore: StoreApi<LibraryState>;
   noticeStore: StoreApi<NoticeState>;
@@ -44,6 +46,7 @@ export function createRuntime(services: Services): Runtime {
     accountStore: createAccountStore(services.fileSystem),
     deviceStore: createDeviceStore(services.audioSession.getRoute()),
     editorStore: createEditorStore(),
+    exportStore: createExportStore(),
     importStore: createImportStore(),
     libraryStore: createLibraryStore(),
     noticeStore: createNoticeStore(),

@@ -8,9 +8,11 @@ import { createFakeGeolocation } from './createFakeGeolocation';
 import { FakeAudioOutput } from './FakeAudioOutput';
 import { FakeAudioSession } from './FakeAudioSession';
 import { FakeFilePicker } from './FakeFilePicker';
+import { FakeMediaEncoder } from './FakeMediaEncoder';
 import { FakeMicrophone } from './FakeMicrophone';
 import { FakePhotos } from './FakePhotos';
 import { FakeShareSheet } from './FakeShareSheet';
+import { createFakeViewCapture } from './fakeViewCapture';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -49,12 +51,14 @@ export function createFakeServices({
     haptics: { playImpact: jest.fn(), playSelection: jest.fn() },
     httpClient,
     keyValueStore,
+    mediaEncoder: new FakeMediaEncoder(fileSystem),
     microphone: new FakeMicrophone(() => audioOutput.getCurrentTimeSec()),
     photos: new FakePhotos(fileSystem),
     secureStore,
     shareSheet: new FakeShareSheet(fileSystem),
     systemAppearance: { setColorScheme: jest.fn() },
     systemSettings: { openAppSettings: jest.fn(async () => {}) },
+    viewCapture: createFakeViewCapture(fileSystem),
     wakeLock: { acquire: jest.fn(), release: jest.fn() },
   } satisfies Services;
 }

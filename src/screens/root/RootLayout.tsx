@@ -8,7 +8,7 @@ import { MOTION_DURATION_MS } from '@/src/theme/metrics';
 import { createThemedStyles } from '@/src/theme/useTheme';
 
 /** Routes that slide up and have a close button. Every other route is pushed from the side. */
-const SLIDE_UP_ROUTE_NAMES = ['new-idea', 'details/[id]', 'idea/[id]'];
+const SLIDE_UP_ROUTE_NAMES = ['new-idea', 'details/[id]', 'idea/[id]', 'export/[id]'];
 
 // Not a native modal, which would cover the toasts on iOS. The swipe back is off because it would
 // compete with horizontal drags.
