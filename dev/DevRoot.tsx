@@ -1,8 +1,10 @@
 import { Suspense, use, type ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, Text } from 'react-native';
 
 import { AppRoot } from '@/src/AppRoot';
 import type { Services } from '@/src/services/Services';
+
+import { FakeBilling } from './billing/FakeBilling';
 
 /** The imports are dynamic, because each side's libraries fail to load on the other side. */
 async function loadServices(): Promise<Services> {
@@ -11,14 +13,20 @@ async function loadServices(): Promise<Services> {
     return startPreview();
   } else {
     const { createDeviceServices } = await import('@/src/device/createDeviceServices');
-    return createDeviceServices();
+    const services = createDeviceServices();
+    return { ...services, billing: new FakeBilling(services.keyValueStore) };
   }
 }
 
-const servicesPromise = loadServices();
+const startupPromise = loadServices().catch((error: unknown) => {
+  console.error(error);
+  return `The dev entry point failed to start. ${error}`;
+});
 
 function LoadedApp(): ReactNode {
-  return <AppRoot services={use(servicesPromise)} />;
+  const servicesOrMessage = use(startupPromise);
+  if (typeof servicesOrMessage === 'string') return <Text>{servicesOrMessage}</Text>;
+  return <AppRoot services={servicesOrMessage} />;
 }
 
 export function DevRoot(): ReactNode {

@@ -1,8 +1,11 @@
+import type { FakeBilling } from '@/dev/billing/FakeBilling';
 import type { FileSystemChange } from '@/dev/files/MemoryFileSystem';
 import type { AudioRoute } from '@/src/services/AudioSession';
 
 /** Does what only the phone's system can do, for Playwright and for the browser's console. */
 export type PreviewControl = {
+  /** The store. Its fields and methods set the outcome of each call. */
+  billing: FakeBilling;
   /** Takes the audio away, as a call does. */
   raiseInterruption(): void;
   changeRoute(outputKind: AudioRoute['outputKind']): void;

@@ -2,6 +2,8 @@ import { Asset } from 'expo-asset';
 import { deleteDB } from 'idb';
 
 import { SAMPLE_RATE } from '@/common/limits';
+import { FakeBilling } from '@/dev/billing/FakeBilling';
+import { seedInstallAge } from '@/dev/billing/seedInstallAge';
 import { createBrowserAudioDecoder } from '@/dev/decoder/browserAudioDecoder';
 import wasmAsset from '@/dev/dsp/audio-dsp.wasm';
 import { createWasmAudioDsp } from '@/dev/dsp/wasmAudioDsp';
@@ -49,7 +51,8 @@ async function resetScenario(database: ScenarioDatabase): Promise<void> {
 /** Loads the font and the selected scenario, sets `window.preview`, and returns the stand-ins. */
 export async function startPreview(): Promise<Services> {
   const scenarioName = selectScenario();
-  const { seedLibrary, availableBytes, isMicrophoneDenied, isOffline } = SCENARIOS[scenarioName];
+  const { seedLibrary, availableBytes, installAgeDays, isMicrophoneDenied, isOffline } =
+    SCENARIOS[scenarioName];
   const [database, audioDsp] = await Promise.all([
     openScenarioDatabase(scenarioName),
     loadAudioDsp(),
@@ -61,11 +64,16 @@ export async function startPreview(): Promise<Services> {
   );
   if (availableBytes !== undefined) fileSystem.setAvailableBytes(availableBytes);
 
+  const keyValueStore = createBrowserKeyValueStore(database);
+  if (installAgeDays !== undefined) await seedInstallAge(keyValueStore, installAgeDays);
+  const billing = new FakeBilling(keyValueStore);
+
   const context = new AudioContext({ sampleRate: SAMPLE_RATE });
   const microphone = new BrowserMicrophone(context);
   const audioSession = new BrowserAudioSession(context, () => microphone.getLatencySec());
 
   window.preview = {
+    billing,
     raiseInterruption: () => audioSession.raiseInterruption(),
     changeRoute: (outputKind) => audioSession.changeRoute(outputKind),
     createFileSnapshot: () => createSnapshot(fileSystem),
@@ -77,6 +85,7 @@ export async function startPreview(): Promise<Services> {
     audioDsp,
     audioOutput: createWebAudioOutput(() => context),
     audioSession,
+    billing,
     clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
     filePicker: createBrowserFilePicker(fileSystem),
     filePlayer: createBrowserFilePlayer(fileSystem),
@@ -84,7 +93,7 @@ export async function startPreview(): Promise<Services> {
     geolocation: fixedGeolocation,
     haptics: { playImpact() {}, playSelection() {} },
     httpClient: createHttpClient(isOffline ? undefined : getPreviewApiUrl()),
-    keyValueStore: createBrowserKeyValueStore(database),
+    keyValueStore,
     mediaEncoder: new BrowserMediaEncoder({ audioDsp, fileSystem }),
     microphone: isMicrophoneDenied ? deniedMicrophone : microphone,
     photos: createBrowserPhotos(fileSystem),

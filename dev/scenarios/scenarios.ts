@@ -1,4 +1,5 @@
 import { SAMPLE_RATE } from '@/common/limits';
+import { FREE_IDEA_LIMIT, PRO_TRIAL_DAYS } from '@/src/domain/entitlement';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 import { STORAGE_RESERVE_BYTES } from '@/src/storage/files';
 import { BYTES_PER_SAMPLE } from '@/src/storage/wavFormat';
@@ -14,6 +15,8 @@ type Scenario = {
   seedLibrary?: (services: AudioStorageServices) => void;
   /** Free space at each launch. */
   availableBytes?: number;
+  /** At the scenario's first launch. Without it, the Pro trial starts then. */
+  installAgeDays?: number;
   isMicrophoneDenied?: boolean;
   isOffline?: boolean;
 };
@@ -29,9 +32,15 @@ function seedOneIdea(services: AudioStorageServices): void {
   seedIdea(services, DEMO_IDEAS.nightDrive);
 }
 
+function seedFreeIdeas(services: AudioStorageServices): void {
+  const descriptions = Object.values(DEMO_IDEAS).slice(0, FREE_IDEA_LIMIT);
+  for (const description of descriptions) seedIdea(services, description);
+}
+
 const scenariosByName = {
   demo: { seedLibrary: seedDemoLibrary },
   'new-install': {},
+  'trial-expired': { seedLibrary: seedFreeIdeas, installAgeDays: PRO_TRIAL_DAYS + 1 },
   'microphone-denied': { seedLibrary: seedOneIdea, isMicrophoneDenied: true },
   offline: { seedLibrary: seedOneIdea, isOffline: true },
   'storage-full': {

@@ -10,6 +10,7 @@ import { loadLibrary } from './loadLibrary';
 import { reportError } from './notices';
 import { pausePlayback } from './playback';
 import { recoverTakes } from './recoverTakes';
+import { refreshEntitlementInBackground, startBilling } from './refreshEntitlement';
 import { stopRecording } from './stopRecording';
 import { retryFailedSaves } from './updateIdea';
 
@@ -38,6 +39,7 @@ async function openLibrary(runtime: Runtime): Promise<void> {
 /** Picks up what the user changed outside the app, such as a permission or the free space. */
 export function handleForeground(runtime: Runtime): void {
   retryFailedSaves(runtime);
+  refreshEntitlementInBackground(runtime);
   refreshMicrophonePermission(runtime).catch((error: unknown) => {
     console.warn('Reading the microphone permission failed', error);
   });
@@ -52,6 +54,7 @@ export function startApp(runtime: Runtime): Unsubscribe {
   });
   handleForeground(runtime);
   const subscriptions = [
+    startBilling(runtime),
     audioSession.addRouteChangeListener(() => handleRouteChange(runtime)),
     audioSession.addInterruptionListener(() => stopTransport(runtime, 'interrupted')),
   ];

@@ -3,6 +3,7 @@ import type { Runtime } from '@/src/state/runtime';
 
 import { createDraftIdea } from './createIdea';
 import { requestMicrophonePermission } from './deviceStatus';
+import { requireIdeaCapacity } from './entitlementGates';
 import { createIdeaFromImport, discardImport } from './importAudio';
 import { openIdea, setCountInBars } from './openIdea';
 import { isRecorderBusy } from './playback';
@@ -18,7 +19,7 @@ export async function recordNewIdea(
   runtime: Runtime,
   { bpm, countInBars }: RecordingOptions,
 ): Promise<string | null> {
-  if (isRecorderBusy(runtime)) return null;
+  if (!(await requireIdeaCapacity(runtime)) || isRecorderBusy(runtime)) return null;
   runtime.services.haptics.playImpact();
   if (!(await requestMicrophonePermission(runtime))) return null;
 

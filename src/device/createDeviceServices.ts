@@ -8,6 +8,7 @@ import { createDeviceAudioDecoder } from './audioDecoder';
 import { createDeviceAudioDsp } from './audioDsp';
 import { createDeviceAudioOutput } from './audioOutput';
 import { createDeviceAudioSession } from './audioSession';
+import { createDeviceBilling } from './billing';
 import { createDeviceClipboard } from './clipboard';
 import { createDeviceFilePicker } from './filePicker';
 import { createDeviceFilePlayer } from './filePlayer';
@@ -30,6 +31,7 @@ export function createDeviceServices(): Services {
     audioDsp: createDeviceAudioDsp(),
     audioOutput: createDeviceAudioOutput(),
     audioSession: createDeviceAudioSession(),
+    billing: createDeviceBilling(process.env.EXPO_PUBLIC_LEGACY_CUTOFF),
     clipboard: createDeviceClipboard(),
     filePicker: createDeviceFilePicker(),
     filePlayer: createDeviceFilePlayer(),

@@ -16,6 +16,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('@/modules/audio-route', () => jest.requireActual('@/test/mocks/audioRoute'));
 jest.mock('@/modules/media-encoder', () => ({ mediaEncoderModule: {} }));
+jest.mock('@/modules/store-billing', () => jest.requireActual('@/test/mocks/storeBilling'));
 jest.mock('@/src/routeContext', () => ({
   routeContext: jest.requireActual('expo-router/testing-library').getMockContext('./app'),
 }));

@@ -2,6 +2,7 @@ import type { AudioDecoder } from './AudioDecoder';
 import type { AudioDsp } from './AudioDsp';
 import type { AudioOutput } from './AudioOutput';
 import type { AudioSession } from './AudioSession';
+import type { Billing } from './Billing';
 import type { Clipboard } from './Clipboard';
 import type { FilePicker } from './FilePicker';
 import type { FilePlayer } from './FilePlayer';
@@ -25,6 +26,7 @@ export type Services = {
   audioDsp: AudioDsp;
   audioOutput: AudioOutput;
   audioSession: AudioSession;
+  billing: Billing;
   clipboard: Clipboard;
   filePicker: FilePicker;
   filePlayer: FilePlayer;

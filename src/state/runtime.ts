@@ -9,6 +9,7 @@ import { IdeaRepository } from '@/src/storage/IdeaRepository';
 import { createAccountStore, type AccountState } from './accountStore';
 import { createDeviceStore, type DeviceState } from './deviceStore';
 import { createEditorStore, type EditorState } from './editorStore';
+import { createEntitlementStore, type EntitlementState } from './entitlementStore';
 import { createExportStore, type ExportState } from './exportStore';
 import { createImportStore, type ImportState } from './importStore';
 import { createLibraryStore, type LibraryState } from './libraryStore';
@@ -27,6 +28,7 @@ export type Runtime = {
   accountStore: StoreApi<AccountState>;
   deviceStore: StoreApi<DeviceState>;
   editorStore: StoreApi<EditorState>;
+  entitlementStore: StoreApi<EntitlementState>;
   exportStore: StoreApi<ExportState>;
   importStore: StoreApi<ImportState>;
   libraryStore: StoreApi<LibraryState>;
@@ -46,6 +48,7 @@ export function createRuntime(services: Services): Runtime {
     accountStore: createAccountStore(services.fileSystem),
     deviceStore: createDeviceStore(services.audioSession.getRoute()),
     editorStore: createEditorStore(),
+    entitlementStore: createEntitlementStore(),
     exportStore: createExportStore(),
     importStore: createImportStore(),
     libraryStore: createLibraryStore(),

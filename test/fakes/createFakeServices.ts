@@ -1,3 +1,4 @@
+import { FakeBilling } from '@/dev/billing/FakeBilling';
 import { createNodeAudioDecoder } from '@/dev/decoder/nodeAudioDecoder';
 import { createNodeAudioDsp } from '@/dev/dsp/nodeAudioDsp';
 import { MemoryFileSystem } from '@/dev/files/MemoryFileSystem';
@@ -40,6 +41,7 @@ export function createFakeServices({
     audioDsp: createNodeAudioDsp(),
     audioOutput,
     audioSession: new FakeAudioSession(),
+    billing: new FakeBilling(keyValueStore),
     clipboard: { copyText: jest.fn(async (_text: string) => {}) },
     filePicker: new FakeFilePicker(fileSystem),
     filePlayer: {

@@ -4,11 +4,12 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ToastHost } from '@/src/components/ToastHost';
+import { PaywallPresenter } from '@/src/screens/paywall/PaywallPresenter';
 import { MOTION_DURATION_MS } from '@/src/theme/metrics';
 import { createThemedStyles } from '@/src/theme/useTheme';
 
 /** Routes that slide up and have a close button. Every other route is pushed from the side. */
-const SLIDE_UP_ROUTE_NAMES = ['new-idea', 'details/[id]', 'idea/[id]', 'export/[id]'];
+const SLIDE_UP_ROUTE_NAMES = ['new-idea', 'paywall', 'details/[id]', 'idea/[id]', 'export/[id]'];
 
 // Not a native modal, which would cover the toasts on iOS. The swipe back is off because it would
 // compete with horizontal drags.
@@ -31,6 +32,7 @@ export function RootLayout(): ReactNode {
           ...(SLIDE_UP_ROUTE_NAMES.includes(route.name) && SLIDE_UP_OPTIONS),
         })}
       />
+      <PaywallPresenter />
       <ToastHost />
     </GestureHandlerRootView>
   );
