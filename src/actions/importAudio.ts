@@ -75,12 +75,17 @@ export function importPickedFile(runtime: Runtime, file: PickedFile): Promise<St
   return Promise.race([runImport(runtime, file, controller), cancellation]);
 }
 
-/** Opens the picker and imports its file. A cancelled picker keeps the current import. */
-export async function pickAndImportAudio(runtime: Runtime): Promise<StagedAudio | null> {
-  const file = await runtime.services.filePicker.pickFile().catch((error: unknown) => {
+/** Opens the picker. Resolves to null if the user cancels or the picker fails. */
+export function pickFile(runtime: Runtime): Promise<PickedFile | null> {
+  return runtime.services.filePicker.pickFile().catch((error: unknown) => {
     reportError(runtime, "That file couldn't be opened. Download it and try again.", error);
     return null;
   });
+}
+
+/** Opens the picker and imports its file. A cancelled picker keeps the current import. */
+export async function pickAndImportAudio(runtime: Runtime): Promise<StagedAudio | null> {
+  const file = await pickFile(runtime);
   return file && importPickedFile(runtime, file);
 }
 

@@ -1,0 +1,12 @@
+export type InvalidArchiveReason = 'damaged' | 'newerFormat' | 'unknownFormat' | 'overLimit';
+
+/** A pack, a backup, or one idea of a backup, that fails validation. */
+export class InvalidArchiveError extends Error {
+  constructor(
+    message: string,
+    readonly reason: InvalidArchiveReason = 'damaged',
+    cause?: unknown,
+  ) {
+    super(message, { cause });
+  }
+}
