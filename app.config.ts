@@ -3,6 +3,15 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'app.sixteens';
+const PACK_UTI = `${APPLICATION_ID}.pack`;
+/** Messengers send a pack without its extension, as a zip or as plain bytes. */
+const INCOMING_MIME_TYPES = [
+  'audio/*',
+  'application/ogg',
+  'application/octet-stream',
+  'application/zip',
+  'application/x-zip-compressed',
+];
 
 const config: ExpoConfig = {
   name: 'Sixteens',
@@ -17,11 +26,38 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // The system then hands over a copy, which the app may move.
+      LSSupportsOpeningDocumentsInPlace: false,
+      UTExportedTypeDeclarations: [
+        {
+          UTTypeIdentifier: PACK_UTI,
+          UTTypeDescription: 'Sixteens idea pack',
+          UTTypeConformsTo: ['public.data', 'public.content'],
+          UTTypeTagSpecification: { 'public.filename-extension': ['sixteens'] },
+        },
+      ],
+      CFBundleDocumentTypes: [
+        { CFBundleTypeName: 'Idea pack', LSHandlerRank: 'Owner', LSItemContentTypes: [PACK_UTI] },
+        {
+          CFBundleTypeName: 'Beat or backup',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: ['public.audio', 'public.zip-archive'],
+        },
+      ],
+    },
   },
   android: {
     package: APPLICATION_ID,
     // Recordings leave the phone only when the user exports, backs up or syncs them.
     allowBackup: false,
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: INCOMING_MIME_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })),
+      },
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/android-icon-foreground.png',
       monochromeImage: './assets/android-icon-monochrome.png',
@@ -78,7 +114,10 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    // On iOS this would add a share extension, so files arrive there by their document types.
+    ['expo-sharing', { android: { enabled: true, singleShareMimeTypes: INCOMING_MIME_TYPES } }],
     './plugins/withoutPushEntitlement',
+    './plugins/withoutReplayedIntent',
     [
       'expo-splash-screen',
       {

@@ -10,7 +10,9 @@ const LAYERS = [
   ['src/components', 'src/hooks', 'src/theme'],
   ['src/actions'],
   ['src/state'],
-  ['audio', 'recording', 'export', 'storage', 'sync', 'billing', 'lyrics'].map((n) => `src/${n}`),
+  ['audio', 'recording', 'export', 'archive', 'storage', 'sync', 'billing', 'lyrics'].map(
+    (n) => `src/${n}`,
+  ),
   ['src/domain', 'src/services'],
   ['common'],
 ];

@@ -9,6 +9,8 @@ export type PreviewControl = {
   /** Takes the audio away, as a call does. */
   raiseInterruption(): void;
   changeRoute(outputKind: AudioRoute['outputKind']): void;
+  /** Opens a file in the app, as another app does. */
+  sendFile(name: string, bytes: Uint8Array): void;
   /** Returns the changes that recreate the app's files. */
   createFileSnapshot(): FileSystemChange[];
   /** Deletes the current scenario's storage, and starts it again. */

@@ -9,6 +9,7 @@ import wasmAsset from '@/dev/dsp/audio-dsp.wasm';
 import { createWasmAudioDsp } from '@/dev/dsp/wasmAudioDsp';
 import { BrowserMediaEncoder } from '@/dev/encoder/BrowserMediaEncoder';
 import { createSnapshot } from '@/dev/files/fileSystemChanges';
+import { StandInIncomingFiles } from '@/dev/files/StandInIncomingFiles';
 import { parseScenarioName, SCENARIOS, type ScenarioName } from '@/dev/scenarios/scenarios';
 import { createHttpClient } from '@/src/device/httpClient';
 import { createWebAudioOutput } from '@/src/device/webAudioOutput';
@@ -71,8 +72,10 @@ export async function startPreview(): Promise<Services> {
   const context = new AudioContext({ sampleRate: SAMPLE_RATE });
   const microphone = new BrowserMicrophone(context);
   const audioSession = new BrowserAudioSession(context, () => microphone.getLatencySec());
+  const incomingFiles = new StandInIncomingFiles(fileSystem);
 
   window.preview = {
+    sendFile: (name, bytes) => incomingFiles.sendFile(name, bytes),
     billing,
     raiseInterruption: () => audioSession.raiseInterruption(),
     changeRoute: (outputKind) => audioSession.changeRoute(outputKind),
@@ -92,6 +95,7 @@ export async function startPreview(): Promise<Services> {
     fileSystem,
     geolocation: fixedGeolocation,
     haptics: { playImpact() {}, playSelection() {} },
+    incomingFiles,
     httpClient: createHttpClient(isOffline ? undefined : getPreviewApiUrl()),
     keyValueStore,
     mediaEncoder: new BrowserMediaEncoder({ audioDsp, fileSystem }),

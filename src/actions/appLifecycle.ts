@@ -6,6 +6,7 @@ import type { Runtime } from '@/src/state/runtime';
 import { getStagingDirectory } from '@/src/storage/paths';
 
 import { refreshMicrophonePermission, refreshRoute } from './deviceStatus';
+import { queueIncomingFile } from './incomingFiles';
 import { loadLibrary } from './loadLibrary';
 import { reportError } from './notices';
 import { pausePlayback } from './playback';
@@ -54,6 +55,7 @@ export function startApp(runtime: Runtime): Unsubscribe {
   });
   handleForeground(runtime);
   const subscriptions = [
+    runtime.services.incomingFiles.addListener((file) => queueIncomingFile(runtime, file)),
     startBilling(runtime),
     audioSession.addRouteChangeListener(() => handleRouteChange(runtime)),
     audioSession.addInterruptionListener(() => stopTransport(runtime, 'interrupted')),

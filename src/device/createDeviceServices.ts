@@ -15,6 +15,7 @@ import { createDeviceFilePlayer } from './filePlayer';
 import { createDeviceFileSystem } from './fileSystem';
 import { createDeviceGeolocation } from './geolocation';
 import { createDeviceHaptics } from './haptics';
+import { createDeviceIncomingFiles } from './incomingFiles';
 import { createHttpClient } from './httpClient';
 import { createDeviceMicrophone } from './microphone';
 import { createDevicePhotos } from './photos';
@@ -39,6 +40,7 @@ export function createDeviceServices(): Services {
     geolocation: createDeviceGeolocation(),
     haptics: createDeviceHaptics(),
     httpClient: createHttpClient(process.env.EXPO_PUBLIC_API_URL),
+    incomingFiles: createDeviceIncomingFiles(),
     keyValueStore: AsyncStorage,
     mediaEncoder: mediaEncoderModule,
     microphone: createDeviceMicrophone(),

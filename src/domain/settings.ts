@@ -7,6 +7,7 @@ export const settingsSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']).catch('system'),
   defaultCountInBars: z.literal([0, 1, 2]).catch(1),
   feedLayout: z.enum(['grid', 'list']).catch('grid'),
+  lastZipBackupAt: z.iso.datetime().nullable().catch(null),
   /** `undecided` is off, and makes the feed offer it. */
   placeTagging: z.enum(['undecided', 'on', 'off']).catch('undecided'),
   rhymeLanguage: lyricsLanguageSchema.catch('en'),

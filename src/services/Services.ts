@@ -10,6 +10,7 @@ import type { FileSystem } from './FileSystem';
 import type { Geolocation } from './Geolocation';
 import type { Haptics } from './Haptics';
 import type { HttpClient } from './HttpClient';
+import type { IncomingFiles } from './IncomingFiles';
 import type { KeyValueStore } from './KeyValueStore';
 import type { MediaEncoder } from './MediaEncoder';
 import type { Microphone } from './Microphone';
@@ -34,6 +35,7 @@ export type Services = {
   geolocation: Geolocation;
   haptics: Haptics;
   httpClient: HttpClient;
+  incomingFiles: IncomingFiles;
   keyValueStore: KeyValueStore;
   mediaEncoder: MediaEncoder;
   microphone: Microphone;

@@ -17,6 +17,7 @@ import { createNoticeStore, type NoticeState } from './noticeStore';
 import { createPlaybackStore, type PlaybackState } from './playbackStore';
 import { createRecordingStore, type RecordingState } from './recordingStore';
 import { createSettingsStore } from './settingsStore';
+import { createTransferStore, type TransferState } from './transferStore';
 import { createSyncStore, type SyncState } from './syncStore';
 
 /** The services and state of one launch of the app. Every action takes it as its first argument. */
@@ -36,6 +37,7 @@ export type Runtime = {
   playbackStore: StoreApi<PlaybackState>;
   recordingStore: StoreApi<RecordingState>;
   settingsStore: StoreApi<Settings>;
+  transferStore: StoreApi<TransferState>;
   syncStore: StoreApi<SyncState>;
 };
 
@@ -56,6 +58,7 @@ export function createRuntime(services: Services): Runtime {
     playbackStore: createPlaybackStore(),
     recordingStore: createRecordingStore(),
     settingsStore: createSettingsStore(services.keyValueStore),
+    transferStore: createTransferStore(),
     syncStore: createSyncStore(),
   };
 }

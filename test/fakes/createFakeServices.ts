@@ -2,6 +2,7 @@ import { FakeBilling } from '@/dev/billing/FakeBilling';
 import { createNodeAudioDecoder } from '@/dev/decoder/nodeAudioDecoder';
 import { createNodeAudioDsp } from '@/dev/dsp/nodeAudioDsp';
 import { MemoryFileSystem } from '@/dev/files/MemoryFileSystem';
+import { StandInIncomingFiles } from '@/dev/files/StandInIncomingFiles';
 import type { HttpClient } from '@/src/services/HttpClient';
 import type { Services } from '@/src/services/Services';
 
@@ -52,6 +53,7 @@ export function createFakeServices({
     geolocation: createFakeGeolocation(),
     haptics: { playImpact: jest.fn(), playSelection: jest.fn() },
     httpClient,
+    incomingFiles: new StandInIncomingFiles(fileSystem),
     keyValueStore,
     mediaEncoder: new FakeMediaEncoder(fileSystem),
     microphone: new FakeMicrophone(() => audioOutput.getCurrentTimeSec()),

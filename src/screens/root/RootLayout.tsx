@@ -5,6 +5,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ToastHost } from '@/src/components/ToastHost';
 import { PaywallPresenter } from '@/src/screens/paywall/PaywallPresenter';
+import { IncomingFileOpener } from '@/src/screens/transfer/IncomingFileOpener';
+import { TransferDialogHost } from '@/src/screens/transfer/TransferDialogHost';
 import { MOTION_DURATION_MS } from '@/src/theme/metrics';
 import { createThemedStyles } from '@/src/theme/useTheme';
 
@@ -33,6 +35,8 @@ export function RootLayout(): ReactNode {
         })}
       />
       <PaywallPresenter />
+      <IncomingFileOpener />
+      <TransferDialogHost />
       <ToastHost />
     </GestureHandlerRootView>
   );
