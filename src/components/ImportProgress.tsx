@@ -1,11 +1,6 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { formatPercent } from '@/src/domain/formatting';
-import { useTheme } from '@/src/theme/useTheme';
-
-import { AppText } from './AppText';
-import { ProgressBar } from './ProgressBar';
+import { ProgressStatus } from './ProgressStatus';
 
 type Props = {
   /** Null while the file is decoded, then from 0 to 1. */
@@ -13,33 +8,8 @@ type Props = {
 };
 
 export function ImportProgress({ progress }: Props): ReactNode {
-  const { colors } = useTheme();
+  const status = progress === null ? 'Reading the file…' : 'Importing…';
   return (
-    <View style={styles.container}>
-      <View style={styles.status}>
-        <AppText variant="caption" color="secondaryText">
-          {progress === null ? 'Reading the file…' : 'Importing…'}
-        </AppText>
-        {progress === null ? (
-          <ActivityIndicator aria-hidden color={colors.secondaryText} />
-        ) : (
-          <AppText variant="caption" color="secondaryText" style={styles.percent}>
-            {formatPercent(progress)}
-          </AppText>
-        )}
-      </View>
-      <ProgressBar accessibilityLabel="Import progress" progress={progress ?? 0} />
-    </View>
+    <ProgressStatus accessibilityLabel="Import progress" status={status} progress={progress} />
   );
 }
-
-const styles = StyleSheet.create({
-  container: { gap: 8 },
-  status: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    minHeight: 20,
-  },
-  percent: { fontVariant: ['tabular-nums'] },
-});
