@@ -8,6 +8,7 @@ import { seedDamagedLibrary } from './damagedLibrary';
 import { DEMO_IDEAS } from './demoIdeas';
 import { seedLargeIdea } from './largeIdea';
 import { seedLargeLibrary } from './largeLibrary';
+import { ONE_BAR_IDEA } from './oneBarIdea';
 import { seedIdea } from './seedIdea';
 
 type Scenario = {
@@ -33,7 +34,7 @@ function seedOneIdea(services: AudioStorageServices): void {
 }
 
 function seedFreeIdeas(services: AudioStorageServices): void {
-  const descriptions = Object.values(DEMO_IDEAS).slice(0, FREE_IDEA_LIMIT);
+  const descriptions = [ONE_BAR_IDEA, ...Object.values(DEMO_IDEAS)].slice(0, FREE_IDEA_LIMIT);
   for (const description of descriptions) seedIdea(services, description);
 }
 
