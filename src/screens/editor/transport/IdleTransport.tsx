@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { toggleLoop, togglePunchIn } from '@/src/actions/editLoopRegion';
 import { clearClipSelection } from '@/src/actions/editorSelection';
-import { pausePlayback, seekTo, startPlayback } from '@/src/actions/playback';
+import { seekTo } from '@/src/actions/playback';
 import { startRecording } from '@/src/actions/startRecording';
 import { ICONS } from '@/src/components/icons';
 import { RecordDisc } from '@/src/components/RecordDisc';
@@ -12,15 +12,13 @@ import { useRuntime } from '@/src/hooks/useRuntime';
 
 import { EDITOR_ICONS } from '../editorIcons';
 import { useOpenIdea } from '../useOpenIdea';
+import { PlayButton } from './PlayButton';
 import { TransportToggle } from './TransportToggle';
 
 /** The transport's buttons while nothing is being recorded. */
 export function IdleTransport(): ReactNode {
   const runtime = useRuntime();
-  const ideaId = useOpenIdea((idea) => idea.id);
-  const hasClips = useOpenIdea((idea) => idea.clips.length > 0);
   const loopRegion = useOpenIdea((idea) => idea.loopRegion);
-  const isPlaying = useStore(runtime.playbackStore, (state) => state.isPlaying);
   const isPunchInOn = useStore(runtime.editorStore, (state) => state.isPunchInOn);
   const permission = useStore(runtime.deviceStore, (state) => state.microphonePermission);
   const isLoopOn = loopRegion?.enabled ?? false;
@@ -47,15 +45,7 @@ export function IdleTransport(): ReactNode {
         isOn={isLoopOn}
         onPress={() => toggleLoop(runtime)}
       />
-      <RoundButton
-        accessibilityLabel={isPlaying ? 'Pause' : 'Play'}
-        icon={isPlaying ? ICONS.pause : ICONS.play}
-        iconSize={40}
-        variant="plain"
-        color="text"
-        disabled={!isPlaying && !hasClips && !isLoopOn}
-        onPress={() => (isPlaying ? pausePlayback(runtime) : void startPlayback(runtime, ideaId))}
-      />
+      <PlayButton iconSize={40} />
       <RecordDisc
         accessibilityLabel="Record"
         glyph="dot"
