@@ -1,23 +1,14 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
-import { redoEdit, undoEdit } from '@/src/actions/editIdea';
-import { RoundButton } from '@/src/components/RoundButton';
 import { SegmentedControl } from '@/src/components/SegmentedControl';
-import { useRuntime } from '@/src/hooks/useRuntime';
 
 import { EditorBanners } from './EditorBanners';
-import { EDITOR_ICONS } from './editorIcons';
-import { useIsRecorderBusy } from './useIsRecorderBusy';
+import { HistoryButton } from './HistoryButton';
 
 /** Undo, the tabs and redo, with the banners that every tab shows beneath them. */
 export function EditorTabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
-  const runtime = useRuntime();
-  const isIdle = !useIsRecorderBusy();
-  const canUndo = useStore(runtime.editorStore, ({ undoStack }) => undoStack.length > 0) && isIdle;
-  const canRedo = useStore(runtime.editorStore, ({ redoStack }) => redoStack.length > 0) && isIdle;
   const currentRoute = state.routes[state.index]!;
   const tabs = state.routes.map(({ key, name }) => ({
     value: name,
@@ -27,15 +18,7 @@ export function EditorTabBar({ state, descriptors, navigation }: BottomTabBarPro
   return (
     <View>
       <View style={styles.row}>
-        <RoundButton
-          accessibilityLabel="Undo"
-          icon={EDITOR_ICONS.undo}
-          iconSize={22}
-          variant="plain"
-          color={canUndo ? 'accent' : 'secondaryText'}
-          disabled={!canUndo}
-          onPress={() => undoEdit(runtime)}
-        />
+        <HistoryButton direction="undo" />
         {tabs.length > 1 && (
           <SegmentedControl
             accessibilityLabel="Editor view"
@@ -45,15 +28,7 @@ export function EditorTabBar({ state, descriptors, navigation }: BottomTabBarPro
             style={styles.tabs}
           />
         )}
-        <RoundButton
-          accessibilityLabel="Redo"
-          icon={EDITOR_ICONS.redo}
-          iconSize={22}
-          variant="plain"
-          color={canRedo ? 'accent' : 'secondaryText'}
-          disabled={!canRedo}
-          onPress={() => redoEdit(runtime)}
-        />
+        <HistoryButton direction="redo" />
       </View>
       <EditorBanners />
     </View>
