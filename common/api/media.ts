@@ -20,6 +20,15 @@ export function createRemoteKey(md5Hex: string, byteCount: number): string {
   return `${md5Hex}-${byteCount}`;
 }
 
+/** What a key of `createRemoteKey` says about its file. `md5` is in lower-case hex. */
+export type FileDigest = { md5: string; byteCount: number };
+
+/** Returns null for a key that `createRemoteKey` did not make. */
+export function parseRemoteKey(remoteKey: string | null): FileDigest | null {
+  const match = remoteKey?.match(/^([0-9a-f]{32})-([1-9]\d{0,9})$/);
+  return match ? { md5: match[1]!, byteCount: Number(match[2]) } : null;
+}
+
 /** Response of `PUT /media/{remoteKey}`: the values of the two upload headers. */
 export const uploadStatusSchema = z.object({
   receivedBytes: z.int().nonnegative(),

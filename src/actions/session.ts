@@ -42,3 +42,8 @@ export async function runWithSession<Result>(
     throw error;
   }
 }
+
+/** Stops asking the user to sign in again. */
+export function dismissExpiredSession(runtime: Runtime): void {
+  runtime.accountStore.setState({ expiredEmail: null });
+}

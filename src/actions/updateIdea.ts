@@ -41,7 +41,11 @@ export function updateIdea(
   const previous = getIdea(runtime, ideaId);
   // The server orders versions by updatedAt, so it grows even if the phone's clock goes back.
   const updatedAtMs = Math.max(Date.now(), Date.parse(previous.updatedAt) + 1);
-  const idea = { ...update(previous), updatedAt: new Date(updatedAtMs).toISOString() };
+  const idea: Idea = {
+    ...update(previous),
+    updatedAt: new Date(updatedAtMs).toISOString(),
+    syncState: runtime.accountStore.getState().syncChoice === 'on' ? 'pending' : 'local',
+  };
   setIdeaInMemory(runtime, idea);
   if (runtime.libraryStore.getState().draftIdeaId === ideaId) {
     if (!hasContent(idea)) return true;

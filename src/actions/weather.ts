@@ -2,11 +2,11 @@ import { z } from 'zod';
 
 import type { Idea } from '@/common/ideaSchema';
 import type { Runtime } from '@/src/state/runtime';
-import { waitForState } from '@/src/state/waitForState';
 import { logApiFailure } from '@/src/sync/apiRequest';
 import { fetchWeather } from '@/src/sync/publicApi';
 
 import { updateIdea } from './updateIdea';
+import { waitForLibrary } from './waitForLibrary';
 
 const RETRY_PERIOD_MS = 24 * 60 * 60 * 1000;
 /** Holds the ids of the ideas that have not used their one retry. */
@@ -54,7 +54,7 @@ export async function tagIdeaWithWeather(runtime: Runtime, ideaId: string): Prom
 export async function retryWeather(runtime: Runtime, ideaId?: string): Promise<void> {
   if (ideaId && !needsWeather(findIdea(runtime, ideaId))) return;
   try {
-    await waitForState(runtime.libraryStore, ({ status }) => status === 'complete');
+    await waitForLibrary(runtime);
     const retryIds = await readRetryIds(runtime);
     const dueIds = retryIds.filter((id) => !ideaId || id === ideaId);
     if (dueIds.length === 0) return;

@@ -1,5 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Idea } from '@/common/ideaSchema';
+
+import type { LibraryState } from './libraryStore';
+
 /** What the upload queue has met since launch. The queue itself is each idea's `syncState`. */
 export type SyncState = {
   /** Whether the latest attempt got no response. */
@@ -16,4 +20,17 @@ export function createSyncStore(): StoreApi<SyncState> {
     failureMessage: null,
     refusalMessage: null,
   }));
+}
+
+/** A `local` idea was last changed while Cloud Sync was off, so it needs an upload too. */
+function isQueued({ syncState }: Pick<Idea, 'syncState'>): boolean {
+  return syncState === 'local' || syncState === 'pending';
+}
+
+export function listQueuedIdeas({ ideas, draftIdeaId }: LibraryState): Idea[] {
+  return Object.values(ideas).filter((idea) => isQueued(idea) && idea.id !== draftIdeaId);
+}
+
+export function listFailedIdeas({ ideas }: LibraryState): Idea[] {
+  return Object.values(ideas).filter((idea) => idea.syncState === 'error');
 }

@@ -28,7 +28,7 @@ export function hasStatus(error: unknown, ...statuses: number[]): error is Refus
   return error instanceof RefusalError && statuses.includes(error.status);
 }
 
-function isApiError(error: unknown): error is RefusalError | UnreachableError {
+export function isApiError(error: unknown): error is RefusalError | UnreachableError {
   return error instanceof RefusalError || error instanceof UnreachableError;
 }
 

@@ -1,8 +1,9 @@
+import { z } from 'zod';
+
 import {
   COLLECTION_PATHS,
   folderListSchema,
   ideaPageSchema,
-  ideaVersionSchema,
   versionListSchema,
   type Collection,
   type IdeaVersion,
@@ -10,22 +11,26 @@ import {
 } from '@/common/api/ideas';
 import type { Folder } from '@/common/ideaSchema';
 
-import { sendApiRequest, TRANSFER_TIMEOUT_MS, type Connection } from './apiRequest';
+import { hasStatus, sendApiRequest, TRANSFER_TIMEOUT_MS, type Connection } from './apiRequest';
 
 const FOLDERS_PATH = '/backup/folders';
 
+const documentPageSchema = ideaPageSchema.extend({ ideas: z.array(z.unknown()) });
+
+/** Also resolves if the server has a newer version, which it keeps. */
 export async function putRemoteIdea(
   connection: Connection,
   collection: Collection,
   document: RemoteIdea,
-): Promise<IdeaVersion> {
-  const response = await sendApiRequest(connection, {
+): Promise<void> {
+  await sendApiRequest(connection, {
     method: 'PUT',
     url: `${COLLECTION_PATHS[collection]}/${document.idea.id}`,
     data: document,
     timeoutMs: TRANSFER_TIMEOUT_MS,
+  }).catch((error: unknown) => {
+    if (!hasStatus(error, 409)) throw error;
   });
-  return ideaVersionSchema.parse(response.data);
 }
 
 export async function deleteRemoteIdea(
@@ -43,8 +48,9 @@ export async function fetchBackupVersions(connection: Connection): Promise<IdeaV
   return versionListSchema.parse(response.data).versions;
 }
 
-export async function fetchBackupIdeas(connection: Connection): Promise<RemoteIdea[]> {
-  const documents: RemoteIdea[] = [];
+/** The caller validates each document, because some can have a newer format. */
+export async function fetchBackupDocuments(connection: Connection): Promise<unknown[]> {
+  const documents: unknown[] = [];
   let cursor: string | undefined;
   do {
     const response = await sendApiRequest(connection, {
@@ -53,7 +59,7 @@ export async function fetchBackupIdeas(connection: Connection): Promise<RemoteId
       params: { cursor },
       timeoutMs: TRANSFER_TIMEOUT_MS,
     });
-    const page = ideaPageSchema.parse(response.data);
+    const page = documentPageSchema.parse(response.data);
     documents.push(...page.ideas);
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
@@ -65,9 +71,11 @@ export async function fetchBackupFolders(connection: Connection): Promise<Folder
   return folderListSchema.parse(response.data).folders;
 }
 
+/** Returns the stored list, which also has each omitted folder that a backed-up idea is in. */
 export async function putBackupFolders(
   connection: Connection,
   folders: readonly Folder[],
-): Promise<void> {
-  await sendApiRequest(connection, { method: 'PUT', url: FOLDERS_PATH, data: { folders } });
+): Promise<Folder[]> {
+  const request = { method: 'PUT', url: FOLDERS_PATH, data: { folders } } as const;
+  return folderListSchema.parse((await sendApiRequest(connection, request)).data).folders;
 }

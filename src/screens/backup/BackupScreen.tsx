@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ImportDialog } from '@/src/components/ImportDialog';
 import { LargeTitleScreen } from '@/src/components/LargeTitleScreen';
 
+import { CloudBackupSection } from './CloudBackupSection';
 import { LibraryOverview } from './LibraryOverview';
 import { ZipBackupSection } from './ZipBackupSection';
 
@@ -11,6 +12,7 @@ export function BackupScreen(): ReactNode {
     <>
       <LargeTitleScreen title="Backup">
         <LibraryOverview />
+        <CloudBackupSection />
         <ZipBackupSection />
       </LargeTitleScreen>
       <ImportDialog />

@@ -1,0 +1,59 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
+
+import type { AccountResponse } from '@/common/api/account';
+import { refreshAccount, signOut } from '@/src/actions/account';
+import { ConfirmDialog } from '@/src/components/ConfirmDialog';
+import { ICONS } from '@/src/components/icons';
+import { Row } from '@/src/components/Row';
+import { RowGroup } from '@/src/components/RowGroup';
+import { useExclusiveAction } from '@/src/hooks/useExclusiveAction';
+import { useRuntime } from '@/src/hooks/useRuntime';
+
+import { CloudSection } from './CloudSection';
+import { DeleteAccountDialog } from './DeleteAccountDialog';
+import { ProfileCard } from './ProfileCard';
+import { SyncBanner } from './SyncBanner';
+
+type Props = { account: AccountResponse };
+
+export function SignedInView({ account }: Props): ReactNode {
+  const runtime = useRuntime();
+  const runAction = useExclusiveAction();
+  const [dialog, setDialog] = useState<'signOut' | 'delete' | null>(null);
+
+  useFocusEffect(useCallback(() => void refreshAccount(runtime), [runtime]));
+
+  return (
+    <>
+      <ProfileCard account={account} />
+      <SyncBanner />
+      <CloudSection />
+      <RowGroup>
+        <Row
+          icon={{ ios: 'rectangle.portrait.and.arrow.right', android: 'logout' }}
+          title="Sign out"
+          onPress={() => setDialog('signOut')}
+        />
+        <Row
+          icon={ICONS.delete}
+          title="Delete account"
+          isDestructive
+          onPress={() => setDialog('delete')}
+        />
+      </RowGroup>
+      {dialog === 'signOut' && (
+        <ConfirmDialog
+          title="Sign out?"
+          message="Your ideas stay on this phone, and your backup stays in the cloud."
+          confirmLabel="Sign Out"
+          onConfirm={() => runAction(() => signOut(runtime))}
+          onClose={() => setDialog(null)}
+        />
+      )}
+      {dialog === 'delete' && (
+        <DeleteAccountDialog hasSubscription={account.syncActive} onClose={() => setDialog(null)} />
+      )}
+    </>
+  );
+}
