@@ -13,6 +13,7 @@ import { pausePlayback } from './playback';
 import { recoverTakes } from './recoverTakes';
 import { refreshEntitlementInBackground, startBilling } from './refreshEntitlement';
 import { stopRecording } from './stopRecording';
+import { startSyncProofSubmission } from './submitSyncProof';
 import { retryFailedSaves } from './updateIdea';
 
 function stopTransport(runtime: Runtime, problemKind: RecordingProblemKind): void {
@@ -57,6 +58,7 @@ export function startApp(runtime: Runtime): Unsubscribe {
   const subscriptions = [
     runtime.services.incomingFiles.addListener((file) => queueIncomingFile(runtime, file)),
     startBilling(runtime),
+    startSyncProofSubmission(runtime),
     audioSession.addRouteChangeListener(() => handleRouteChange(runtime)),
     audioSession.addInterruptionListener(() => stopTransport(runtime, 'interrupted')),
   ];
