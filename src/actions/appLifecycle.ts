@@ -5,6 +5,7 @@ import type { RecordingProblemKind } from '@/src/state/recordingStore';
 import type { Runtime } from '@/src/state/runtime';
 import { getStagingDirectory } from '@/src/storage/paths';
 
+import { refreshCloudState, startCloudTasks } from './cloudLifecycle';
 import { refreshMicrophonePermission, refreshRoute } from './deviceStatus';
 import { queueIncomingFile } from './incomingFiles';
 import { loadLibrary } from './loadLibrary';
@@ -41,6 +42,7 @@ async function openLibrary(runtime: Runtime): Promise<void> {
 /** Picks up what the user changed outside the app, such as a permission or the free space. */
 export function handleForeground(runtime: Runtime): void {
   retryFailedSaves(runtime);
+  refreshCloudState(runtime);
   refreshEntitlementInBackground(runtime);
   refreshMicrophonePermission(runtime).catch((error: unknown) => {
     console.warn('Reading the microphone permission failed', error);
@@ -58,6 +60,7 @@ export function startApp(runtime: Runtime): Unsubscribe {
   const subscriptions = [
     runtime.services.incomingFiles.addListener((file) => queueIncomingFile(runtime, file)),
     startBilling(runtime),
+    startCloudTasks(runtime),
     startSyncProofSubmission(runtime),
     audioSession.addRouteChangeListener(() => handleRouteChange(runtime)),
     audioSession.addInterruptionListener(() => stopTransport(runtime, 'interrupted')),
