@@ -6,7 +6,13 @@ const SYSTEM_FONT_FAMILY = '-apple-system';
 
 /** Makes Inter the system font, so that text measures about as it does on a phone. */
 export async function loadSystemFont(): Promise<void> {
-  const source = `url("${Asset.fromModule(interAsset).uri}")`;
-  const font = new FontFace(SYSTEM_FONT_FAMILY, source, { weight: '100 900' });
-  document.fonts.add(await font.load());
+  // A style sheet rule, because the view capture embeds only the fonts that it finds in those.
+  const style = document.createElement('style');
+  style.textContent = `@font-face {
+    font-family: "${SYSTEM_FONT_FAMILY}";
+    font-weight: 100 900;
+    src: url("${Asset.fromModule(interAsset).uri}");
+  }`;
+  document.head.append(style);
+  await document.fonts.load(`1em "${SYSTEM_FONT_FAMILY}"`);
 }

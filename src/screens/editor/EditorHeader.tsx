@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { ActionMenu } from '@/src/components/ActionMenu';
@@ -5,6 +6,7 @@ import { ICONS } from '@/src/components/icons';
 import { RoundButton } from '@/src/components/RoundButton';
 import { ScreenHeader } from '@/src/components/ScreenHeader';
 import { formatBpm } from '@/src/domain/formatting';
+import { useExclusiveAction } from '@/src/hooks/useExclusiveAction';
 import { useGoBack } from '@/src/hooks/useGoBack';
 
 import { EDITOR_ICONS } from './editorIcons';
@@ -15,6 +17,8 @@ import { useOpenIdea } from './useOpenIdea';
 
 export function EditorHeader(): ReactNode {
   const goBack = useGoBack();
+  const runAction = useExclusiveAction();
+  const ideaId = useOpenIdea((idea) => idea.id);
   const name = useOpenIdea((idea) => idea.name);
   const bpm = useOpenIdea((idea) => idea.bpm);
   const timeSignature = useOpenIdea((idea) => idea.timeSignature);
@@ -24,6 +28,7 @@ export function EditorHeader(): ReactNode {
   const closeOverlay = (): void => setOverlay(null);
 
   const menuItems = [
+    { title: 'Idea Details', icon: ICONS.info, onPress: () => router.push(`/details/${ideaId}`) },
     {
       title: 'Tempo and Count-in',
       icon: EDITOR_ICONS.metronome,
@@ -57,13 +62,22 @@ export function EditorHeader(): ReactNode {
           />
         }
         trailing={
-          <RoundButton
-            accessibilityLabel="Idea menu"
-            icon={ICONS.more}
-            size="small"
-            disabled={isRecorderBusy}
-            onPress={() => setOverlay('menu')}
-          />
+          <>
+            <RoundButton
+              accessibilityLabel="Export"
+              icon={ICONS.share}
+              size="small"
+              disabled={isRecorderBusy}
+              onPress={() => runAction(() => router.push(`/export/${ideaId}`))}
+            />
+            <RoundButton
+              accessibilityLabel="Idea menu"
+              icon={ICONS.more}
+              size="small"
+              disabled={isRecorderBusy}
+              onPress={() => setOverlay('menu')}
+            />
+          </>
         }
       />
       {overlay === 'menu' && <ActionMenu title={name} items={menuItems} onClose={closeOverlay} />}

@@ -1,0 +1,46 @@
+import { createStepControl, type TaskControl } from '@/src/domain/blockTask';
+import { joinUri } from '@/src/services/FileSystem';
+import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
+
+import { AAC_CEILING_DBTP, exportMix } from './audio/exportMix';
+import { exportStems } from './audio/exportStems';
+import { encodeMedia, type EncoderServices } from './encodeMedia';
+import type { ExportRequest } from './ExportRequest';
+import { writeZip } from './zip/writeZip';
+
+const RENDER_STEP_END = 0.5;
+
+/** Renders the mix as the input of the AAC encoder, and returns its URI. */
+export async function writeEncoderInput(
+  services: AudioStorageServices,
+  request: ExportRequest,
+  control: TaskControl,
+): Promise<string> {
+  const outputUri = joinUri(request.workDirectory, 'mix.wav');
+  await exportMix(services, { ...request, outputUri, ceilingDbtp: AAC_CEILING_DBTP }, control);
+  return outputUri;
+}
+
+export async function writeAacMix(
+  services: EncoderServices,
+  request: ExportRequest,
+  control: TaskControl,
+): Promise<void> {
+  const renderControl = createStepControl(control, 0, RENDER_STEP_END);
+  const encodeControl = createStepControl(control, RENDER_STEP_END, 1);
+  const mixUri = await writeEncoderInput(services, request, renderControl);
+  await encodeMedia(services, { mixUri, outputUri: request.outputUri }, encodeControl);
+}
+
+export async function writeStemsZip(
+  services: AudioStorageServices,
+  request: ExportRequest,
+  control: TaskControl,
+): Promise<void> {
+  const renderControl = createStepControl(control, 0, RENDER_STEP_END);
+  const zipControl = createStepControl(control, RENDER_STEP_END, 1);
+  const stemsRequest = { ...request, outputDirectory: request.workDirectory };
+  const stems = await exportStems(services, stemsRequest, renderControl);
+  const entries = stems.map(({ fileName, uri }) => ({ name: fileName, uri }));
+  await writeZip(services.fileSystem, request.outputUri, entries, zipControl);
+}
