@@ -14,5 +14,5 @@ module.exports = {
   version,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single' },
+  web: { output: 'single', favicon: '../assets/icon.png' },
 };

@@ -13,11 +13,16 @@ export async function hasInputDevice(): Promise<boolean> {
   return devices.some((device) => device.kind === 'audioinput');
 }
 
-export async function openInputDevice(context: AudioContext): Promise<InputSource> {
+/** `onDisconnected` runs if the device or its permission goes away before `close`. */
+export async function openInputDevice(
+  context: AudioContext,
+  onDisconnected?: () => void,
+): Promise<InputSource> {
   const mediaStream = await navigator.mediaDevices.getUserMedia({
     audio: { echoCancellation: false, noiseSuppression: false, autoGainControl: false },
   });
   const track = mediaStream.getAudioTracks()[0]!;
+  track.onended = () => onDisconnected?.();
   const settings: AudioTrackSettings = track.getSettings();
   return {
     node: new MediaStreamAudioSourceNode(context, { mediaStream }),

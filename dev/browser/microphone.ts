@@ -41,7 +41,7 @@ export class BrowserMicrophone implements Microphone {
     const { context } = this;
     await context.audioWorklet.addModule(PROCESSOR_URL);
     const source = (await hasInputDevice())
-      ? await openInputDevice(context)
+      ? await openInputDevice(context, () => listener.onError(new Error('The input track ended')))
       : openGeneratedInput(context);
     const node = new AudioWorkletNode(context, 'capture', {
       channelCount: 1,

@@ -95,11 +95,11 @@ export function synthesizeVoice(song: Song, phrase: Phrase, takeIndex = 0): Floa
   for (let barIndex = 0; barIndex < phrase.bars; barIndex++) {
     for (const match of pickItem(rhythms, getPhraseRandom).matchAll(/x-*/g)) {
       const note = song.rootNote + pickItem(intervals, getPhraseRandom);
-      // The extra half step joins each syllable to the next.
-      const durationSec = getStepSec(song, match[0].length + 0.5);
+      // The extra quarter step joins each syllable to the next.
+      const durationSec = getStepSec(song, match[0].length + 0.25);
       const syllable = renderSyllable(note, pickItem(VOWELS, getTakeRandom), durationSec);
       const startSec = getStepSec(song, barIndex * STEPS_PER_BAR + match.index);
-      mixSound(samples, syllable, startSec, 0.45 + 0.55 * getTakeRandom());
+      mixSound(samples, syllable, startSec, 0.25 + 0.75 * getTakeRandom());
     }
   }
   return normalizePeak(samples, 0.7);

@@ -1,32 +1,35 @@
 import { parseArgs } from 'node:util';
 
-import { Client } from 'pg';
+import { startDevServer, type DevServer } from '@/dev/server/startDevServer';
+import { DatabaseUnavailableError } from '@/dev/server/storage';
 
 import { runExpoCli } from './expoCli';
 
-const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/postgres';
-const DATABASE_TIMEOUT_MS = 2000;
-
-async function checkDatabase(): Promise<void> {
+/** Returns null if PostgreSQL does not answer. */
+async function startApi(port: number): Promise<DevServer | null> {
   try {
-    const client = new Client({
-      connectionString: process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL,
-      connectionTimeoutMillis: DATABASE_TIMEOUT_MS,
-    });
-    await client.connect();
-    await client.end();
+    const api = await startDevServer(port);
+    console.log(`API: ${api.url} (sign-in codes are printed here)`);
+    return api;
   } catch (error) {
-    console.log(
-      `PostgreSQL at DATABASE_URL does not answer, so the app runs as a guest (${error})`,
-    );
+    if (!(error instanceof DatabaseUnavailableError)) throw error;
+    console.log(`${error.message}, so the app runs as a guest`);
+    return null;
   }
 }
 
 async function main(): Promise<void> {
-  const { port } = parseArgs({ options: { port: { type: 'string', default: '8081' } } }).values;
-  await checkDatabase();
+  const { port, 'api-port': apiPort } = parseArgs({
+    options: {
+      port: { type: 'string', default: '8081' },
+      'api-port': { type: 'string', default: '3000' },
+    },
+  }).values;
+  const api = await startApi(Number(apiPort));
+  process.env.EXPO_PUBLIC_API_URL ??= `http://localhost:${apiPort}`;
   console.log(`Preview: http://localhost:${port} (docs/testing.md lists its scenarios)`);
   process.exitCode = await runExpoCli(['start', '--dev-client', '--port', port]);
+  await api?.stop();
 }
 
 void main();

@@ -19,6 +19,8 @@ export default async function servePreview(): Promise<() => Promise<void>> {
     'export',
     '--platform',
     'web',
+    // Without minification, the export is faster and stack traces are readable.
+    '--no-minify',
     '--output-dir',
     outputDirectory,
   ]);
