@@ -70,7 +70,6 @@ const config: ExpoConfig = {
       'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.VIBRATE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   plugins: [
@@ -116,6 +115,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     // On iOS this would add a share extension, so files arrive there by their document types.
     ['expo-sharing', { android: { enabled: true, singleShareMimeTypes: INCOMING_MIME_TYPES } }],
+    './plugins/withLegacyCameraStorage',
     './plugins/withoutPushEntitlement',
     './plugins/withoutReplayedIntent',
     [

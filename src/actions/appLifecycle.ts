@@ -6,6 +6,7 @@ import type { Runtime } from '@/src/state/runtime';
 import { getStagingDirectory } from '@/src/storage/paths';
 
 import { refreshCloudState, startCloudTasks } from './cloudLifecycle';
+import { deleteExpiredIdeas } from './deleteIdeas';
 import { refreshMicrophonePermission, refreshRoute } from './deviceStatus';
 import { queueIncomingFile } from './incomingFiles';
 import { loadLibrary } from './loadLibrary';
@@ -37,6 +38,7 @@ async function openLibrary(runtime: Runtime): Promise<void> {
   recoverTakes(runtime);
   removeOldExports(fileSystem, 0);
   await loadLibrary(runtime);
+  void deleteExpiredIdeas(runtime);
 }
 
 /** Picks up what the user changed outside the app, such as a permission or the free space. */

@@ -10,12 +10,13 @@ import { setIdeaInMemory } from './updateIdea';
 export function buildNewIdea(runtime: Runtime, bpm: number): Idea {
   const createdAt = new Date();
   const names = Object.values(runtime.libraryStore.getState().ideas).map((idea) => idea.name);
-  return createEmptyIdea({
+  const idea = createEmptyIdea({
     name: createUniqueName(formatIdeaName(createdAt), names),
     bpm,
     lyricsLanguage: runtime.settingsStore.getState().rhymeLanguage,
     createdAt,
   });
+  return { ...idea, folderId: runtime.libraryStore.getState().selectedFolderId };
 }
 
 export function discardDraftIdea(runtime: Runtime): void {

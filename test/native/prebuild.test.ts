@@ -65,7 +65,18 @@ describe('Android project', () => {
       'android.permission.MODIFY_AUDIO_SETTINGS',
       'android.permission.POST_NOTIFICATIONS',
       'android.permission.RECORD_AUDIO',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
     ]);
+  });
+
+  it('limits the storage permission to the Android versions whose camera needs it', async () => {
+    const { manifest } = await readAppManifest();
+
+    expect(manifest['uses-permission']!.map(({ $ }) => $)).toContainEqual({
+      'android:name': 'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android:maxSdkVersion': '28',
+      'tools:replace': 'android:maxSdkVersion',
+    });
   });
 
   it('has one foreground service for playback and recording', async () => {
