@@ -1,4 +1,6 @@
-import { addDays, addMonths, isFuture } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { isFuture } from 'date-fns/isFuture';
 
 import { createStandInProof } from '@/dev/server/standInProof';
 import { createLocalId } from '@/src/domain/ids';
@@ -82,10 +84,9 @@ export class FakeBilling implements Billing {
     return 'completed';
   }
 
-  /** Acts as a user who cancels there, with immediate effect. */
   async openSubscriptionSettings(): Promise<void> {
     await this.simulateRequest();
-    await this.setSubscriptionExpiry(new Date());
+    alert("In a release build, this opens the store's subscription settings.");
   }
 
   addChangeListener(listener: () => void): Unsubscribe {

@@ -9,9 +9,9 @@ import {
 } from '@/src/domain/entitlement';
 import { listActiveIdeas } from '@/src/state/libraryStore';
 import type { Runtime } from '@/src/state/runtime';
-import { waitForState } from '@/src/state/waitForState';
 
 import { waitForEntitlement } from './refreshEntitlement';
+import { waitForLibrary } from './waitForLibrary';
 
 // An action passes its gate once, before it starts, so a trial that ends meanwhile lets it finish.
 
@@ -19,19 +19,24 @@ async function hasPro(runtime: Runtime): Promise<boolean> {
   return isProActive(await waitForEntitlement(runtime), Date.now());
 }
 
-/** Resumes the action that opened the Paywall, if there is one. */
-export function resolvePaywallRequest({ entitlementStore }: Runtime): void {
+/** Resolves when the Paywall closes, or when a later request replaces this one. */
+function showPaywall({ entitlementStore }: Runtime, feature: ProFeature): Promise<void> {
   entitlementStore.getState().paywallRequest?.resumeAction();
-  entitlementStore.setState({ paywallRequest: null });
+  return new Promise((resolve) => {
+    const paywallRequest = { feature, resumeAction };
+    function resumeAction(): void {
+      const isCurrent = entitlementStore.getState().paywallRequest === paywallRequest;
+      if (isCurrent) entitlementStore.setState({ paywallRequest: null });
+      resolve();
+    }
+    entitlementStore.setState({ paywallRequest });
+  });
 }
 
 /** Resolves to whether Pro is active. Without Pro, it first shows the Paywall until that closes. */
 export async function requirePro(runtime: Runtime, feature: ProFeature): Promise<boolean> {
   if (await hasPro(runtime)) return true;
-  resolvePaywallRequest(runtime);
-  await new Promise<void>((resumeAction) =>
-    runtime.entitlementStore.setState({ paywallRequest: { feature, resumeAction } }),
-  );
+  await showPaywall(runtime, feature);
   return hasPro(runtime);
 }
 
@@ -39,7 +44,7 @@ export async function requirePro(runtime: Runtime, feature: ProFeature): Promise
 export async function canAddIdeas(runtime: Runtime, addedCount = 1): Promise<boolean> {
   // With Pro, recording does not wait for a large library to load.
   if (await hasPro(runtime)) return true;
-  await waitForState(runtime.libraryStore, ({ status }) => status === 'complete');
+  await waitForLibrary(runtime);
   const entitlement = await waitForEntitlement(runtime);
   const ideaCount = listActiveIdeas(runtime.libraryStore.getState()).length;
   return addedCount <= countRemainingIdeas(entitlement, ideaCount, Date.now());

@@ -16,7 +16,7 @@ export function saveEntitlement(runtime: Runtime, entitlement: Entitlement): voi
 }
 
 /** Applies the store's purchases. Rejects, and changes nothing, if the store is unreachable. */
-export async function refreshEntitlement(runtime: Runtime): Promise<void> {
+export async function refreshEntitlement(runtime: Runtime): Promise<Entitlement> {
   const { entitlementStore, services } = runtime;
   const queryId = entitlementStore.getState().latestQueryId + 1;
   entitlementStore.setState({ latestQueryId: queryId });
@@ -32,10 +32,12 @@ export async function refreshEntitlement(runtime: Runtime): Promise<void> {
   };
   // Offline, a store answers from a local cache that can be empty. Prices need the network.
   if (hasPaidForPro(previous) && !hasPaidForPro(next)) await services.billing.getPrices();
-  if (queryId !== entitlementStore.getState().latestQueryId) return;
 
-  saveEntitlement(runtime, next);
-  entitlementStore.setState({ pendingProducts, syncProof: subscription?.proof ?? null });
+  if (queryId === entitlementStore.getState().latestQueryId) {
+    saveEntitlement(runtime, next);
+    entitlementStore.setState({ pendingProducts, syncProof: subscription?.proof ?? null });
+  }
+  return next;
 }
 
 export function refreshEntitlementInBackground(runtime: Runtime): void {

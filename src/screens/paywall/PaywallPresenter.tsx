@@ -8,7 +8,7 @@ import { useRuntime } from '@/src/hooks/useRuntime';
 export function PaywallPresenter(): null {
   const request = useStore(useRuntime().entitlementStore, (state) => state.paywallRequest);
   useEffect(() => {
-    if (request) router.push(`/paywall?reason=${request.feature}`);
+    if (request) router.push('/paywall');
   }, [request]);
   return null;
 }

@@ -1,0 +1,88 @@
+import { Platform } from 'react-native';
+
+import type { StoreOutcome } from '@/src/actions/purchases';
+import type { BannerProps } from '@/src/components/Banner';
+import { FREE_IDEA_LIMIT, type ProFeature, type Tier } from '@/src/domain/entitlement';
+import { formatCount } from '@/src/domain/quantities';
+
+export const STORE_NAME = Platform.OS === 'android' ? 'Google Play' : 'the App Store';
+export const SUCCESS_ICON = { ios: 'checkmark.circle', android: 'check_circle' } as const;
+
+export type Heading = { title: string; message: string };
+
+const SAVED_IDEAS_PROMISE = "Ideas you've saved always stay yours.";
+
+const FEATURE_TEXTS: Record<ProFeature, { title: string; limit: string }> = {
+  unlimitedIdeas: {
+    title: 'Keep every idea',
+    limit: `the free version holds ${FREE_IDEA_LIMIT} ideas`,
+  },
+  wav: { title: 'Keep every detail', limit: 'WAV export is part of Pro' },
+  stems: { title: 'Take it to the studio', limit: 'stems are part of Pro' },
+  pack: { title: 'Finish it together', limit: 'making a pack is part of Pro' },
+  mastering: { title: 'Ready for streaming', limit: 'mastering is part of Pro' },
+  watermark: { title: 'Make it all yours', limit: 'free videos have a watermark' },
+};
+
+export const SYNC_HEADING: Heading = {
+  title: 'From phone to desktop',
+  message: 'Cloud Sync brings your ideas to the Sixteens library on your computer.',
+};
+
+/** `feature` is the locked feature that opened the Paywall. */
+export function getProHeading(tier: Tier, dayCount: number, feature?: ProFeature): Heading {
+  const { title, limit } = FEATURE_TEXTS[feature ?? 'unlimitedIdeas'];
+  switch (tier) {
+    case 'owned':
+      return { title: 'Pro is yours', message: 'Thanks for backing Sixteens. Go make something.' };
+    case 'legacy':
+      return {
+        title: 'Pro is yours',
+        message: 'You bought Sixteens when it was a paid app, so you keep everything in Pro.',
+      };
+    case 'trial':
+      return {
+        title,
+        message: `Your Pro trial has ${formatCount(dayCount, 'day')} left. ${SAVED_IDEAS_PROMISE}`,
+      };
+    case 'free': {
+      const status = feature ? `Your trial has ended, and ${limit}.` : 'Your Pro trial has ended.';
+      return { title, message: `${status} ${SAVED_IDEAS_PROMISE}` };
+    }
+  }
+}
+
+/** A purchase shows in its card, and a cancellation needs no message. */
+export const OUTCOME_BANNERS: Record<StoreOutcome, BannerProps | null> = {
+  purchased: null,
+  cancelled: null,
+  pending: {
+    icon: { ios: 'clock', android: 'schedule' },
+    title: 'Purchase pending',
+    message: 'It unlocks by itself once the payment is approved.',
+  },
+  refused: {
+    tone: 'error',
+    title: "The purchase didn't go through",
+    message: `Check your payment method in ${STORE_NAME}, then try again.`,
+  },
+  unreachable: {
+    tone: 'warning',
+    title: `Can't reach ${STORE_NAME}`,
+    message: 'Check your connection and try again.',
+  },
+  proRestored: {
+    icon: SUCCESS_ICON,
+    title: 'Purchases restored',
+    message: 'Sixteens Pro is unlocked on this phone.',
+  },
+  syncRestored: {
+    icon: SUCCESS_ICON,
+    title: 'Subscription restored',
+    message: 'This store account has Cloud Sync, but not Pro.',
+  },
+  nothingToRestore: {
+    title: 'Nothing to restore',
+    message: `Check that ${STORE_NAME} is signed in to the account you bought with.`,
+  },
+};
