@@ -61,7 +61,7 @@ function describeSubscription(purchase: StorePurchase): StoreEntitlement['subscr
   const { purchaseId, signedTransaction, signedRenewalInfo, introductoryOfferEndMs } = purchase;
   return {
     proof: signedTransaction
-      ? { store: 'apple', signedTransaction, signedRenewalInfo: signedRenewalInfo ?? undefined }
+      ? { store: 'apple', signedTransaction, signedRenewalInfo }
       : { store: 'google', purchaseToken: purchaseId },
     trialEnds: introductoryOfferEndMs ? new Date(introductoryOfferEndMs).toISOString() : null,
   };
