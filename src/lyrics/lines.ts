@@ -1,4 +1,5 @@
 import type { LyricLine, Section } from '@/common/lyricsSchemas';
+import { getLastWord } from '@/common/rhymes/getLastWord';
 import { createLocalId } from '@/src/domain/ids';
 
 import { getSectionBlocks, type Lyrics } from './sectionBlocks';
@@ -30,7 +31,10 @@ export function getStampedLines(lyrics: Lyrics): StampedLine[] {
 }
 
 /** The line that Stamp and Rhymes act on: the selected, the first unstamped or the last one. */
-export function getCurrentLine(lyrics: Lyrics, selectedLineId: string | null): LyricLine | undefined {
+export function getCurrentLine(
+  lyrics: Lyrics,
+  selectedLineId: string | null,
+): LyricLine | undefined {
   const selectedLine = findLine(lyrics, selectedLineId);
   if (selectedLine) return selectedLine;
   const lines = getOrderedLines(lyrics);
@@ -39,4 +43,13 @@ export function getCurrentLine(lyrics: Lyrics, selectedLineId: string | null): L
 
 export function hasLyrics(lyrics: Lyrics): boolean {
   return lyrics.lyricLines.some(hasText);
+}
+
+/** The last word of the current line, or of the nearest line before it that has a word. */
+export function getRhymeWord(lyrics: Lyrics, selectedLineId: string | null): string | null {
+  const currentLine = getCurrentLine(lyrics, selectedLineId);
+  if (!currentLine) return null;
+  const lines = getOrderedLines(lyrics);
+  const candidates = lines.slice(0, lines.indexOf(currentLine) + 1);
+  return getLastWord(candidates.findLast(({ text }) => getLastWord(text) !== null)?.text ?? '');
 }

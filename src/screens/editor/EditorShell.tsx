@@ -1,6 +1,7 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { closeIdea, openIdea } from '@/src/actions/openIdea';
@@ -9,10 +10,8 @@ import { Screen } from '@/src/components/Screen';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { createThemedStyles } from '@/src/theme/useTheme';
 
-import { EditorHeader } from './EditorHeader';
+import { EditorFrame } from './EditorFrame';
 import { EditorTabBar } from './EditorTabBar';
-import { PlayheadProvider } from './PlayheadProvider';
-import { TransportBar } from './transport/TransportBar';
 import { UnavailableIdea } from './UnavailableIdea';
 
 /** Keeps the route's idea open. Its tabs share the header, the undo history and the transport. */
@@ -33,20 +32,27 @@ export function EditorShell(): ReactNode {
   if (!isLoaded || !isOpen) return <UnavailableIdea ideaId={ideaId} isOpening={isLoaded} />;
   return (
     <Screen background="surface">
-      <PlayheadProvider>
-        <EditorHeader />
+      <EditorFrame>
         <Tabs
           backBehavior="none"
           tabBar={(tabBarProps) => <EditorTabBar {...tabBarProps} />}
           screenOptions={{ headerShown: false, tabBarPosition: 'top', sceneStyle: styles.scene }}
         >
           <Tabs.Screen name="index" options={{ title: 'Timeline' }} />
+          <Tabs.Screen name="mixer" options={{ title: 'Mixer', sceneStyle: styles.ruledScene }} />
+          <Tabs.Screen name="lyrics" options={{ title: 'Lyrics', sceneStyle: styles.ruledScene }} />
         </Tabs>
-        <TransportBar />
-      </PlayheadProvider>
+      </EditorFrame>
       <ImportDialog />
     </Screen>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({ scene: { backgroundColor: colors.surface } }));
+const useStyles = createThemedStyles((colors) => ({
+  scene: { backgroundColor: colors.surface },
+  ruledScene: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.separator,
+    backgroundColor: colors.surface,
+  },
+}));

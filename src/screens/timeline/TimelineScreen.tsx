@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useInteractiveTransport } from '@/src/screens/editor/useInteractiveTransport';
+import { useIsRecorderBusy } from '@/src/screens/editor/useIsRecorderBusy';
+import { LyricsPrompt } from '@/src/screens/lyrics/LyricsPrompt';
 
 import { TimelineCanvas } from './canvas/TimelineCanvas';
 import { RecordingHint } from './RecordingHint';
@@ -9,11 +10,12 @@ import { ClipTools } from './tools/ClipTools';
 import { useSelectedClip } from './useSelectedClip';
 
 export function TimelineScreen(): ReactNode {
-  useInteractiveTransport();
+  const isRecorderBusy = useIsRecorderBusy();
   const selectedClip = useSelectedClip();
   return (
     <View style={styles.screen}>
       <TimelineCanvas />
+      {isRecorderBusy && <LyricsPrompt />}
       {selectedClip ? <ClipTools clip={selectedClip} /> : <RecordingHint />}
     </View>
   );

@@ -1,0 +1,1 @@
+export { LyricsScreen as default } from '@/src/screens/lyrics/LyricsScreen';

@@ -1,0 +1,49 @@
+import { findLine } from '@/src/lyrics/lines';
+import type { Runtime } from '@/src/state/runtime';
+
+import { getOpenIdea } from './editIdea';
+import { seekTo } from './playback';
+
+/** One line's blur comes before the next line's focus. The layout must not change between them. */
+const BLUR_DELAY_MS = 80;
+
+export function requestCaret(runtime: Runtime, lineId: string, offset: number): void {
+  runtime.editorStore.setState({ selectedLineId: lineId, caretRequest: { lineId, offset } });
+}
+
+export function clearCaretRequest(runtime: Runtime): void {
+  runtime.editorStore.setState({ caretRequest: null });
+}
+
+export function handleLineFocus(runtime: Runtime, lineId: string): void {
+  runtime.editorStore.setState({
+    selectedLineId: lineId,
+    focusedLineId: lineId,
+    lastMergeKey: null,
+  });
+}
+
+export function handleLineBlur({ editorStore }: Runtime, lineId: string): void {
+  const hasFocus = (): boolean => editorStore.getState().focusedLineId === lineId;
+  if (!hasFocus()) return;
+  setTimeout(() => {
+    if (hasFocus()) editorStore.setState({ focusedLineId: null });
+  }, BLUR_DELAY_MS);
+}
+
+/** Makes a line the current one. The keyboard follows if it is open. */
+export function selectLine(runtime: Runtime, lineId: string): void {
+  const line = findLine(getOpenIdea(runtime), lineId);
+  if (!line) return;
+  if (runtime.editorStore.getState().focusedLineId === null) {
+    runtime.editorStore.setState({ selectedLineId: lineId });
+  } else {
+    requestCaret(runtime, lineId, line.text.length);
+  }
+}
+
+/** Seeks to a line's stamp. The line becomes the current one, unless another is being typed. */
+export function seekToLine(runtime: Runtime, lineId: string, stampSec: number): void {
+  seekTo(runtime, stampSec);
+  if (runtime.editorStore.getState().focusedLineId === null) selectLine(runtime, lineId);
+}
