@@ -27,7 +27,7 @@ export type IdeaDescription = Song & {
   ageHours: number;
   beat?: { groove: Groove; loopCount: number };
   vocals: VocalDescription[];
-  details?: Partial<Pick<Idea, 'tags' | 'placeName'>>;
+  details?: Partial<Pick<Idea, 'tags' | 'folderId' | 'placeName' | 'weather'>>;
   loopBars?: [startBar: number, endBar: number];
   lyrics?: SectionDescription[];
   note?: string;

@@ -1,4 +1,12 @@
+import type { Folder } from '@/common/ideaSchema';
+
 import type { IdeaDescription } from './IdeaDescription';
+
+const mixtape: Folder = { id: '01970000-0000-7000-9000-000000000001', name: 'Mixtape' };
+const hooks: Folder = { id: '01970000-0000-7000-9000-000000000002', name: 'Hooks' };
+const features: Folder = { id: '01970000-0000-7000-9000-000000000003', name: 'Features' };
+
+export const DEMO_FOLDERS = [mixtape, hooks, features];
 
 const nightDrive: IdeaDescription = {
   feedIndex: 0,
@@ -6,7 +14,12 @@ const nightDrive: IdeaDescription = {
   ageHours: 0.25,
   bpm: 92,
   rootNote: 57,
-  details: { tags: ['hook', 'rnb'], placeName: 'Kreuzberg, Berlin' },
+  details: {
+    tags: ['hook', 'rnb'],
+    folderId: mixtape.id,
+    placeName: 'Kreuzberg, Berlin',
+    weather: { tempC: 4, condition: 'drizzle', fetchedAt: new Date().toISOString() },
+  },
   beat: { groove: 'slowJam', loopCount: 8 },
   vocals: [
     {
@@ -81,7 +94,7 @@ const slowBurn: IdeaDescription = {
   ageHours: 8 * 24,
   bpm: 78,
   rootNote: 60,
-  details: { tags: ['hook', 'demo'], placeName: 'München' },
+  details: { tags: ['hook', 'demo'], folderId: hooks.id, placeName: 'München' },
   beat: { groove: 'slowJam', loopCount: 4 },
   vocals: [
     {
@@ -123,7 +136,7 @@ const uptown: IdeaDescription = {
   ageHours: 18 * 24,
   bpm: 104,
   rootNote: 62,
-  details: { tags: ['intro'] },
+  details: { tags: ['intro'], folderId: mixtape.id },
   beat: { groove: 'boomBap', loopCount: 6 },
   vocals: [
     {
@@ -141,7 +154,7 @@ const lastTrainHome: IdeaDescription = {
   ageHours: 40 * 24,
   bpm: 150,
   rootNote: 58,
-  details: { tags: ['verse', 'feature', 'mixtape', 'unfinished'] },
+  details: { tags: ['verse', 'feature', 'mixtape', 'unfinished'], folderId: mixtape.id },
   beat: { groove: 'trap', loopCount: 12 },
   vocals: [
     {

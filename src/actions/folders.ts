@@ -38,8 +38,13 @@ export function renameFolder(runtime: Runtime, folderId: string, name: string): 
   );
 }
 
+export function selectFolder(runtime: Runtime, selectedFolderId: string | null): void {
+  runtime.libraryStore.setState({ selectedFolderId });
+}
+
 /** Changes no idea: a `folderId` that matches no folder means the same as null. */
 export function deleteFolder(runtime: Runtime, folderId: string): void {
+  if (runtime.libraryStore.getState().selectedFolderId === folderId) selectFolder(runtime, null);
   updateFolders(runtime, (folders) => folders.filter((folder) => folder.id !== folderId));
 }
 

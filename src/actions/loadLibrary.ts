@@ -1,11 +1,16 @@
+import { indexIdea } from '@/src/domain/search';
 import { yieldToEventLoop } from '@/src/domain/yieldToEventLoop';
 import type { Runtime } from '@/src/state/runtime';
 import { readFolders } from '@/src/storage/folderFile';
 
 const PAGE_IDEA_COUNT = 12;
 
+type LibraryRuntime = Pick<Runtime, 'ideaRepository' | 'libraryStore'> & {
+  services: Pick<Runtime['services'], 'fileSystem'>;
+};
+
 /** Reads ideas into the library. It skips those that are loaded, whose value can be newer. */
-export function loadIdeas(runtime: Runtime, ideaIds: readonly string[]): void {
+export function loadIdeas(runtime: LibraryRuntime, ideaIds: readonly string[]): void {
   const { ideaRepository, libraryStore } = runtime;
   const ideas = { ...libraryStore.getState().ideas };
   const unreadableIdeas = { ...libraryStore.getState().unreadableIdeas };
@@ -18,6 +23,8 @@ export function loadIdeas(runtime: Runtime, ideaIds: readonly string[]): void {
         const missingIds = ideaRepository.findMissingAudioFileIds(result.value);
         if (missingIds.length > 0) missingAudioFileIds[ideaId] = missingIds;
         ideas[ideaId] = result.value;
+        // Otherwise the first search would index the whole library within one frame.
+        indexIdea(result.value);
       } else {
         unreadableIdeas[ideaId] = result.status;
       }
@@ -30,7 +37,7 @@ export function loadIdeas(runtime: Runtime, ideaIds: readonly string[]): void {
 }
 
 /** Loads the newest page before it first yields, and each further page in a task of its own. */
-export async function loadLibrary(runtime: Runtime): Promise<void> {
+export async function loadLibrary(runtime: LibraryRuntime): Promise<void> {
   runtime.libraryStore.setState({ folders: readFolders(runtime.services.fileSystem) });
   const pendingIds = runtime.ideaRepository.listIdeaIds();
   loadIdeas(runtime, pendingIds.splice(0, PAGE_IDEA_COUNT));

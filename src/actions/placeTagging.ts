@@ -4,6 +4,7 @@ import { formatPlaceName } from '@/src/domain/placeName';
 import type { Runtime } from '@/src/state/runtime';
 
 import { updateIdea } from './updateIdea';
+import { tagIdeaWithWeather } from './weather';
 
 export function disablePlaceTagging(runtime: Runtime): void {
   runtime.settingsStore.setState({ placeTagging: 'off' });
@@ -31,6 +32,7 @@ export async function tagIdeaWithPlace(runtime: Runtime, ideaId: string): Promis
     if (!position) return;
     const coordinates = { lat: roundCoordinate(position.lat), lon: roundCoordinate(position.lon) };
     updateIfPresent(runtime, ideaId, coordinates);
+    void tagIdeaWithWeather(runtime, ideaId);
     const address = await geolocation.findAddress(position);
     if (address) updateIfPresent(runtime, ideaId, { placeName: formatPlaceName(address) });
   } catch (error) {

@@ -1,19 +1,16 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { ActionMenu, type ActionMenuItem } from './ActionMenu';
-import { Icon, type IconSource } from './Icon';
-import { ICONS } from './icons';
+import type { IconSource } from './Icon';
+import { RadioRow } from './RadioRow';
+import { Sheet } from './Sheet';
 
 export type Choice<Value> = { value: Value; label: string; icon?: IconSource };
 
 type Props<Value> = {
   title: string;
-  subtitle?: string;
   options: readonly Choice<Value>[];
-  /** Undefined if no option is the current one. */
-  value: Value | undefined;
-  /** Actions below the options. */
-  extraItems?: readonly ActionMenuItem[];
+  value: Value;
   onChange: (value: Value) => void;
   /** Also called before `onChange`. */
   onClose: () => void;
@@ -21,19 +18,30 @@ type Props<Value> = {
 
 /** A sheet of options with a check mark on the current one. It is shown while it is mounted. */
 export function ChoiceSheet<Value>({
+  title,
   options,
   value,
-  extraItems = [],
   onChange,
-  ...menuProps
+  onClose,
 }: Props<Value>): ReactNode {
-  const items = options.map<ActionMenuItem>((option) => ({
-    title: option.label,
-    icon: option.icon,
-    accessibilityRole: 'radio',
-    'aria-checked': option.value === value,
-    accessory: option.value === value && <Icon icon={ICONS.check} size={20} color="accent" />,
-    onPress: () => onChange(option.value),
-  }));
-  return <ActionMenu {...menuProps} items={[...items, ...extraItems]} />;
+  function selectOption(option: Choice<Value>): void {
+    onClose();
+    onChange(option.value);
+  }
+
+  return (
+    <Sheet title={title} contentStyle={styles.content} onClose={onClose}>
+      {options.map((option) => (
+        <RadioRow
+          key={option.label}
+          title={option.label}
+          icon={option.icon}
+          isChecked={option.value === value}
+          onPress={() => selectOption(option)}
+        />
+      ))}
+    </Sheet>
+  );
 }
+
+const styles = StyleSheet.create({ content: { paddingHorizontal: 0 } });

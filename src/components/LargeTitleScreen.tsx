@@ -8,11 +8,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useGoBack } from '@/src/hooks/useGoBack';
 import { READABLE_WIDTH, SCREEN_MARGIN } from '@/src/theme/metrics';
 
 import { AppText } from './AppText';
-import { RoundButton } from './RoundButton';
+import { BackButton } from './BackButton';
 import { Screen } from './Screen';
 
 /** The scroll offsets between which the small title replaces the large one. */
@@ -22,7 +21,6 @@ type Props = { title: string; trailing?: ReactNode; children: ReactNode };
 
 /** A pushed screen of grouped rows: a back button, a large title, and content that scrolls. */
 export function LargeTitleScreen({ title, trailing, children }: Props): ReactNode {
-  const goBack = useGoBack();
   const paddingBottom = useSafeAreaInsets().bottom + SCREEN_MARGIN;
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
@@ -38,12 +36,7 @@ export function LargeTitleScreen({ title, trailing, children }: Props): ReactNod
             {title}
           </AppText>
         </Animated.View>
-        <RoundButton
-          accessibilityLabel="Back"
-          icon={{ ios: 'chevron.left', android: 'arrow_back' }}
-          iconSize={22}
-          onPress={goBack}
-        />
+        <BackButton />
         {trailing}
       </View>
       <KeyboardAvoidingView behavior="padding" style={styles.body}>

@@ -11,6 +11,8 @@ export type LibraryState = {
   ideas: Readonly<Record<string, Idea>>;
   /** In the order of creation. A `folderId` that matches none of them means no folder. */
   folders: readonly Folder[];
+  /** The folder that the feed shows and that new ideas go into. Null for all ideas. */
+  selectedFolderId: string | null;
   /** A new idea without content. It is not stored and not listed. */
   draftIdeaId: string | null;
   /** Ideas whose latest value is only in memory, because saving failed. */
@@ -27,6 +29,7 @@ export function createLibraryStore(): StoreApi<LibraryState> {
     status: 'loading',
     ideas: {},
     folders: [],
+    selectedFolderId: null,
     draftIdeaId: null,
     unsavedIdeaIds: [],
     recoveredIdeaIds: [],
@@ -38,4 +41,29 @@ export function createLibraryStore(): StoreApi<LibraryState> {
 /** The loaded ideas that the feed lists: neither the draft nor those in Recently Deleted. */
 export function listActiveIdeas({ ideas, draftIdeaId }: LibraryState): Idea[] {
   return Object.values(ideas).filter((idea) => idea.id !== draftIdeaId && idea.deletedAt === null);
+}
+
+export type DeletedIdea = Idea & { deletedAt: string };
+
+/** The ideas in Recently Deleted, the last deleted first. */
+export function listDeletedIdeas({ ideas }: LibraryState): DeletedIdea[] {
+  return Object.values(ideas)
+    .filter((idea): idea is DeletedIdea => idea.deletedAt !== null)
+    .sort((first, second) => Date.parse(second.deletedAt) - Date.parse(first.deletedAt));
+}
+
+/** Returns the state without any reference to the ideas. */
+export function omitIdeas(library: LibraryState, ideaIds: readonly string[]): LibraryState {
+  const omittedIds = new Set(ideaIds);
+  const isRetained = (ideaId: string): boolean => !omittedIds.has(ideaId);
+  const filterRecord = <Value>(record: Readonly<Record<string, Value>>): Record<string, Value> =>
+    Object.fromEntries(Object.entries(record).filter(([ideaId]) => isRetained(ideaId)));
+  return {
+    ...library,
+    ideas: filterRecord(library.ideas),
+    unsavedIdeaIds: library.unsavedIdeaIds.filter(isRetained),
+    recoveredIdeaIds: library.recoveredIdeaIds.filter(isRetained),
+    unreadableIdeas: filterRecord(library.unreadableIdeas),
+    missingAudioFileIds: filterRecord(library.missingAudioFileIds),
+  };
 }

@@ -7,9 +7,9 @@ import {
   serializeManifest,
   type ParseResult,
 } from '@/common/manifest';
-import type { FileSystem } from '@/src/services/FileSystem';
+import { joinUri, type FileSystem } from '@/src/services/FileSystem';
 
-import { getIdeaDirectory, getIdeasDirectory } from './paths';
+import { getIdeaDirectory, getIdeasDirectory, getStagingDirectory } from './paths';
 import { RevisionedFile } from './RevisionedFile';
 
 const MANIFEST_BASE_NAME = 'idea';
@@ -51,6 +51,17 @@ export class IdeaRepository {
     );
     fileSystem.createDirectory(getIdeasDirectory(fileSystem));
     fileSystem.move(stagedDirectory, getIdeaDirectory(fileSystem, idea.id));
+  }
+
+  /** One rename takes the idea out of the library, so a kill leaves no part of it there. */
+  removeIdea(ideaId: string): void {
+    const { fileSystem } = this;
+    const directory = getIdeaDirectory(fileSystem, ideaId);
+    const stagedDirectory = joinUri(getStagingDirectory(fileSystem), `removed-${ideaId}`);
+    fileSystem.createDirectory(getStagingDirectory(fileSystem));
+    if (fileSystem.exists(directory)) fileSystem.move(directory, stagedDirectory);
+    this.manifestFiles.delete(ideaId);
+    fileSystem.remove(stagedDirectory);
   }
 
   findMissingAudioFileIds(idea: Idea): string[] {

@@ -2,6 +2,7 @@ import type { TextStyle } from 'react-native';
 
 export const TYPOGRAPHY = {
   largeTitle: { fontSize: 34, lineHeight: 41, fontWeight: '700' },
+  heading: { fontSize: 26, lineHeight: 32, fontWeight: '700' },
   title: { fontSize: 20, lineHeight: 25, fontWeight: '600' },
   headline: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
   body: { fontSize: 17, lineHeight: 22, fontWeight: '400' },

@@ -1,26 +1,41 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
 import { MicrophoneDeniedBanner } from '@/src/components/MicrophoneDeniedBanner';
 import { SaveFailedBanner } from '@/src/components/SaveFailedBanner';
-import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
+import { SyncBanner } from '@/src/screens/account/SyncBanner';
+import { TrialBanner } from '@/src/screens/paywall/TrialBanner';
+import { listActiveIdeas, type LibraryState } from '@/src/state/libraryStore';
+import { SCREEN_MARGIN } from '@/src/theme/metrics';
 
-import { gridStyles } from './gridLayout';
+import { FilterPills } from './FilterPills';
+import { PlaceTaggingOffer } from './PlaceTaggingOffer';
 import { RecoveredTakeBanner } from './RecoveredTakeBanner';
+import { SearchField, type QueryProps } from './SearchField';
 
-export function FeedHeader(): ReactNode {
-  const paddingTop = useIsShortWindow() ? 16 : 44;
+type Props = QueryProps & { library: LibraryState; style?: StyleProp<ViewStyle> };
+
+export function FeedHeader({ library, style, ...queryProps }: Props): ReactNode {
+  const ideaCount = listActiveIdeas(library).length;
+  const folder = library.folders.find(({ id }) => id === library.selectedFolderId);
   return (
-    <View style={[gridStyles.cell, styles.header, { paddingTop }]}>
+    <View style={[styles.header, style]}>
       <AppText accessibilityRole="header" variant="largeTitle" isCompact>
-        Ideas
+        {folder?.name ?? 'Ideas'}
       </AppText>
       <SaveFailedBanner />
       <MicrophoneDeniedBanner />
       <RecoveredTakeBanner />
+      <SyncBanner />
+      <TrialBanner />
+      {ideaCount === 1 && library.recoveredIdeaIds.length === 0 && <PlaceTaggingOffer />}
+      {(ideaCount > 0 || queryProps.query !== '') && <SearchField {...queryProps} />}
+      <FilterPills library={library} {...queryProps} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: 10 } });
+const styles = StyleSheet.create({
+  header: { gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
+});

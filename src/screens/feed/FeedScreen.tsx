@@ -1,101 +1,119 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useCallback, useMemo, useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
 
-import { createIdeaFromImport, pickAndImportAudio } from '@/src/actions/importAudio';
+import { requireIdeaCapacity } from '@/src/actions/entitlementGates';
+import { pickAndOpenFile } from '@/src/actions/openFile';
+import { pausePlayback } from '@/src/actions/playback';
 import { recordNewIdea } from '@/src/actions/recordNewIdea';
-import { EmptyState } from '@/src/components/EmptyState';
 import { ImportDialog } from '@/src/components/ImportDialog';
-import { LanesIllustration } from '@/src/components/LanesIllustration';
 import { Screen } from '@/src/components/Screen';
 import { DEFAULT_BPM } from '@/src/domain/tempo';
 import { useExclusiveAction } from '@/src/hooks/useExclusiveAction';
+import { usePauseOnBlur } from '@/src/hooks/usePauseOnBlur';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { useStoreWhileFocused } from '@/src/hooks/useStoreWhileFocused';
 
-import { FEED_ACTIONS_HEIGHT, FeedActions } from './FeedActions';
+import { FeedActions } from './FeedActions';
 import { listFeedEntries, type FeedEntry } from './feedEntries';
-import { FeedHeader } from './FeedHeader';
-import { FeedSkeleton } from './FeedSkeleton';
-import { getColumnCount, gridStyles } from './gridLayout';
-import { IdeaCard } from './IdeaCard';
-import { UnreadableIdeaCard } from './UnreadableIdeaCard';
-
-function showEditor(ideaId: string): void {
-  router.navigate(`/idea/${ideaId}`);
-}
+import { FeedList } from './FeedList';
+import { FeedToolbar } from './FeedToolbar';
+import { IdeaMenu } from './IdeaMenu';
+import { SelectionActions } from './SelectionActions';
+import { SelectionToolbar } from './SelectionToolbar';
+import { useSelection } from './useSelection';
 
 export function FeedScreen(): ReactNode {
   const runtime = useRuntime();
   const runAction = useExclusiveAction();
   const library = useStoreWhileFocused(runtime.libraryStore);
-  const entries = useMemo(() => listFeedEntries(library), [library]);
+  const isGrid = useStore(runtime.settingsStore, (settings) => settings.feedLayout === 'grid');
   const listRef = useRef<FlashListRef<FeedEntry>>(null);
-  const columnCount = getColumnCount(useWindowDimensions().width);
-  const paddingBottom = FEED_ACTIONS_HEIGHT + useSafeAreaInsets().bottom;
-  const contentStyle = { ...gridStyles.grid, paddingBottom };
+  const [query, setQuery] = useState('');
+  const [menuIdeaId, setMenuIdeaId] = useState<string | null>(null);
+  const selection = useSelection();
+  usePauseOnBlur();
 
-  const handleOpen = useCallback(
-    (ideaId: string) => runAction(() => showEditor(ideaId)),
+  const entries = useMemo(() => listFeedEntries(library, query), [library, query]);
+  const listedIdeas = entries.flatMap((entry) => (entry.kind === 'idea' ? entry.idea : []));
+  // A selected idea that a filter hides is neither moved nor deleted.
+  const selectedIdeas = listedIdeas.filter((idea) => selection.selectedIds?.has(idea.id));
+  const isSelecting = selection.selectedIds !== null;
+  const menuIdea = menuIdeaId === null ? undefined : library.ideas[menuIdeaId];
+
+  const openIdea = useCallback(
+    (ideaId: string) => runAction(() => router.navigate(`/idea/${ideaId}`)),
     [runAction],
   );
+  const openMenu = useCallback((ideaId: string) => {
+    Keyboard.dismiss();
+    setMenuIdeaId(ideaId);
+  }, []);
+
+  function startSelection(): void {
+    pausePlayback(runtime);
+    selection.setSelection([]);
+  }
+
+  function showNewIdea(ideaId: string): void {
+    // The search would hide the new idea when the user comes back.
+    setQuery('');
+    router.navigate(`/idea/${ideaId}`);
+  }
+
+  async function showNewIdeaForm(): Promise<void> {
+    if (!(await requireIdeaCapacity(runtime))) return;
+    setQuery('');
+    router.navigate('/new-idea');
+  }
 
   async function importIdea(): Promise<void> {
-    const ideaId = (await pickAndImportAudio(runtime)) && createIdeaFromImport(runtime);
-    if (ideaId) showEditor(ideaId);
+    const ideaId = await pickAndOpenFile(runtime, 'audio');
+    if (ideaId) showNewIdea(ideaId);
   }
 
   async function recordIdea(): Promise<void> {
     const ideaId = await recordNewIdea(runtime, { bpm: DEFAULT_BPM, countInBars: 0 });
-    if (ideaId) showEditor(ideaId);
+    if (ideaId) showNewIdea(ideaId);
     // The new card, or the banner for a denied microphone, is at the top.
     listRef.current?.scrollToTop({ animated: true });
   }
 
   return (
     <Screen hasBottomInset={false}>
-      {entries.length > 0 ? (
-        <FlashList
-          ref={listRef}
-          data={entries}
-          numColumns={columnCount}
-          keyExtractor={(entry) => entry.id}
-          getItemType={(entry) => entry.kind}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={contentStyle}
-          ListHeaderComponent={FeedHeader}
-          renderItem={({ item }) =>
-            item.kind === 'idea' ? (
-              <IdeaCard idea={item.idea} status={item.status} onOpen={handleOpen} />
-            ) : (
-              <UnreadableIdeaCard reason={item.reason} />
-            )
-          }
+      {isSelecting ? (
+        <SelectionToolbar
+          listedIdeas={listedIdeas}
+          selectedCount={selectedIdeas.length}
+          selection={selection}
         />
       ) : (
-        <ScrollView contentContainerStyle={[contentStyle, styles.placeholder]}>
-          <FeedHeader />
-          {library.status === 'complete' ? (
-            <EmptyState
-              illustration={<LanesIllustration width={228} />}
-              title="No ideas yet — tap + to record"
-              message="Load a beat or go a cappella. Every take is saved on this phone."
-            />
-          ) : (
-            <FeedSkeleton columnCount={columnCount} />
-          )}
-        </ScrollView>
+        <FeedToolbar isGrid={isGrid} canSelect={listedIdeas.length > 0} onSelect={startSelection} />
       )}
-      <FeedActions
-        onImport={() => runAction(importIdea)}
-        onNewIdea={() => runAction(() => router.navigate('/new-idea'))}
-        onRecord={() => runAction(recordIdea)}
+      <FeedList
+        ref={listRef}
+        library={library}
+        entries={entries}
+        isGrid={isGrid}
+        selectedIds={selection.selectedIds}
+        query={query}
+        onChangeQuery={setQuery}
+        onPress={isSelecting ? selection.toggleIdea : openIdea}
+        onOpenMenu={openMenu}
       />
+      {isSelecting ? (
+        <SelectionActions ideas={selectedIdeas} onDone={selection.endSelection} />
+      ) : (
+        <FeedActions
+          onImport={() => runAction(importIdea)}
+          onNewIdea={() => runAction(showNewIdeaForm)}
+          onRecord={() => runAction(recordIdea)}
+        />
+      )}
+      {menuIdea && <IdeaMenu idea={menuIdea} onClose={() => setMenuIdeaId(null)} />}
       <ImportDialog />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ placeholder: { flexGrow: 1 } });

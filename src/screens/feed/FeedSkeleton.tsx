@@ -1,16 +1,22 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIdeaRowStyles } from '@/src/components/library/ideaRowStyles';
 import { createThemedStyles } from '@/src/theme/useTheme';
 
 import { gridStyles } from './gridLayout';
 
-const ROW_COUNT = 3;
+const ROW_COUNT = 6;
 
 type Props = { columnCount: number };
 
 export function FeedSkeleton({ columnCount }: Props): ReactNode {
   const styles = useStyles();
+  const rowStyles = useIdeaRowStyles();
+  const isGrid = columnCount > 1;
+  const itemStyle = isGrid
+    ? [gridStyles.cell, { width: `${100 / columnCount}%` as const }]
+    : [rowStyles.summary, styles.row];
   return (
     <View
       accessible
@@ -19,10 +25,12 @@ export function FeedSkeleton({ columnCount }: Props): ReactNode {
       style={styles.grid}
     >
       {Array.from({ length: ROW_COUNT * columnCount }, (_, index) => (
-        <View key={index} style={[gridStyles.cell, { width: `${100 / columnCount}%` }]}>
-          <View style={[gridStyles.cover, styles.cover]} />
-          <View style={[styles.line, styles.name]} />
-          <View style={styles.line} />
+        <View key={index} style={itemStyle}>
+          <View style={[isGrid ? gridStyles.cover : rowStyles.thumbnail, styles.cover]} />
+          <View style={!isGrid && rowStyles.texts}>
+            <View style={[styles.line, styles.name]} />
+            <View style={styles.line} />
+          </View>
         </View>
       ))}
     </View>
@@ -31,6 +39,7 @@ export function FeedSkeleton({ columnCount }: Props): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  row: { minWidth: '100%' },
   cover: { backgroundColor: colors.fill },
   line: {
     width: '80%',

@@ -1,77 +1,70 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Idea } from '@/common/ideaSchema';
 import { AppPressable } from '@/src/components/AppPressable';
 import { AppText } from '@/src/components/AppText';
-import { GeneratedCover } from '@/src/components/GeneratedCover';
 import { Icon } from '@/src/components/Icon';
-import { ICONS } from '@/src/components/icons';
-import { TagChip } from '@/src/components/TagChip';
-import { formatBpm, formatDuration, formatRelativeDate } from '@/src/domain/formatting';
+import { IdeaCover } from '@/src/components/IdeaCover';
+import { PlayIdeaButton } from '@/src/components/library/PlayIdeaButton';
+import { TagSummary } from '@/src/components/library/TagSummary';
 import { getIdeaDurationSec } from '@/src/domain/idea';
+import { SyncBadge } from '@/src/screens/account/SyncBadge';
 import { DARK_COLORS } from '@/src/theme/colors';
 import { RADII } from '@/src/theme/metrics';
 
-import type { IdeaStatus } from './feedEntries';
-import { gridStyles } from './gridLayout';
+import { COVER_CONTROL_COLOR, gridStyles } from './gridLayout';
+import {
+  getItemPressableProps,
+  listIdeaFacts,
+  STATUS_BADGES,
+  type IdeaItemProps,
+} from './ideaItem';
+import { IdeaMenuButton } from './IdeaMenuButton';
+import { CardProgress } from './player/CardProgress';
+import { SelectionMark } from './SelectionMark';
 
-const VISIBLE_TAG_COUNT = 2;
-
-const BADGES = {
-  missingAudio: { icon: ICONS.warning, label: 'Audio missing' },
-  recovered: { icon: ICONS.check, label: 'Recovered' },
-};
-
-type Props = { idea: Idea; status: IdeaStatus | null; onOpen: (ideaId: string) => void };
-
-export const IdeaCard = memo(function IdeaCard({ idea, status, onOpen }: Props): ReactNode {
-  const badge = status && BADGES[status];
-  const details = [
-    formatBpm(idea.bpm),
-    formatRelativeDate(new Date(idea.createdAt)),
-    formatDuration(getIdeaDurationSec(idea)),
-  ];
-  const tags = idea.tags.map((tag) => `#${tag}`);
-  const hiddenTagCount = tags.length - VISIBLE_TAG_COUNT;
-  const label = [idea.name, badge?.label, ...details, ...tags].filter(Boolean).join(', ');
+export const IdeaCard = memo(function IdeaCard(props: IdeaItemProps): ReactNode {
+  const { idea, status, hasPlayhead, isSelected, onOpenMenu } = props;
+  const badge = status && STATUS_BADGES[status];
 
   return (
-    <AppPressable
-      accessibilityLabel={label}
-      onPress={() => onOpen(idea.id)}
-      style={gridStyles.cell}
-    >
-      <View>
-        <GeneratedCover idea={idea} style={gridStyles.cover} />
-        {badge && (
-          <View style={styles.badge}>
-            <Icon icon={badge.icon} size={14} color="onFill" />
-            <AppText variant="micro" color="onFill" isCompact>
-              {badge.label}
-            </AppText>
-          </View>
-        )}
-      </View>
-      <AppText variant="label" numberOfLines={2}>
-        {idea.name}
-      </AppText>
-      <AppText variant="caption" color="secondaryText">
-        {details.join(' · ')}
-      </AppText>
-      {tags.length > 0 && (
-        <View style={styles.tags}>
-          {tags.slice(0, VISIBLE_TAG_COUNT).map((tag, index) => (
-            <TagChip key={index} label={tag} />
-          ))}
-          {hiddenTagCount > 0 && (
-            <AppText variant="micro" color="secondaryText" isCompact>
-              +{hiddenTagCount}
-            </AppText>
+    <View>
+      <AppPressable {...getItemPressableProps(props)} style={gridStyles.cell}>
+        <View>
+          <IdeaCover idea={idea} style={gridStyles.cover} />
+          {badge && (
+            <View style={styles.badge}>
+              <Icon icon={badge.icon} size={14} color="onFill" />
+              <AppText variant="micro" color="onFill" isCompact>
+                {badge.label}
+              </AppText>
+            </View>
           )}
+          {isSelected !== null && <SelectionMark isSelected={isSelected} isOnCover />}
+        </View>
+        <AppText variant="label" numberOfLines={2} style={styles.name}>
+          {idea.name}
+        </AppText>
+        <AppText variant="caption" color="secondaryText">
+          {listIdeaFacts(idea).join(' · ')}
+        </AppText>
+        <SyncBadge idea={idea} />
+        <TagSummary tags={idea.tags} style={styles.tags} />
+      </AppPressable>
+      {/* A screen reader cannot reach a button inside a button, so these are a layer above. */}
+      {isSelected === null && (
+        <View style={[StyleSheet.absoluteFill, gridStyles.cell, styles.layer]}>
+          <View style={[gridStyles.cover, styles.layer]}>
+            <View style={[styles.transport, styles.layer]}>
+              {hasPlayhead && <CardProgress durationSec={getIdeaDurationSec(idea)} />}
+              <View style={styles.playBackdrop} />
+              <PlayIdeaButton idea={idea} variant="plain" color="onFill" />
+            </View>
+          </View>
+          <IdeaMenuButton idea={idea} onOpenMenu={onOpenMenu} style={styles.menuButton} />
         </View>
       )}
-    </AppPressable>
+    </View>
   );
 });
 
@@ -89,5 +82,27 @@ const styles = StyleSheet.create({
     // A cover is the same in both themes.
     backgroundColor: DARK_COLORS.scrim,
   },
-  tags: { flexDirection: 'row', alignItems: 'center', gap: 5, marginTop: 6 },
+  name: { marginRight: 28 },
+  tags: { marginTop: 6 },
+  layer: { pointerEvents: 'box-none' },
+  transport: {
+    position: 'absolute',
+    right: 3,
+    bottom: 3,
+    left: 14,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 6,
+  },
+  playBackdrop: {
+    position: 'absolute',
+    top: 5,
+    right: 5,
+    width: 34,
+    height: 34,
+    borderRadius: 17,
+    backgroundColor: COVER_CONTROL_COLOR,
+  },
+  menuButton: { alignSelf: 'flex-end', marginTop: -14, marginRight: -9, paddingBottom: 10 },
 });

@@ -1,5 +1,10 @@
 import type { Idea } from '@/common/ideaSchema';
-import type { LibraryState, UnreadableReason } from '@/src/state/libraryStore';
+import { searchIdeas } from '@/src/domain/search';
+import {
+  listActiveIdeas,
+  type LibraryState,
+  type UnreadableReason,
+} from '@/src/state/libraryStore';
 
 export type IdeaStatus = 'missingAudio' | 'recovered';
 
@@ -12,20 +17,25 @@ function getIdeaStatus(library: LibraryState, ideaId: string): IdeaStatus | null
   return library.recoveredIdeaIds.includes(ideaId) ? 'recovered' : null;
 }
 
-/** Newest first. Ids sort by creation time, and an unreadable idea has nothing else to sort by. */
-export function listFeedEntries(library: LibraryState): FeedEntry[] {
-  const ideaEntries = Object.values(library.ideas)
-    .filter((idea) => idea.id !== library.draftIdeaId && idea.deletedAt === null)
-    .map<FeedEntry>((idea) => ({
-      kind: 'idea',
-      id: idea.id,
-      idea,
-      status: getIdeaStatus(library, idea.id),
-    }));
-  const unreadableEntries = Object.entries(library.unreadableIdeas).map<FeedEntry>(
-    ([id, reason]) => ({ kind: 'unreadable', id, reason }),
+/**
+ * The entries of the selected folder that match `query`, newest first. Ids sort by creation time,
+ * and an unreadable idea has nothing else to sort or to filter by.
+ */
+export function listFeedEntries(library: LibraryState, query = ''): FeedEntry[] {
+  const { selectedFolderId } = library;
+  const folderIdeas = listActiveIdeas(library).filter(
+    (idea) => selectedFolderId === null || idea.folderId === selectedFolderId,
   );
-  return [...ideaEntries, ...unreadableEntries].sort((first, second) =>
-    first.id < second.id ? 1 : -1,
-  );
+  const entries = searchIdeas(folderIdeas, query).map<FeedEntry>((idea) => ({
+    kind: 'idea',
+    id: idea.id,
+    idea,
+    status: getIdeaStatus(library, idea.id),
+  }));
+  if (selectedFolderId === null && query.trim() === '') {
+    for (const [id, reason] of Object.entries(library.unreadableIdeas)) {
+      entries.push({ kind: 'unreadable', id, reason });
+    }
+  }
+  return entries.sort((first, second) => (first.id < second.id ? 1 : -1));
 }

@@ -3,8 +3,14 @@ import type { ReactNode } from 'react';
 import { COUNT_IN_OPTIONS } from '@/src/components/CountInSelector';
 import { LargeTitleScreen } from '@/src/components/LargeTitleScreen';
 import { RowGroup } from '@/src/components/RowGroup';
+import { AccountRow } from '@/src/screens/account/AccountRow';
+import { BackupRow } from '@/src/screens/backup/BackupRow';
+import { ProRow } from '@/src/screens/paywall/ProRow';
 
+import { AboutSection } from './AboutSection';
+import { PlaceTaggingRow } from './PlaceTaggingRow';
 import { SettingRow } from './SettingRow';
+import { StorageRow } from './StorageRow';
 
 const LANGUAGE_OPTIONS = [
   { value: 'en', label: 'English' },
@@ -20,6 +26,11 @@ const APPEARANCE_OPTIONS = [
 export function SettingsScreen(): ReactNode {
   return (
     <LargeTitleScreen title="Settings">
+      <RowGroup>
+        <AccountRow />
+        <ProRow />
+        <BackupRow />
+      </RowGroup>
       <RowGroup title="Recording">
         <SettingRow
           name="defaultCountInBars"
@@ -35,13 +46,16 @@ export function SettingsScreen(): ReactNode {
           icon={{ ios: 'book', android: 'menu_book' }}
           options={LANGUAGE_OPTIONS}
         />
+        <PlaceTaggingRow />
         <SettingRow
           name="appearance"
           title="Appearance"
           icon={{ ios: 'circle.lefthalf.filled', android: 'contrast' }}
           options={APPEARANCE_OPTIONS}
         />
+        <StorageRow />
       </RowGroup>
+      <AboutSection />
     </LargeTitleScreen>
   );
 }

@@ -1,0 +1,1 @@
+export { IdeaDetailsScreen as default } from '@/src/screens/details/IdeaDetailsScreen';

@@ -1,0 +1,72 @@
+import { countRemainingDays } from '@/src/domain/retention';
+import { listJournalUris, readJournal } from '@/src/recording/takeJournal';
+import type { FileSystem } from '@/src/services/FileSystem';
+import { listDeletedIdeas, omitIdeas } from '@/src/state/libraryStore';
+import type { Runtime } from '@/src/state/runtime';
+
+import { canAddIdeas, requireIdeaCapacity } from './entitlementGates';
+import { reportError, showNotice } from './notices';
+import { pausePlayback } from './playback';
+import { queueRemoteDeletions } from './remoteDeletions';
+import { getIdea, updateIdea } from './updateIdea';
+
+function unloadPlayback(runtime: Runtime, ideaIds: readonly string[]): void {
+  const { playbackStore } = runtime;
+  const { ideaId } = playbackStore.getState();
+  if (ideaId === null || !ideaIds.includes(ideaId)) return;
+  pausePlayback(runtime);
+  playbackStore.setState(playbackStore.getInitialState());
+}
+
+/** A journal holds a copy of its idea, which the next launch would try to recover. */
+function removeJournals(fileSystem: FileSystem, ideaIds: readonly string[]): void {
+  for (const uri of listJournalUris(fileSystem)) {
+    const journal = readJournal(fileSystem, uri);
+    if (journal.status === 'valid' && ideaIds.includes(journal.value.plan.idea.id)) {
+      fileSystem.remove(uri);
+    }
+  }
+}
+
+/** Moves the ideas to Recently Deleted. */
+export function deleteIdeas(runtime: Runtime, ideaIds: readonly string[]): void {
+  unloadPlayback(runtime, ideaIds);
+  const deletedAt = new Date().toISOString();
+  for (const ideaId of ideaIds) updateIdea(runtime, ideaId, (idea) => ({ ...idea, deletedAt }));
+}
+
+export async function restoreDeletedIdea(runtime: Runtime, ideaId: string): Promise<void> {
+  if (!(await requireIdeaCapacity(runtime))) return;
+  unloadPlayback(runtime, [ideaId]);
+  updateIdea(runtime, ideaId, (idea) => ({ ...idea, deletedAt: null }));
+  showNotice(runtime, `“${getIdea(runtime, ideaId).name}” is back in your ideas`);
+}
+
+/** Removes every file of the ideas, which can be unreadable ones. */
+export function deleteIdeasPermanently(runtime: Runtime, ideaIds: readonly string[]): void {
+  unloadPlayback(runtime, ideaIds);
+  const removedIds: string[] = [];
+  try {
+    removeJournals(runtime.services.fileSystem, ideaIds);
+    for (const ideaId of ideaIds) {
+      runtime.ideaRepository.removeIdea(ideaId);
+      removedIds.push(ideaId);
+    }
+  } catch (error) {
+    reportError(runtime, "An idea couldn't be deleted. Restart Sixteens and try again.", error);
+  }
+  // The cloud copy of an unreadable idea stays, because it can be the only intact one.
+  const readableIds = removedIds.filter((id) => runtime.libraryStore.getState().ideas[id]);
+  runtime.libraryStore.setState((library) => omitIdeas(library, removedIds));
+  queueRemoteDeletions(runtime, readableIds);
+}
+
+/** Nothing expires while the free limit keeps the user from restoring it. */
+export async function deleteExpiredIdeas(runtime: Runtime): Promise<void> {
+  if (!(await canAddIdeas(runtime))) return;
+  const openIdeaId = runtime.editorStore.getState().ideaId;
+  const expiredIds = listDeletedIdeas(runtime.libraryStore.getState())
+    .filter(({ id, deletedAt }) => id !== openIdeaId && countRemainingDays(deletedAt) === 0)
+    .map((idea) => idea.id);
+  if (expiredIds.length > 0) deleteIdeasPermanently(runtime, expiredIds);
+}
