@@ -1,10 +1,13 @@
+import Constants from 'expo-constants';
 import { Suspense, use, type ReactNode } from 'react';
 import { Platform, Text } from 'react-native';
 
 import { AppRoot } from '@/src/AppRoot';
+import { createHttpClient } from '@/src/device/httpClient';
 import type { Services } from '@/src/services/Services';
 
 import { FakeBilling } from './billing/FakeBilling';
+import { getPhoneApiUrl } from './phoneApiUrl';
 
 /** The imports are dynamic, because each side's libraries fail to load on the other side. */
 async function loadServices(): Promise<Services> {
@@ -14,7 +17,12 @@ async function loadServices(): Promise<Services> {
   } else {
     const { createDeviceServices } = await import('@/src/device/createDeviceServices');
     const services = createDeviceServices();
-    return { ...services, billing: new FakeBilling(services.keyValueStore) };
+    const apiUrl = getPhoneApiUrl(process.env.EXPO_PUBLIC_API_URL, Constants.expoConfig?.hostUri);
+    return {
+      ...services,
+      billing: new FakeBilling(services.keyValueStore),
+      httpClient: createHttpClient(apiUrl),
+    };
   }
 }
 

@@ -26,7 +26,7 @@ async function main(): Promise<void> {
     },
   }).values;
   const api = await startApi(Number(apiPort));
-  process.env.EXPO_PUBLIC_API_URL ??= `http://localhost:${apiPort}`;
+  if (api) process.env.EXPO_PUBLIC_API_URL ??= api.url;
   console.log(`Preview: http://localhost:${port} (docs/testing.md lists its scenarios)`);
   process.exitCode = await runExpoCli(['start', '--dev-client', '--port', port]);
   await api?.stop();

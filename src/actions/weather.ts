@@ -37,7 +37,9 @@ async function storeWeather(runtime: Runtime, ideaId: string, isRetry: boolean):
   const query = { lat: idea.lat, lon: idea.lon, at: isRetry ? idea.createdAt : undefined };
   const response = await fetchWeather(runtime.services.httpClient, query);
   const weather = { ...response, fetchedAt: new Date().toISOString() };
-  if (findIdea(runtime, ideaId)) updateIdea(runtime, ideaId, (latest) => ({ ...latest, weather }));
+  // The idea or its place can have been deleted during the request.
+  if (!needsWeather(findIdea(runtime, ideaId))) return;
+  updateIdea(runtime, ideaId, (latest) => ({ ...latest, weather }));
 }
 
 /** Stores the weather at a new idea's coordinates. It never rejects and shows nothing. */

@@ -1,6 +1,7 @@
 import { test as baseTest, expect, type CDPSession } from '@playwright/test';
 
 import type { ScenarioName } from '@/dev/scenarios/scenarios';
+import { startTemporaryDevServer, type DevServer } from '@/dev/server/startDevServer';
 
 import { emulatePhone, REGULAR_PHONE } from './phones';
 
@@ -13,23 +14,40 @@ type Fixtures = {
   openScenario: (scenario: ScenarioName, path?: string) => Promise<void>;
 };
 
+type WorkerFixtures = {
+  /** The dev API on a temporary database. The page uses it, except in the `offline` scenario. */
+  api: DevServer;
+};
+
 function hideMediaDevices(): void {
   if (window.isSecureContext) navigator.mediaDevices.enumerateDevices = async () => [];
 }
 
-export const test = baseTest.extend<Fixtures>({
+export const test = baseTest.extend<Fixtures, WorkerFixtures>({
+  api: [
+    async ({}, provide) => {
+      const api = await startTemporaryDevServer();
+      await provide(api);
+      await api.stop();
+    },
+    { scope: 'worker' },
+  ],
+
   hasMicrophone: [false, { option: true }],
 
   // A test fails on an uncaught exception or a `console.error` in the page.
-  page: async ({ page, hasMicrophone }, provide) => {
+  page: async ({ api, page, hasMicrophone }, provide) => {
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
     page.on('console', (message) => {
-      if (message.type() === 'error') errors.push(message.text());
+      // Chromium itself logs each 4xx response, and the API's refusals are part of its protocol.
+      const isApiResponse = message.location().url.startsWith(`${api.url}/`);
+      if (message.type() === 'error' && !isApiResponse) errors.push(message.text());
     });
     // Otherwise a running Metro reloads the page when a file changes.
     await page.routeWebSocket(/\/(hot|message)\b/, () => {});
     if (!hasMicrophone) await page.addInitScript(hideMediaDevices);
+    await page.addInitScript((url) => void (window.previewApiUrl = url), api.url);
     await provide(page);
     expect(errors, 'errors in the page').toEqual([]);
   },
