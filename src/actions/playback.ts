@@ -18,6 +18,11 @@ export function isRecorderBusy(runtime: Runtime): boolean {
   return runtime.recordingStore.getState().status !== 'idle';
 }
 
+/** Whether a take or a calibration has the microphone. */
+export function isMicrophoneBusy(runtime: Runtime): boolean {
+  return isRecorderBusy(runtime) || runtime.calibrationStore.getState().status !== 'idle';
+}
+
 export function getLoopFrames({ loopRegion }: Pick<Idea, 'loopRegion'>): FrameRange | null {
   if (!loopRegion?.enabled) return null;
   return { startFrame: toFrames(loopRegion.startSec), endFrame: toFrames(loopRegion.endSec) };

@@ -31,6 +31,7 @@ function createPlan(runtime: Runtime, range: RecordingRange): RecordingPlan {
     idea,
     laneId: runtime.editorStore.getState().selectedLaneId ?? idea.lanes[0]!.id,
     audioFileId: createLocalId(),
+    source: 'recording',
     recordedAt: new Date().toISOString(),
   };
 }
