@@ -1,4 +1,5 @@
 import type { FakeBilling } from '@/dev/billing/FakeBilling';
+import type { StandInBubble } from '@/dev/bubble/StandInBubble';
 import type { FileSystemChange } from '@/dev/files/MemoryFileSystem';
 import type { AudioRoute } from '@/src/services/AudioSession';
 
@@ -6,6 +7,8 @@ import type { AudioRoute } from '@/src/services/AudioSession';
 export type PreviewControl = {
   /** The store. Its fields and methods set the outcome of each call. */
   billing: FakeBilling;
+  /** Null except in the `bubble` scenario. */
+  bubble: StandInBubble | null;
   /** Takes the audio away, as a call does. */
   raiseInterruption(): void;
   changeRoute(outputKind: AudioRoute['outputKind']): void;

@@ -4,6 +4,7 @@ import { deleteDB } from 'idb';
 import { SAMPLE_RATE } from '@/common/limits';
 import { FakeBilling } from '@/dev/billing/FakeBilling';
 import { seedInstallAge } from '@/dev/billing/seedInstallAge';
+import { createPreviewBubble } from '@/dev/bubble/previewBubble';
 import { createBrowserAudioDecoder } from '@/dev/decoder/browserAudioDecoder';
 import wasmAsset from '@/dev/dsp/audio-dsp.wasm';
 import { createWasmAudioDsp } from '@/dev/dsp/wasmAudioDsp';
@@ -52,7 +53,7 @@ async function resetScenario(database: ScenarioDatabase): Promise<void> {
 /** Loads the font and the selected scenario, sets `window.preview`, and returns the stand-ins. */
 export async function startPreview(): Promise<Services> {
   const scenarioName = selectScenario();
-  const { seedLibrary, availableBytes, installAgeDays, isMicrophoneDenied, isOffline } =
+  const { seedLibrary, availableBytes, installAgeDays, hasBubble, isMicrophoneDenied, isOffline } =
     SCENARIOS[scenarioName];
   const [database, audioDsp] = await Promise.all([
     openScenarioDatabase(scenarioName),
@@ -73,8 +74,10 @@ export async function startPreview(): Promise<Services> {
   const microphone = new BrowserMicrophone(context);
   const audioSession = new BrowserAudioSession(context, () => microphone.getLatencySec());
   const incomingFiles = new StandInIncomingFiles(fileSystem);
+  const bubble = hasBubble ? createPreviewBubble({ audioDsp, fileSystem }) : null;
 
   window.preview = {
+    bubble,
     sendFile: (name, bytes) => incomingFiles.sendFile(name, bytes),
     billing,
     raiseInterruption: () => audioSession.raiseInterruption(),
@@ -89,6 +92,7 @@ export async function startPreview(): Promise<Services> {
     audioOutput: createWebAudioOutput(() => context),
     audioSession,
     billing,
+    bubble,
     clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
     filePicker: createBrowserFilePicker(fileSystem),
     filePlayer: createBrowserFilePlayer(fileSystem),
@@ -98,6 +102,7 @@ export async function startPreview(): Promise<Services> {
     incomingFiles,
     httpClient: createHttpClient(isOffline ? undefined : getPreviewApiUrl()),
     keyValueStore,
+    mediaControls: { async show() {}, async hide() {}, addCommandListener: () => () => {} },
     mediaEncoder: new BrowserMediaEncoder({ audioDsp, fileSystem }),
     microphone: isMicrophoneDenied ? deniedMicrophone : microphone,
     photos: createBrowserPhotos(fileSystem),

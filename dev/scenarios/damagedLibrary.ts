@@ -20,6 +20,7 @@ function seedInterruptedTake(services: AudioStorageServices, description: IdeaDe
     idea,
     laneId: idea.lanes[0]!.id,
     audioFileId: writeMonoAudioFile(services, idea.id, samples).id,
+    source: 'recording',
     startSec: getIdeaDurationSec(idea),
     endSec: null,
     isLooping: false,

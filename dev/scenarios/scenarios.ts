@@ -19,6 +19,7 @@ type Scenario = {
   availableBytes?: number;
   /** At the scenario's first launch. Without it, the Pro trial starts then. */
   installAgeDays?: number;
+  hasBubble?: boolean;
   isMicrophoneDenied?: boolean;
   isOffline?: boolean;
 };
@@ -43,6 +44,7 @@ function seedFreeIdeas(services: AudioStorageServices): void {
 const scenariosByName = {
   demo: { seedLibrary: seedDemoLibrary },
   'new-install': {},
+  bubble: { seedLibrary: seedOneIdea, hasBubble: true },
   'trial-expired': { seedLibrary: seedFreeIdeas, installAgeDays: PRO_TRIAL_DAYS + 1 },
   'microphone-denied': { seedLibrary: seedOneIdea, isMicrophoneDenied: true },
   offline: { seedLibrary: seedOneIdea, isOffline: true },

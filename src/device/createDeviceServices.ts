@@ -9,6 +9,7 @@ import { createDeviceAudioDsp } from './audioDsp';
 import { createDeviceAudioOutput } from './audioOutput';
 import { createDeviceAudioSession } from './audioSession';
 import { createDeviceBilling } from './billing';
+import { createDeviceBubble } from './bubble';
 import { createDeviceClipboard } from './clipboard';
 import { createDeviceFilePicker } from './filePicker';
 import { createDeviceFilePlayer } from './filePlayer';
@@ -17,6 +18,7 @@ import { createDeviceGeolocation } from './geolocation';
 import { createDeviceHaptics } from './haptics';
 import { createDeviceIncomingFiles } from './incomingFiles';
 import { createHttpClient } from './httpClient';
+import { createDeviceMediaControls } from './mediaControls';
 import { createDeviceMicrophone } from './microphone';
 import { createDevicePhotos } from './photos';
 import { createDeviceSecureStore } from './secureStore';
@@ -33,6 +35,7 @@ export function createDeviceServices(): Services {
     audioOutput: createDeviceAudioOutput(),
     audioSession: createDeviceAudioSession(),
     billing: createDeviceBilling(process.env.EXPO_PUBLIC_LEGACY_CUTOFF),
+    bubble: createDeviceBubble(),
     clipboard: createDeviceClipboard(),
     filePicker: createDeviceFilePicker(),
     filePlayer: createDeviceFilePlayer(),
@@ -42,6 +45,7 @@ export function createDeviceServices(): Services {
     httpClient: createHttpClient(process.env.EXPO_PUBLIC_API_URL),
     incomingFiles: createDeviceIncomingFiles(),
     keyValueStore: AsyncStorage,
+    mediaControls: createDeviceMediaControls(),
     mediaEncoder: mediaEncoderModule,
     microphone: createDeviceMicrophone(),
     photos: createDevicePhotos(),

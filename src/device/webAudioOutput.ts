@@ -1,5 +1,5 @@
 import { SAMPLE_RATE } from '@/common/limits';
-import { toSeconds } from '@/src/domain/units';
+import { toFrames, toSeconds } from '@/src/domain/units';
 import type { AudioOutput, OutputStream, StereoBlock } from '@/src/services/AudioOutput';
 
 interface WebAudioNode {
@@ -39,6 +39,7 @@ export interface WebAudioContext {
 
 /** Larger than the rounding error of converting a frame to seconds and back. */
 const FRAME_EPSILON = 1e-4;
+const SILENT_BLOCK: StereoBlock = { left: new Float32Array(128), right: new Float32Array(128) };
 
 /** A source's time is truncated to a frame, so it must not round to below `frame`. */
 function toSourceTimeSec(frame: number): number {
@@ -109,5 +110,11 @@ export function createWebAudioOutput(getContext: () => WebAudioContext): AudioOu
     suspend: () => getContext().suspend(),
     getCurrentTimeSec: () => getContext().currentTime,
     createStream: () => createStream(getContext()),
+    setClockTimeout(callback, delaySec) {
+      const context = getContext();
+      const stream = createStream(context);
+      stream.scheduleBlock(SILENT_BLOCK, toFrames(context.currentTime + delaySec), callback);
+      return () => stream.stop(toFrames(context.currentTime));
+    },
   };
 }

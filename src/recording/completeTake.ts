@@ -2,7 +2,6 @@ import type { AudioFile, Take } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
 import { MIN_CLIP_DURATION_SEC } from '@/common/limits';
 import { measureLoudness } from '@/src/audio/loudness';
-import { repeatBeatForFirstTake } from '@/src/domain/repeatBeat';
 import { createLocalId } from '@/src/domain/ids';
 import { getAutomaticGainDb } from '@/src/domain/takeGain';
 import { getTakeEndSec, putTakeBack } from '@/src/domain/takes';
@@ -14,6 +13,7 @@ import { loadPeaks } from '@/src/storage/loadPeaks';
 import { getAudioFileName, getAudioUri, getIdeaDirectory } from '@/src/storage/paths';
 import { countStoredFrames } from '@/src/storage/wavFormat';
 
+import { repeatBeatForFirstTake } from './backingMix';
 import { estimateSplitBytes, getPassFrameCount, splitPasses, type TakeRange } from './loopPasses';
 import { repairRecording } from './recordingFile';
 import type { RecordingPlan, TakeJournal } from './takeJournal';
@@ -32,9 +32,13 @@ function findTakeRanges(fileSystem: FileSystem, { plan, inSec }: TakeJournal): T
   return [{ audioFileId: plan.audioFileId, inFrame, outFrame }];
 }
 
-function describeTakeFile(services: AudioStorageServices, ideaId: string, id: string): AudioFile {
-  const directory = getIdeaDirectory(services.fileSystem, ideaId);
-  const file = { id, channels: 1, source: 'recording', localPath: getAudioFileName(id) } as const;
+function describeTakeFile(
+  services: AudioStorageServices,
+  plan: RecordingPlan,
+  id: string,
+): AudioFile {
+  const directory = getIdeaDirectory(services.fileSystem, plan.idea.id);
+  const file = { id, channels: 1, source: plan.source, localPath: getAudioFileName(id) } as const;
   const fileBytes = getFileSize(services.fileSystem, getAudioUri(directory, file));
   const frameCount = countStoredFrames(fileBytes, file.channels);
   return describeAudioFile(file, frameCount, loadPeaks(services, directory, file));
@@ -68,17 +72,18 @@ export function completeTake(
   const ranges = findTakeRanges(services.fileSystem, journal);
   if (ranges.length === 0) return null;
 
-  const audioFiles = ranges.map((range) => describeTakeFile(services, idea.id, range.audioFileId));
+  const audioFiles = ranges.map((range) => describeTakeFile(services, plan, range.audioFileId));
   const takes = ranges.map((range) => createTake(plan, range));
   const playedTake = takes.reduce((longest, take) =>
     toFrames(getTakeEndSec(take)) >= toFrames(getTakeEndSec(longest)) ? take : longest,
   );
   const directory = getIdeaDirectory(services.fileSystem, idea.id);
-  const playedFile = audioFiles[takes.indexOf(playedTake)]!;
-  const loudness = measureLoudness(services, directory, playedFile, playedTake);
-  const gainDb = getAutomaticGainDb(idea, plan.laneId, loudness);
+  const passLevels = takes.map((take, index) =>
+    measureLoudness(services, directory, audioFiles[index]!, take),
+  );
+  const gainDb = getAutomaticGainDb(idea, plan.laneId, passLevels);
   const ideaWithTakes = {
-    ...repeatBeatForFirstTake(idea, getTakeEndSec(playedTake)),
+    ...repeatBeatForFirstTake(idea, plan, getTakeEndSec(playedTake)),
     audioFiles: [...idea.audioFiles, ...audioFiles],
     takes: [...idea.takes, ...takes.map((take) => ({ ...take, gainDb }))],
   };

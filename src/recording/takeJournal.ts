@@ -15,6 +15,7 @@ const recordingPlanSchema = z.object({
   idea: ideaSchema,
   laneId: localIdSchema,
   audioFileId: localIdSchema,
+  source: z.enum(['recording', 'bubble']).default('recording'),
   /** The timeline position at which the take starts. */
   startSec: secondsSchema,
   /** The punch-out marker or the end of the loop. Null if the take runs until it is stopped. */

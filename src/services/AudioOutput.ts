@@ -20,4 +20,6 @@ export interface AudioOutput {
   /** The clock: the time of the next frame that goes to the hardware. */
   getCurrentTimeSec(): number;
   createStream(): OutputStream;
+  /** A timeout on the clock, so it also runs in the background. Returns its cancel function. */
+  setClockTimeout(callback: () => void, delaySec: number): () => void;
 }

@@ -11,7 +11,7 @@ export type AudioRoute = {
 
 /** The app's claim on the phone's audio, and the route that the audio takes. */
 export interface AudioSession {
-  /** Rejects if the system refuses, as iOS does during a call. */
+  /** Rejects during a call, except for playback on Android. */
   activate(mode: 'playback' | 'record'): Promise<void>;
   deactivate(): Promise<void>;
   getRoute(): AudioRoute;

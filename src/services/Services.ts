@@ -3,6 +3,7 @@ import type { AudioDsp } from './AudioDsp';
 import type { AudioOutput } from './AudioOutput';
 import type { AudioSession } from './AudioSession';
 import type { Billing } from './Billing';
+import type { Bubble } from './Bubble';
 import type { Clipboard } from './Clipboard';
 import type { FilePicker } from './FilePicker';
 import type { FilePlayer } from './FilePlayer';
@@ -12,6 +13,7 @@ import type { Haptics } from './Haptics';
 import type { HttpClient } from './HttpClient';
 import type { IncomingFiles } from './IncomingFiles';
 import type { KeyValueStore } from './KeyValueStore';
+import type { MediaControls } from './MediaControls';
 import type { MediaEncoder } from './MediaEncoder';
 import type { Microphone } from './Microphone';
 import type { Photos } from './Photos';
@@ -28,6 +30,8 @@ export type Services = {
   audioOutput: AudioOutput;
   audioSession: AudioSession;
   billing: Billing;
+  /** Null on iOS. */
+  bubble: Bubble | null;
   clipboard: Clipboard;
   filePicker: FilePicker;
   filePlayer: FilePlayer;
@@ -37,6 +41,7 @@ export type Services = {
   httpClient: HttpClient;
   incomingFiles: IncomingFiles;
   keyValueStore: KeyValueStore;
+  mediaControls: MediaControls;
   mediaEncoder: MediaEncoder;
   microphone: Microphone;
   photos: Photos;

@@ -7,6 +7,8 @@ import type { Services } from '@/src/services/Services';
 import { IdeaRepository } from '@/src/storage/IdeaRepository';
 
 import { createAccountStore, type AccountState } from './accountStore';
+import { createBubbleStore, type BubbleState } from './bubbleStore';
+import { createCalibrationStore, type CalibrationState } from './calibrationStore';
 import { createDeviceStore, type DeviceState } from './deviceStore';
 import { createEditorStore, type EditorState } from './editorStore';
 import { createEntitlementStore, type EntitlementState } from './entitlementStore';
@@ -27,6 +29,8 @@ export type Runtime = {
   ideaRepository: IdeaRepository;
   transport: Transport;
   accountStore: StoreApi<AccountState>;
+  bubbleStore: StoreApi<BubbleState>;
+  calibrationStore: StoreApi<CalibrationState>;
   deviceStore: StoreApi<DeviceState>;
   editorStore: StoreApi<EditorState>;
   entitlementStore: StoreApi<EntitlementState>;
@@ -48,6 +52,8 @@ export function createRuntime(services: Services): Runtime {
     ideaRepository: new IdeaRepository(services.fileSystem),
     transport: new Transport(services),
     accountStore: createAccountStore(services.fileSystem),
+    bubbleStore: createBubbleStore(),
+    calibrationStore: createCalibrationStore(),
     deviceStore: createDeviceStore(services.audioSession.getRoute()),
     editorStore: createEditorStore(),
     entitlementStore: createEntitlementStore(),

@@ -68,6 +68,7 @@ export class FakeAudioOutput implements AudioOutput {
   /** The output frame of the first block of each stream: where a playback or a take started. */
   readonly streamStartFrames: number[] = [];
   private streams: FakeOutputStream[] = [];
+  private readonly timeouts = new Set<{ timeSec: number; callback: () => void }>();
   private played: StereoBlock = { left: new Float32Array(0), right: new Float32Array(0) };
 
   async resume() {
@@ -94,6 +95,12 @@ export class FakeAudioOutput implements AudioOutput {
       rampGain: (...ramp) => stream.rampGain(...ramp),
       stop: (frame) => stream.stop(frame),
     };
+  }
+
+  setClockTimeout(callback: () => void, delaySec: number) {
+    const timeout = { timeSec: this.getCurrentTimeSec() + delaySec, callback };
+    this.timeouts.add(timeout);
+    return () => void this.timeouts.delete(timeout);
   }
 
   /** Returns views of the frames played from `startFrame`. */
@@ -133,5 +140,10 @@ export class FakeAudioOutput implements AudioOutput {
 
   deliverCallbacks() {
     for (const stream of [...this.streams]) stream.notifyEndedBlocks();
+    for (const timeout of this.timeouts) {
+      if (timeout.timeSec > this.getCurrentTimeSec()) continue;
+      this.timeouts.delete(timeout);
+      timeout.callback();
+    }
   }
 }

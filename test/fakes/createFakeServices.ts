@@ -6,10 +6,12 @@ import { StandInIncomingFiles } from '@/dev/files/StandInIncomingFiles';
 import type { HttpClient } from '@/src/services/HttpClient';
 import type { Services } from '@/src/services/Services';
 
+import { createFakeBubble } from './createFakeBubble';
 import { createFakeGeolocation } from './createFakeGeolocation';
 import { FakeAudioOutput } from './FakeAudioOutput';
 import { FakeAudioSession } from './FakeAudioSession';
 import { FakeFilePicker } from './FakeFilePicker';
+import { FakeMediaControls } from './FakeMediaControls';
 import { FakeMediaEncoder } from './FakeMediaEncoder';
 import { FakeMicrophone } from './FakeMicrophone';
 import { FakePhotos } from './FakePhotos';
@@ -32,6 +34,7 @@ const offlineHttpClient: HttpClient = { sendRequest: () => Promise.reject(new Er
 /** Creates a new phone. Pass earlier services to get the same phone after a restart of the app. */
 export function createFakeServices({
   fileSystem = new MemoryFileSystem(),
+  bubble = createFakeBubble(fileSystem),
   httpClient = offlineHttpClient,
   keyValueStore = createMemoryKeyValueStore(),
   secureStore = createMemoryKeyValueStore(),
@@ -43,6 +46,7 @@ export function createFakeServices({
     audioOutput,
     audioSession: new FakeAudioSession(),
     billing: new FakeBilling(keyValueStore),
+    bubble,
     clipboard: { copyText: jest.fn(async (_text: string) => {}) },
     filePicker: new FakeFilePicker(fileSystem),
     filePlayer: {
@@ -55,6 +59,7 @@ export function createFakeServices({
     httpClient,
     incomingFiles: new StandInIncomingFiles(fileSystem),
     keyValueStore,
+    mediaControls: new FakeMediaControls(),
     mediaEncoder: new FakeMediaEncoder(fileSystem),
     microphone: new FakeMicrophone(() => audioOutput.getCurrentTimeSec()),
     photos: new FakePhotos(fileSystem),
