@@ -42,7 +42,7 @@ export function PrimaryButton({
       style={[styles.button, { backgroundColor: colors[background] }, style]}
       {...buttonProps}
     >
-      {isBusy && <ActivityIndicator color={colors[content]} />}
+      {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
       {icon && !isBusy && <Icon icon={icon} size={20} color={content} />}
       <AppText variant="headline" color={content} style={styles.label}>
         {label}
