@@ -19,7 +19,7 @@ import { getIdeaDirectory } from '@/src/storage/paths';
 import { refreshRoute, requestMicrophonePermission } from './deviceStatus';
 import { getOpenIdea } from './editIdea';
 import { classifyWriteError, handleInputBuffer } from './handleInputBuffer';
-import { getPlayheadSec, isRecorderBusy, pausePlayback } from './playback';
+import { getPlayheadSec, isRecorderBusy, pausePlayback, seekTo } from './playback';
 import { finishRecording, stopRecording } from './stopRecording';
 
 type RecordingRange = Pick<RecordingPlan, 'startSec' | 'endSec' | 'isLooping'>;
@@ -50,7 +50,11 @@ function playBackingMix(runtime: Runtime, recorder: TakeRecorder, countInBars: n
     path: { startFrame, loop: plan.isLooping ? loop : null },
     outputLatencySec: getOutputLatencySec(route),
     isRecording: true,
-    getIdea: () => getBackingMix(getPlayheadSec(runtime)),
+    getIdea: () => {
+      // The Mixer works during a take.
+      const { lanes, masterGainDb } = getOpenIdea(runtime);
+      return { ...getBackingMix(getPlayheadSec(runtime)), lanes, masterGainDb };
+    },
     getEndFrame: () => Infinity,
     isClickAudible: (elapsedFrames) => {
       const { isMetronomeOn, isPunchInOn } = runtime.editorStore.getState();
@@ -101,6 +105,7 @@ async function beginRecording(
 ): Promise<void> {
   if (isRecorderBusy(runtime)) return;
   pausePlayback(runtime);
+  seekTo(runtime, range.startSec);
   runtime.recordingStore.setState({ status: 'starting', problem: null });
   try {
     if (!(await requestMicrophonePermission(runtime))) return await finishRecording(runtime, null);

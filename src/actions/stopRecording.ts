@@ -3,18 +3,13 @@ import { cleanUpRecording } from '@/src/recording/recordingFile';
 import type { TakeRecorder } from '@/src/recording/TakeRecorder';
 import type { RecordingProblemKind, RecordingStatus } from '@/src/state/recordingStore';
 import type { Runtime } from '@/src/state/runtime';
+import { waitForState } from '@/src/state/waitForState';
 
 import { editIdea, getOpenIdea } from './editIdea';
 import { reportError } from './notices';
 
 function waitForStatusChange(runtime: Runtime, status: RecordingStatus): Promise<void> {
-  return new Promise((resolve) => {
-    const unsubscribe = runtime.recordingStore.subscribe((state) => {
-      if (state.status === status) return;
-      unsubscribe();
-      resolve();
-    });
-  });
+  return waitForState(runtime.recordingStore, (state) => state.status !== status);
 }
 
 /** Returns whether the recording was long enough to become a take. */
