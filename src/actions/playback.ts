@@ -3,10 +3,10 @@ import type { Idea } from '@/common/ideaSchema';
 import type { FrameRange } from '@/src/audio/playbackPath';
 import { getMixEndFrame } from '@/src/audio/render/mixEnd';
 import type { PlaybackRequest } from '@/src/audio/Transport';
-import { getOutputLatencySec } from '@/src/domain/audioRoutes';
 import { getIdeaDurationSec } from '@/src/domain/idea';
 import { isolateTake } from '@/src/domain/takes';
 import { toFrames } from '@/src/domain/units';
+import { getRouteLatency } from '@/src/domain/vocalTiming';
 import type { Runtime } from '@/src/state/runtime';
 import { getIdeaDirectory } from '@/src/storage/paths';
 
@@ -61,10 +61,11 @@ function createPlaybackRequest(
   getCurrentIdea: () => Idea,
   startSec: number,
 ): PlaybackRequest {
+  const latency = getRouteLatency(runtime.settingsStore.getState(), refreshRoute(runtime));
   return {
     directory: getIdeaDirectory(runtime.services.fileSystem, getCurrentIdea().id),
     path: { startFrame: toFrames(startSec), loop: getActiveLoopFrames(runtime, getCurrentIdea()) },
-    outputLatencySec: getOutputLatencySec(refreshRoute(runtime)),
+    outputLatencySec: latency.outputSec,
     isRecording: false,
     getIdea: getCurrentIdea,
     getEndFrame: () =>
@@ -84,7 +85,7 @@ function startTransport(runtime: Runtime, ideaId: string): void {
 
 /** Plays from the playhead, or from 0:00 if that is at the end or belongs to another idea. */
 export async function startPlayback(runtime: Runtime, ideaId: string): Promise<void> {
-  if (isRecorderBusy(runtime)) return;
+  if (isMicrophoneBusy(runtime)) return;
   pausePlayback(runtime);
   const idea = getIdea(runtime, ideaId);
   const endFrame = Math.max(
@@ -106,7 +107,7 @@ export async function startPlayback(runtime: Runtime, ideaId: string): Promise<v
 
 /** Plays one take on its own, without the mix. */
 export async function auditionTake(runtime: Runtime, ideaId: string, take: Take): Promise<void> {
-  if (isRecorderBusy(runtime)) return;
+  if (isMicrophoneBusy(runtime)) return;
   pausePlayback(runtime);
   runtime.playbackStore.setState({ auditionedTakeId: take.id });
   try {

@@ -1,12 +1,9 @@
 import { getCountInStartFrame } from '@/src/audio/metronome';
-import {
-  getOutputLatencySec,
-  getRoundTripLatencySec,
-  hasHeadphones,
-} from '@/src/domain/audioRoutes';
+import { hasHeadphones } from '@/src/domain/audioRoutes';
 import { createLocalId } from '@/src/domain/ids';
 import type { CountInBars } from '@/src/domain/settings';
 import { toFrames, toSeconds } from '@/src/domain/units';
+import { getRouteLatency, getTakeDelaySec } from '@/src/domain/vocalTiming';
 import { createBackingMixGetter } from '@/src/recording/backingMix';
 import { getPassFrameCount } from '@/src/recording/loopPasses';
 import type { RecordingPlan } from '@/src/recording/takeJournal';
@@ -19,8 +16,10 @@ import { getIdeaDirectory } from '@/src/storage/paths';
 import { refreshRoute, requestMicrophonePermission } from './deviceStatus';
 import { getOpenIdea } from './editIdea';
 import { classifyWriteError, handleInputBuffer } from './handleInputBuffer';
-import { getPlayheadSec, isRecorderBusy, pausePlayback, seekTo } from './playback';
+import { startCapture } from './microphoneCapture';
+import { getPlayheadSec, isMicrophoneBusy, pausePlayback, seekTo } from './playback';
 import { finishRecording, stopRecording } from './stopRecording';
+import { dismissCalibrationOffer } from './vocalTiming';
 
 type RecordingRange = Pick<RecordingPlan, 'startSec' | 'endSec' | 'isLooping'>;
 
@@ -40,6 +39,7 @@ function createPlan(runtime: Runtime, range: RecordingRange): RecordingPlan {
 function playBackingMix(runtime: Runtime, recorder: TakeRecorder, countInBars: number): void {
   const { plan } = recorder;
   const route = refreshRoute(runtime);
+  const settings = runtime.settingsStore.getState();
   const recordFrame = toFrames(plan.startSec);
   const startFrame = getCountInStartFrame(plan.idea, recordFrame, countInBars);
   const countInFrames = recordFrame - startFrame;
@@ -48,7 +48,7 @@ function playBackingMix(runtime: Runtime, recorder: TakeRecorder, countInBars: n
   const startOutputFrame = runtime.transport.play({
     directory: getIdeaDirectory(runtime.services.fileSystem, plan.idea.id),
     path: { startFrame, loop: plan.isLooping ? loop : null },
-    outputLatencySec: getOutputLatencySec(route),
+    outputLatencySec: getRouteLatency(settings, route).outputSec,
     isRecording: true,
     getIdea: () => {
       // The Mixer works during a take.
@@ -70,7 +70,7 @@ function playBackingMix(runtime: Runtime, recorder: TakeRecorder, countInBars: n
     },
   });
   recorder.setStartTime(
-    toSeconds(startOutputFrame + countInFrames) + getRoundTripLatencySec(route),
+    toSeconds(startOutputFrame + countInFrames) + getTakeDelaySec(settings, route),
   );
 }
 
@@ -87,9 +87,8 @@ function createRecorder(
   }
 }
 
-async function startMicrophone(runtime: Runtime, recorder: TakeRecorder): Promise<void> {
-  await runtime.audioHardware.acquire('record');
-  await runtime.services.microphone.start({
+function startMicrophone(runtime: Runtime, recorder: TakeRecorder): Promise<void> {
+  return startCapture(runtime, {
     onBuffer: (buffer) => handleInputBuffer(runtime, recorder, buffer),
     onError: (error) => {
       console.warn('The microphone failed during a take', error);
@@ -103,7 +102,8 @@ async function beginRecording(
   range: RecordingRange,
   countInBars: number,
 ): Promise<void> {
-  if (isRecorderBusy(runtime)) return;
+  if (isMicrophoneBusy(runtime)) return;
+  dismissCalibrationOffer(runtime);
   pausePlayback(runtime);
   seekTo(runtime, range.startSec);
   runtime.recordingStore.setState({ status: 'starting', problem: null });
@@ -113,7 +113,6 @@ async function beginRecording(
     if (typeof recorder === 'string') return await finishRecording(runtime, recorder);
 
     runtime.recordingStore.setState({ recorder });
-    runtime.services.wakeLock.acquire();
     // The microphone starts first, because on iOS that restarts the audio engine.
     await startMicrophone(runtime, recorder);
     playBackingMix(runtime, recorder, countInBars);

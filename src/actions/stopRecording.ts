@@ -6,7 +6,9 @@ import type { Runtime } from '@/src/state/runtime';
 import { waitForState } from '@/src/state/waitForState';
 
 import { editIdea, getOpenIdea } from './editIdea';
+import { stopCapture } from './microphoneCapture';
 import { reportError } from './notices';
+import { offerCalibration } from './vocalTiming';
 
 function waitForStatusChange(runtime: Runtime, status: RecordingStatus): Promise<void> {
   return waitForState(runtime.recordingStore, (state) => state.status !== status);
@@ -34,12 +36,9 @@ export async function finishRecording(
   const { recorder } = runtime.recordingStore.getState();
   runtime.recordingStore.setState({ status: 'stopping' });
   runtime.transport.stop();
-  await runtime.services.microphone
-    .stop()
-    .catch((error: unknown) => console.warn('Stopping the microphone failed', error));
+  await stopCapture(runtime);
   const hasTake = recorder !== null && saveTake(runtime, recorder);
-  runtime.services.wakeLock.release();
-  runtime.audioHardware.scheduleRelease();
+  if (hasTake && !problemKind) offerCalibration(runtime, recorder.plan.idea.id);
   runtime.recordingStore.setState({
     status: 'idle',
     recorder: null,

@@ -1,8 +1,11 @@
 import { AudioManager } from 'react-native-audio-api';
 
+import { androidAudioModule } from '@/modules/android-audio';
+
 import { createDeviceAudioSession } from './audioSession';
 
 jest.mock('react-native-audio-api', () => jest.requireActual('@/test/mocks/audioApi'));
+jest.mock('@/modules/android-audio', () => jest.requireActual('@/test/mocks/androidAudio'));
 jest.mock('@/modules/audio-route', () => jest.requireActual('@/test/mocks/audioRoute'));
 
 const audioManager = jest.mocked(AudioManager);
@@ -39,6 +42,12 @@ it('rejects when the system refuses the session', async () => {
   audioManager.setAudioSessionActivity.mockRejectedValueOnce(new Error('insufficient priority'));
 
   await expect(session.activate('playback')).rejects.toThrow('insufficient priority');
+});
+
+it('rejects recording during a call on Android', async () => {
+  jest.mocked(androidAudioModule!.isCallActive).mockReturnValueOnce(true);
+
+  await expect(session.activate('record')).rejects.toThrow('during a call');
 });
 
 it('releases the session and the audio focus on deactivate', async () => {

@@ -1,5 +1,6 @@
 import { AudioManager, type SessionOptions } from 'react-native-audio-api';
 
+import { androidAudioModule } from '@/modules/android-audio';
 import { audioRouteModule } from '@/modules/audio-route';
 import type { AudioSession } from '@/src/services/AudioSession';
 
@@ -28,6 +29,10 @@ const SESSION_OPTIONS: Record<'playback' | 'record', SessionOptions> = {
 export function createDeviceAudioSession(): AudioSession {
   return {
     async activate(mode) {
+      // The library discards Android's refusal of the focus, and the take would be silent.
+      if (mode === 'record' && androidAudioModule?.isCallActive()) {
+        throw new Error(`mode (${mode}) is unavailable during a call`);
+      }
       AudioManager.setAudioSessionOptions(SESSION_OPTIONS[mode]);
       AudioManager.observeAudioInterruptions('gain');
       // Exclusive focus keeps notification sounds out of the take.

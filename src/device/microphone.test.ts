@@ -120,3 +120,12 @@ it('stops without a timer when the system has interrupted the recorder', async (
 it('ignores stop when it is not started', async () => {
   await expect(createDeviceMicrophone().stop()).resolves.toBeUndefined();
 });
+
+it('stops without a timer after a capture failure', async () => {
+  const microphone = await startMicrophone();
+  onError.mock.lastCall![0]({ message: 'ErrorInternal' });
+
+  await microphone.stop();
+
+  expect(AudioRecorder.isRecordingOngoing()).toBe(false);
+});

@@ -8,7 +8,8 @@ const LAST_BUFFER_TIMEOUT_MS = 200;
 
 class DeviceMicrophone implements Microphone {
   private recorder: AudioRecorder | null = null;
-  private onBufferDelivered: (() => void) | null = null;
+  private hasFailed = false;
+  private onBufferOrError: (() => void) | null = null;
 
   async getPermission(): Promise<PermissionStatus> {
     const { granted, canAskAgain } = await getRecordingPermissionsAsync();
@@ -24,6 +25,7 @@ class DeviceMicrophone implements Microphone {
   }
 
   async start(listener: MicrophoneListener): Promise<void> {
+    this.hasFailed = false;
     const recorder = this.createRecorder(listener);
     const result = await recorder.start();
     if (result.status === 'error') {
@@ -38,7 +40,7 @@ class DeviceMicrophone implements Microphone {
     if (!recorder) return;
     this.recorder = null;
     // The recorder unregisters its callback before its last, partial buffer reaches JavaScript.
-    if (recorder.isRecording()) await this.waitForNextBuffer();
+    if (recorder.isRecording() && !this.hasFailed) await this.waitForNextBuffer();
     const result = await recorder.stop();
     removeCallbacks(recorder);
     if (result.status === 'error') {
@@ -51,10 +53,15 @@ class DeviceMicrophone implements Microphone {
     const sampleRate = AudioManager.getDevicePreferredSampleRate();
     const bufferLength = Math.round(sampleRate * BUFFER_DURATION_SEC);
     const recorder = new AudioRecorder();
-    recorder.onError(({ message }) => listener.onError(new Error(message)));
+    recorder.onError(({ message }) => {
+      // `stop` must not wait for its timeout, because timers stop in the Android background.
+      this.hasFailed = true;
+      this.onBufferOrError?.();
+      listener.onError(new Error(message));
+    });
     recorder.onAudioReady({ sampleRate, bufferLength, channelCount: 1 }, ({ buffer }) => {
       listener.onBuffer({ samples: buffer.getChannelData(0), sampleRate: buffer.sampleRate });
-      this.onBufferDelivered?.();
+      this.onBufferOrError?.();
     });
     return recorder;
   }
@@ -62,11 +69,11 @@ class DeviceMicrophone implements Microphone {
   private async waitForNextBuffer(): Promise<void> {
     let timer: ReturnType<typeof setTimeout> | undefined;
     await new Promise<void>((resolve) => {
-      this.onBufferDelivered = resolve;
+      this.onBufferOrError = resolve;
       timer = setTimeout(resolve, LAST_BUFFER_TIMEOUT_MS);
     });
     clearTimeout(timer);
-    this.onBufferDelivered = null;
+    this.onBufferOrError = null;
   }
 }
 

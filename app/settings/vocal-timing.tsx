@@ -1,0 +1,1 @@
+export { VocalTimingScreen as default } from '@/src/screens/vocal-timing/VocalTimingScreen';

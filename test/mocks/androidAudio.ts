@@ -1,0 +1,4 @@
+export const androidAudioModule = {
+  isCallActive: jest.fn(() => false),
+  addListener: jest.fn(() => ({ remove: jest.fn() })),
+};
