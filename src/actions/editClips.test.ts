@@ -4,8 +4,10 @@ import type { Clip, Lane } from '@/common/arrangementSchemas';
 import { ideaSchema, type Idea } from '@/common/ideaSchema';
 import { getClipDurationSec, getClipFrames } from '@/src/domain/clips';
 import { getAudioFile } from '@/src/domain/idea';
+import { findAlternativeTakes } from '@/src/domain/takes';
 import type { Runtime } from '@/src/state/runtime';
 import { launchWithOpenIdea } from '@/test/utilities/launchRuntime';
+import { recordTake } from '@/test/utilities/recordTake';
 import { createRamp } from '@/test/utilities/renderedMix';
 
 import {
@@ -20,6 +22,7 @@ import { getOpenIdea, redoEdit, undoEdit } from './editIdea';
 import { addLane, removeLane, reorderLane } from './editLanes';
 import { toggleLoop } from './editLoopRegion';
 import { seekTo } from './playback';
+import { pickTake, restoreTake } from './takes';
 
 /** `fraction` is from 0 to 1, and `positionSec` is in or near the clip. */
 type EditArguments = { clip: Clip; lane: Lane; fraction: number; positionSec: number };
@@ -46,6 +49,12 @@ const EDITS: Record<string, (runtime: Runtime, editArguments: EditArguments) => 
     nudgeClip(runtime, clip.id, fraction < 0.5 ? -0.01 : 0.01),
   duplicate: (runtime, { clip }) => duplicateClip(runtime, clip),
   deleteClip: (runtime, { clip }) => removeClip(runtime, clip.id),
+  pickTake: (runtime, { clip, fraction }) => {
+    const take = findAlternativeTakes(getOpenIdea(runtime), clip).at(fraction < 0.5 ? 0 : -1);
+    if (take) pickTake(runtime, clip.id, take.id);
+  },
+  restoreTake: (runtime, { fraction }) =>
+    restoreTake(runtime, getOpenIdea(runtime).takes[Math.round(fraction)].id),
   addLane: (runtime) => addLane(runtime),
   reorderLane: (runtime, { lane, fraction }) =>
     reorderLane(runtime, lane.id, Math.round(3 * fraction)),
@@ -74,9 +83,10 @@ function getContent(idea: Idea) {
 /** Calls `check` after each random sequence of edits, with the idea before and after each edit. */
 async function checkEditSequences(check: (ideas: Idea[], runtime: Runtime) => void) {
   const samples = createRamp(2);
-  const { runtime } = await launchWithOpenIdea({
+  const { runtime, services } = await launchWithOpenIdea({
     bpm: 93,
     lanes: [
+      {},
       {
         clips: [
           { samples, inSec: 0.5 },
@@ -86,6 +96,9 @@ async function checkEditSequences(check: (ideas: Idea[], runtime: Runtime) => vo
       { clips: [{ samples, outSec: 0.7, loopCount: 4 }] },
     ],
   });
+  await recordTake({ runtime, services }, 0.4);
+  await recordTake({ runtime, services }, 0.9);
+  runtime.editorStore.setState({ undoStack: [] });
   const property = fc.property(editSequences, (edits) => {
     undoAllEdits(runtime);
     const ideas = [getOpenIdea(runtime)];
@@ -145,4 +158,16 @@ describe('any sequence of edits', () => {
 
       expect(getContent(getOpenIdea(runtime))).toEqual(getContent(ideas.at(-1)!));
     }));
+});
+
+it('gives a neighbour back what a nudge took when the next nudge returns', async () => {
+  const samples = createRamp(1);
+  const { runtime, idea } = await launchWithOpenIdea({
+    lanes: [{ clips: [{ samples }, { samples, startSec: 1 }] }],
+  });
+  nudgeClip(runtime, idea.clips[0].id, 0.01);
+
+  nudgeClip(runtime, idea.clips[0].id, -0.01);
+
+  expect(getOpenIdea(runtime).clips).toContainEqual(idea.clips[1]);
 });

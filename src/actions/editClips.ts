@@ -15,7 +15,7 @@ import { getBeatDurationSec } from '@/src/domain/tempo';
 import { containsPosition, type RangeEdge } from '@/src/domain/timeRanges';
 import type { Runtime } from '@/src/state/runtime';
 
-import { editIdea, getOpenIdea, previewEdit, type IdeaEdit } from './editIdea';
+import { editIdea, getOpenIdea, previewEdit, replaceEdit, type IdeaEdit } from './editIdea';
 import { selectClip } from './editorSelection';
 import { showNotice } from './notices';
 import { getPlayheadSec, seekTo, startPlayback } from './playback';
@@ -55,10 +55,10 @@ export function previewClip(runtime: Runtime, clipId: string, changes: ClipChang
 
 /** Consecutive nudges of one clip are one undo step. */
 export function nudgeClip(runtime: Runtime, clipId: string, offsetSec: number): void {
-  const edit = createClipEdit(clipId, (idea, clip) =>
-    changeClip(idea, clip, { startSec: clip.startSec + offsetSec }),
-  );
-  editIdea(runtime, edit, `nudge:${clipId}`);
+  const clip = findClip(getOpenIdea(runtime), clipId);
+  if (!clip) return;
+  const edit = createChange(clipId, { startSec: clip.startSec + offsetSec });
+  replaceEdit(runtime, edit, `nudge:${clipId}`);
 }
 
 export function removeClip(runtime: Runtime, clipId: string): void {

@@ -1,5 +1,6 @@
 import type { Idea } from '@/common/ideaSchema';
 import { restoreEditableFields } from '@/src/domain/editableFields';
+import { resolveSelection } from '@/src/domain/selection';
 import type { Runtime } from '@/src/state/runtime';
 
 import { getLoopFrames, isRecorderBusy } from './playback';
@@ -16,21 +17,22 @@ export function getOpenIdea(runtime: Runtime): Idea {
   return getIdea(runtime, ideaId);
 }
 
-/** Brings the selection and the running transport in line with the open idea's new value. */
-function propagateChange(runtime: Runtime, previous: Idea): void {
-  const idea = getOpenIdea(runtime);
-  runtime.editorStore.setState(({ selectedLaneId, selectedClipId }) => {
-    const clip = idea.clips.find(({ id }) => id === selectedClipId);
-    const lane = idea.lanes.find(({ id }) => id === (clip?.laneId ?? selectedLaneId));
-    return { selectedClipId: clip?.id ?? null, selectedLaneId: (lane ?? idea.lanes[0]!).id };
-  });
-  if (isRecorderBusy(runtime)) return;
-  if (runtime.editorStore.getState().gestureBase === null) {
-    runtime.transport.setLoop(getLoopFrames(idea));
-  }
+function updateTransport(runtime: Runtime, idea: Idea, previous: Idea): void {
+  const isRecording = isRecorderBusy(runtime);
+  const isGestureActive = runtime.editorStore.getState().gestureBase !== null;
+  // A take's long queue is too costly to render again for each step of a gesture.
+  if (isRecording && isGestureActive) return;
+  if (!isRecording && !isGestureActive) runtime.transport.setLoop(getLoopFrames(idea));
   if (AUDIBLE_FIELDS.some((field) => idea[field] !== previous[field])) {
     runtime.transport.refreshQueue();
   }
+}
+
+/** Brings the selection and the running transport in line with the open idea's new value. */
+function propagateChange(runtime: Runtime, previous: Idea): void {
+  const idea = getOpenIdea(runtime);
+  runtime.editorStore.setState((selection) => resolveSelection(idea, selection));
+  updateTransport(runtime, idea, previous);
 }
 
 /**
@@ -52,9 +54,8 @@ function saveEdit(runtime: Runtime, before: Idea, after: Idea, mergeKey: string 
     gestureBase: null,
     lastMergeKey: mergeKey,
   }));
-  const previous = getOpenIdea(runtime);
   updateIdea(runtime, after.id, () => after);
-  propagateChange(runtime, previous);
+  propagateChange(runtime, before);
 }
 
 /** Saves the gesture in progress, if there is one, as one undo step. */
@@ -69,6 +70,17 @@ export function editIdea(runtime: Runtime, edit: IdeaEdit, mergeKey: string | nu
   const before = getOpenIdea(runtime);
   const after = edit(before);
   if (after !== before) saveEdit(runtime, before, after, mergeKey);
+}
+
+/**
+ * Like `editIdea`, but `edit` receives the idea as it was before the consecutive edits with
+ * `mergeKey`, so whatever those trimmed comes back.
+ */
+export function replaceEdit(runtime: Runtime, edit: IdeaEdit, mergeKey: string): void {
+  commitGesture(runtime);
+  const { lastMergeKey, undoStack } = runtime.editorStore.getState();
+  if (lastMergeKey !== mergeKey) return editIdea(runtime, edit, mergeKey);
+  editIdea(runtime, (idea) => edit(restoreEditableFields(idea, undoStack.at(-1)!)), mergeKey);
 }
 
 type StackName = 'undoStack' | 'redoStack';

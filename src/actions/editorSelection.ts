@@ -1,5 +1,6 @@
 import type { Clip } from '@/common/arrangementSchemas';
 import { findClip } from '@/src/domain/clipEdits';
+import { resolveSelection } from '@/src/domain/selection';
 import type { ClipTool } from '@/src/state/editorStore';
 import type { Runtime } from '@/src/state/runtime';
 
@@ -20,12 +21,11 @@ export function selectLane(runtime: Runtime, laneId: string): void {
   runtime.editorStore.setState({ selectedLaneId: laneId, selectedClipId: null, activeTool: null });
 }
 
-/** Selects the clip and its lane. An open tool moves on to it. Does nothing while recording. */
+/** Selects the clip. An open tool moves on to it. Does nothing while recording. */
 export function selectClip(runtime: Runtime, clip: Clip): void {
   if (isRecorderBusy(runtime)) return;
-  runtime.editorStore.setState(({ selectedClipId, activeTool }) => ({
-    selectedClipId: clip.id,
-    selectedLaneId: clip.laneId,
+  runtime.editorStore.setState(({ selectedClipId, selectedLaneId, activeTool }) => ({
+    ...resolveSelection(getOpenIdea(runtime), { selectedClipId: clip.id, selectedLaneId }),
     activeTool: selectedClipId === null ? null : activeTool,
   }));
 }

@@ -1,16 +1,17 @@
 import { getClipEndSec } from '@/src/domain/clips';
-import { findAlternativeTakes } from '@/src/domain/takes';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { launchRuntime, launchWithOpenIdea } from '@/test/utilities/launchRuntime';
 import { advanceStream, recordTake } from '@/test/utilities/recordTake';
 import { findOnsetFrames, sampleSignal } from '@/test/utilities/signals';
 import { readCoveredSamples, readStoredIdeas } from '@/test/utilities/storedIdeas';
 
+import { trimClipEdge } from './editClips';
 import { editIdea, getOpenIdea, redoEdit, undoEdit } from './editIdea';
+import { getSelectedClip } from './editorSelection';
 import { openIdea } from './openIdea';
-import { auditionTake, seekTo } from './playback';
+import { auditionTake, getPlayheadSec, seekTo } from './playback';
 import { startRecording } from './startRecording';
-import { deleteTake, pickTake, recordDouble, restoreTake } from './takes';
+import { deleteTake, recordDouble, restoreTake } from './takes';
 
 const getClipRanges = (idea) =>
   idea.clips
@@ -47,6 +48,12 @@ describe('punch-in', () => {
     const { takes, audioFiles } = readStoredIdeas(services)[0];
     expect(takes[0].inSec).toBeGreaterThan(1.9);
     expect(audioFiles[0].durationSec - takes[0].outSec).toBeGreaterThanOrEqual(1);
+  });
+
+  it('leaves the playhead at the in marker', async () => {
+    const { runtime } = await punchIn([{}]);
+
+    expect(getPlayheadSec(runtime)).toBe(2);
   });
 
   it('clicks through a bar of lead-in although the count-in is off', async () => {
@@ -106,41 +113,6 @@ describe('loop recording', () => {
   });
 });
 
-describe('picking a take', () => {
-  async function recordShortThenLongTake() {
-    const app = await launchWithOpenIdea();
-    await recordTake(app, 1);
-    await recordTake(app, 2);
-    return { ...app, ...getOpenIdea(app.runtime) };
-  }
-
-  it('offers only the takes of the same part of the song', async () => {
-    const app = await recordShortThenLongTake();
-    seekTo(app.runtime, 5);
-    await recordTake(app, 1);
-
-    expect(findAlternativeTakes(getOpenIdea(app.runtime), app.clips[0])).toEqual(app.takes);
-  });
-
-  it('makes the clip play the picked take', async () => {
-    const { runtime, clips, takes } = await recordShortThenLongTake();
-
-    pickTake(runtime, clips[0].id, takes[0].id);
-
-    const { audioFileId, inSec, outSec } = takes[0];
-    expect(getOpenIdea(runtime).clips).toMatchObject([{ audioFileId, inSec, outSec, startSec: 0 }]);
-  });
-
-  it('restores the clip length on picking the longer take again', async () => {
-    const { runtime, clips, takes } = await recordShortThenLongTake();
-    pickTake(runtime, clips[0].id, takes[0].id);
-
-    pickTake(runtime, clips[0].id, takes[1].id);
-
-    expect(getOpenIdea(runtime).clips).toEqual(clips);
-  });
-});
-
 describe('a take without a clip', () => {
   async function recordAndUndo() {
     const app = await launchWithOpenIdea();
@@ -172,6 +144,27 @@ describe('a take without a clip', () => {
     expect(readStoredIdeas(app.services)[0].clips).toMatchObject([
       { laneId: 'verse', startSec: 3 },
     ]);
+  });
+
+  it('is selected when put back', async () => {
+    const { runtime, take } = await recordAndUndo();
+
+    restoreTake(runtime, take.id);
+
+    expect(getSelectedClip(runtime)?.audioFileId).toBe(take.audioFileId);
+  });
+
+  it('moves back with the idea when an earlier reveal of a pickup is undone', async () => {
+    const app = await launchWithOpenIdea({ bpm: 120 });
+    await recordTake(app, 2.5, 1);
+    trimClipEdge(app.runtime, getOpenIdea(app.runtime).clips[0].id, 'start', -0.5);
+    seekTo(app.runtime, 6);
+    await recordTake(app, 0.5);
+
+    undoEdit(app.runtime);
+    undoEdit(app.runtime);
+
+    expect(getOpenIdea(app.runtime).takes.map((take) => take.startSec)).toEqual([0, 4]);
   });
 
   it('loses its audio when deleted', async () => {
@@ -217,4 +210,14 @@ it("records a double over the clip's range on a new lane with the same preset", 
     [2, 3],
     [2, 3],
   ]);
+});
+
+it('solos the double of a soloed lane, so that it is heard', async () => {
+  const { runtime, idea } = await launchWithOpenIdea({
+    lanes: [{ solo: true, clips: [{ samples: sampleSignal(() => 0.1, 1) }] }],
+  });
+
+  await recordDouble(runtime, idea.clips[0].id);
+
+  expect(getOpenIdea(runtime).lanes[1].solo).toBe(true);
 });

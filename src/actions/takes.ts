@@ -1,5 +1,6 @@
 import type { Clip, Take } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
+import { findClip } from '@/src/domain/clipEdits';
 import { getClipEndSec } from '@/src/domain/clips';
 import { getAudioFile } from '@/src/domain/idea';
 import { createLane, insertLane } from '@/src/domain/lanes';
@@ -9,7 +10,8 @@ import type { Runtime } from '@/src/state/runtime';
 import { getIdeaDirectory } from '@/src/storage/paths';
 import { removeAudioFile } from '@/src/storage/removeAudioFile';
 
-import { editIdea, getOpenIdea } from './editIdea';
+import { editIdea, getOpenIdea, replaceEdit } from './editIdea';
+import { selectClip } from './editorSelection';
 import { isRecorderBusy, pausePlayback, seekTo } from './playback';
 import { recoverTakes } from './recoverTakes';
 import { recordRange } from './startRecording';
@@ -22,26 +24,26 @@ function getTake(idea: Idea, takeId: string): Take {
 }
 
 function getClip(idea: Idea, clipId: string): Clip {
-  const clip = idea.clips.find(({ id }) => id === clipId);
+  const clip = findClip(idea, clipId);
   if (!clip) throw new Error(`idea ${idea.id} has no clip with id ${clipId}`);
   return clip;
 }
 
 /** Makes a clip play another take. Consecutive picks are one undo step. */
 export function pickTake(runtime: Runtime, clipId: string, takeId: string): void {
-  const mergeKey = `pickTake:${clipId}`;
-  const { lastMergeKey, undoStack } = runtime.editorStore.getState();
-  // Each pick starts from the clip before the first pick, so a short take does not shrink it for good.
-  const baseIdea = lastMergeKey === mergeKey ? undoStack.at(-1)! : getOpenIdea(runtime);
-  const clip = getClip(baseIdea, clipId);
-  editIdea(runtime, (idea) => switchClipTake(idea, clip, getTake(idea, takeId)), mergeKey);
+  replaceEdit(
+    runtime,
+    (idea) => switchClipTake(idea, getClip(idea, clipId), getTake(idea, takeId)),
+    `pickTake:${clipId}`,
+  );
 }
 
-/** Puts a take back where it was performed, and moves the playhead there. */
+/** Puts a take back where it was performed, selects its clip, and moves the playhead there. */
 export function restoreTake(runtime: Runtime, takeId: string): void {
   const take = getTake(getOpenIdea(runtime), takeId);
   const { selectedLaneId } = runtime.editorStore.getState();
   editIdea(runtime, (idea) => putTakeBack(idea, take, selectedLaneId ?? idea.lanes[0]!.id));
+  selectClip(runtime, getOpenIdea(runtime).clips.at(-1)!);
   seekTo(runtime, take.startSec);
 }
 
@@ -76,6 +78,7 @@ export async function recordDouble(runtime: Runtime, clipId: string): Promise<vo
     index: sourceLane.kind === 'beat' ? sourceLane.index : sourceLane.index + 1,
     name: createUniqueName(`${sourceLane.name} double`, laneNames),
     preset: sourceLane.preset,
+    solo: sourceLane.solo,
   });
   editIdea(runtime, (current) => insertLane(current, lane));
   runtime.editorStore.setState({ selectedLaneId: lane.id, selectedClipId: null });

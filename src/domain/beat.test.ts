@@ -7,7 +7,7 @@ import { describeAudioFile } from '@/src/storage/AudioFileWriter';
 import { addAudioToLane, addBeat } from './beat';
 import { getClipEndSec } from './clips';
 import { createEmptyIdea } from './idea';
-import { repeatBeatForFirstTake } from './repeatBeat';
+import { repeatShortBeat } from './repeatBeat';
 
 /** At 120 BPM, a bar is 2 s. */
 function createIdea(bpm = 120) {
@@ -35,6 +35,12 @@ describe('addBeat', () => {
     const idea = addBeat(createIdea(), createAudioFile());
 
     expect(idea.lanes[1]).toMatchObject({ id: idea.clips[0].laneId, kind: 'beat', gainDb: -6 });
+  });
+
+  it('reuses the lane of a beat that was deleted', () => {
+    const idea = { ...addBeat(createIdea(), createAudioFile()), clips: [] };
+
+    expect(addBeat(idea, createAudioFile({ id: 'b' })).clips[0].laneId).toBe(idea.lanes[1].id);
   });
 
   it('trims the silence before the first bar and after the last', () => {
@@ -85,9 +91,9 @@ describe('addAudioToLane', () => {
   });
 });
 
-describe('repeatBeatForFirstTake', () => {
+describe('repeatShortBeat', () => {
   function repeatBeat(fields: Partial<AudioFile>, endSec: number, ideaBpm = 120) {
-    return repeatBeatForFirstTake(addBeat(createIdea(ideaBpm), createAudioFile(fields)), endSec);
+    return repeatShortBeat(addBeat(createIdea(ideaBpm), createAudioFile(fields)), endSec);
   }
 
   it('sets the loop count that covers the take', () => {

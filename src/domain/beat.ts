@@ -4,7 +4,7 @@ import type { SoundRange } from '@/src/services/BeatAnalyzer';
 
 import { putClip } from './clipRanges';
 import { createClip } from './clips';
-import { BEAT_COLOUR, createLane, insertLane } from './lanes';
+import { BEAT_COLOUR, canAddLane, createLane, findBeatLane, insertLane } from './lanes';
 import { getBarDurationSec, getBeatDurationSec } from './tempo';
 
 const BEAT_GAIN_DB = -6;
@@ -69,8 +69,21 @@ function putImportedAudio(
   };
 }
 
-/** Puts a beat on its own lane at the bottom, with its first downbeat on a bar line. */
+/** An idea without clips takes the tempo of imported audio. */
+export function adoptTempo(idea: Idea, { bpm }: AudioFile): Idea {
+  return idea.clips.length === 0 && bpm !== null ? { ...idea, bpm } : idea;
+}
+
+/**
+ * Puts a beat on its own lane at the bottom, with its first downbeat on a bar line. At the lane
+ * limit, it goes on the last lane.
+ */
 export function addBeat(idea: Idea, audioFile: AudioFile, soundRange?: SoundRange): Idea {
+  const audio = { audioFile, soundRange };
+  const beatLane = findBeatLane(idea);
+  if (beatLane) return putImportedAudio(idea, audio, beatLane.id, 0);
+  if (!canAddLane(idea)) return putImportedAudio(idea, audio, idea.lanes.at(-1)!.id, 0);
+
   const lane = createLane(idea, {
     index: idea.lanes.length,
     kind: 'beat',
@@ -78,7 +91,7 @@ export function addBeat(idea: Idea, audioFile: AudioFile, soundRange?: SoundRang
     colour: BEAT_COLOUR,
     gainDb: BEAT_GAIN_DB,
   });
-  return putImportedAudio(insertLane(idea, lane), { audioFile, soundRange }, lane.id, 0);
+  return putImportedAudio(insertLane(idea, lane), audio, lane.id, 0);
 }
 
 /** Puts audio on a lane, over whatever is there. In an idea without clips, it sets the tempo. */
@@ -88,6 +101,5 @@ export function addAudioToLane(
   laneId: string,
   positionSec: number,
 ): Idea {
-  const bpm = idea.clips.length === 0 ? (audio.audioFile.bpm ?? idea.bpm) : idea.bpm;
-  return putImportedAudio({ ...idea, bpm }, audio, laneId, positionSec);
+  return putImportedAudio(adoptTempo(idea, audio.audioFile), audio, laneId, positionSec);
 }

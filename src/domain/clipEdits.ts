@@ -1,14 +1,9 @@
 import type { Clip } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
-import {
-  MAX_CLIP_GAIN_DB,
-  MAX_LOOP_COUNT,
-  MIN_CLIP_DURATION_SEC,
-  MIN_CLIP_GAIN_DB,
-} from '@/common/limits';
+import { MAX_LOOP_COUNT, MIN_CLIP_DURATION_SEC } from '@/common/limits';
 
 import { clampFades, putClip, sliceClip } from './clipRanges';
-import { getClipFrames } from './clips';
+import { clampClipGain, getClipFrames } from './clips';
 import { createLocalId } from './ids';
 import { clampValue, toFrames, toSeconds } from './units';
 
@@ -28,7 +23,7 @@ export function changeClip(idea: Idea, clip: Clip, changes: ClipChanges): Idea {
     ...requested,
     startSec: Math.max(0, requested.startSec),
     loopCount: clampValue(requested.loopCount, 1, MAX_LOOP_COUNT),
-    gainDb: clampValue(requested.gainDb, MIN_CLIP_GAIN_DB, MAX_CLIP_GAIN_DB),
+    gainDb: clampClipGain(requested.gainDb),
   });
   const fields = Object.keys(changes) as (keyof ClipChanges)[];
   return fields.every((field) => changed[field] === clip[field]) ? idea : putClip(idea, changed);

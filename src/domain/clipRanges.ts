@@ -39,6 +39,18 @@ export function clampFades(clip: Clip): Clip {
   };
 }
 
+/** Makes consecutive `parts` stand for `clip`: the first keeps its id, and the outer its fades. */
+export function assignIdAndFades(clip: Clip, parts: readonly Clip[]): Clip[] {
+  return parts.map((part, index) =>
+    clampFades({
+      ...part,
+      id: index === 0 ? clip.id : createLocalId(),
+      fadeInSec: index === 0 ? clip.fadeInSec : 0,
+      fadeOutSec: index === parts.length - 1 ? clip.fadeOutSec : 0,
+    }),
+  );
+}
+
 /** The range is either within one repetition or a whole number of repetitions. */
 function createPart(clip: Clip, frames: ClipFrames, startFrame: number, endFrame: number): Clip {
   const phase = (startFrame - frames.startFrame) % frames.periodFrames;

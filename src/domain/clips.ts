@@ -1,7 +1,8 @@
 import type { Clip } from '@/common/arrangementSchemas';
+import { MAX_CLIP_GAIN_DB, MIN_CLIP_GAIN_DB } from '@/common/limits';
 
 import { createLocalId } from './ids';
-import { toFrames } from './units';
+import { clampValue, toFrames } from './units';
 
 type RequiredClipFields = Pick<Clip, 'laneId' | 'audioFileId' | 'outSec'>;
 
@@ -19,6 +20,10 @@ export function createClip(fields: RequiredClipFields & Partial<Clip>): Clip {
     gainDb: 0,
     ...fields,
   };
+}
+
+export function clampClipGain(gainDb: number): number {
+  return clampValue(gainDb, MIN_CLIP_GAIN_DB, MAX_CLIP_GAIN_DB);
 }
 
 /** Duration of one repetition. */

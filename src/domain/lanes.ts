@@ -46,6 +46,10 @@ export function createLane(idea: Pick<Idea, 'id' | 'lanes'>, fields: Partial<Lan
   };
 }
 
+export function findBeatLane(idea: Pick<Idea, 'lanes'>): Lane | undefined {
+  return idea.lanes.find((lane) => lane.kind === 'beat');
+}
+
 export function canAddLane(idea: Idea): boolean {
   return idea.lanes.length < MAX_LANE_COUNT;
 }

@@ -2,10 +2,10 @@ import type { Clip } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
 import { MAX_LOOP_COUNT, MIN_CLIP_DURATION_SEC } from '@/common/limits';
 
-import { clampFades } from './clipRanges';
+import { assignIdAndFades } from './clipRanges';
 import { getClipEndSec, getClipFrames, getClipPeriodSec } from './clips';
 import { getAudioFile } from './idea';
-import { createLocalId } from './ids';
+import { findBeatLane } from './lanes';
 import { getBarDurationSec } from './tempo';
 import { toSeconds } from './units';
 
@@ -64,24 +64,17 @@ function createRepetitions({ clip, periodSec }: BeatLoop, endSec: number): Clip[
   }));
 }
 
-/** Repeats a short beat until `endSec`, if the idea has no take yet and the beat is one clip. */
-export function repeatBeatForFirstTake(idea: Idea, endSec: number): Idea {
-  const beatLane = idea.lanes.find((lane) => lane.kind === 'beat');
+/** Repeats a short beat until `endSec`, if the beat is one clip. */
+export function repeatShortBeat(idea: Idea, endSec: number): Idea {
+  const beatLane = findBeatLane(idea);
   const [clip, ...otherBeatClips] = idea.clips.filter(({ laneId }) => laneId === beatLane?.id);
-  if (idea.takes.length > 0 || !clip || otherBeatClips.length > 0) return idea;
+  if (!clip || otherBeatClips.length > 0) return idea;
   if (getClipPeriodSec(clip) >= MAX_REPEATED_BEAT_SEC) return idea;
 
   const loop = findBeatLoop(idea, clip);
   if (endSec <= getClipEndSec(loop.clip)) return idea;
 
   const parts = [...loop.opening, ...createRepetitions(loop, endSec)];
-  const beatClips = parts.map((part, index) =>
-    clampFades({
-      ...part,
-      id: index === 0 ? clip.id : createLocalId(),
-      fadeInSec: index === 0 ? clip.fadeInSec : 0,
-      fadeOutSec: index === parts.length - 1 ? clip.fadeOutSec : 0,
-    }),
-  );
+  const beatClips = assignIdAndFades(clip, parts);
   return { ...idea, clips: [...idea.clips.filter((other) => other !== clip), ...beatClips] };
 }

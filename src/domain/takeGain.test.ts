@@ -20,3 +20,13 @@ it.each([
 
   expect(readStoredIdeas(app.services)[0].clips.at(-1).gainDb).toBeCloseTo(expectedGainDb, 0);
 });
+
+it('sets the gain of a loop recording by its loudest pass', async () => {
+  const app = await launchWithOpenIdea({ loopRegion: { startSec: 0, endSec: 1, enabled: true } });
+  const voice = createSineSignal(1000, 10 ** (-23 / 20));
+  app.services.microphone.signal = (timeSec) => voice(timeSec) * (timeSec < 1.05 ? 1 : 0.05);
+
+  await recordTake(app, 2.2);
+
+  expect(readStoredIdeas(app.services)[0].clips[0].gainDb).toBeCloseTo(10, 0);
+});

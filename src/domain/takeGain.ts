@@ -1,26 +1,30 @@
 import type { Idea } from '@/common/ideaSchema';
-import { MAX_CLIP_GAIN_DB, MIN_CLIP_GAIN_DB } from '@/common/limits';
 
-import { clampValue } from './units';
+import { clampClipGain } from './clips';
 
 const TARGET_LOUDNESS_LUFS = -16;
 const MAX_PEAK_DBTP = -1;
 
 type Loudness = { loudnessLufs: number | null; truePeakDbtp: number | null };
 
+/** The gain of the lane's first take. A take too short or quiet to measure has 0 and is skipped. */
+export function findFirstTakeGainDb(idea: Pick<Idea, 'takes'>, laneId: string): number | undefined {
+  return idea.takes.find((take) => take.laneId === laneId && take.gainDb !== 0)?.gainDb;
+}
+
 /**
- * Returns the clip gain for a new take. A lane's first take is brought to the target loudness, and
- * later takes get the same gain so that a punch-in matches. The gain never makes a take clip.
+ * Returns the clip gain for all passes of a new recording. A lane's first recording is brought to
+ * the target loudness by its loudest pass, and later ones get the same gain so that a punch-in
+ * matches. The gain never makes a pass clip.
  */
 export function getAutomaticGainDb(
   idea: Pick<Idea, 'takes'>,
   laneId: string,
-  { loudnessLufs, truePeakDbtp }: Loudness,
+  passLevels: readonly Loudness[],
 ): number {
-  // A take that was too short or quiet to measure has a gain of 0, and does not set the lane's.
-  const firstTake = idea.takes.find((take) => take.laneId === laneId && take.gainDb !== 0);
-  const measuredGainDb = loudnessLufs === null ? 0 : TARGET_LOUDNESS_LUFS - loudnessLufs;
-  const headroomDb = truePeakDbtp === null ? Infinity : MAX_PEAK_DBTP - truePeakDbtp;
-  const gainDb = Math.min(firstTake?.gainDb ?? measuredGainDb, headroomDb);
-  return clampValue(gainDb, MIN_CLIP_GAIN_DB, MAX_CLIP_GAIN_DB);
+  const loudnessLufs = Math.max(...passLevels.map((level) => level.loudnessLufs ?? -Infinity));
+  const truePeakDbtp = Math.max(...passLevels.map((level) => level.truePeakDbtp ?? -Infinity));
+  const measuredGainDb = loudnessLufs === -Infinity ? 0 : TARGET_LOUDNESS_LUFS - loudnessLufs;
+  const laneGainDb = findFirstTakeGainDb(idea, laneId) ?? measuredGainDb;
+  return clampClipGain(Math.min(laneGainDb, MAX_PEAK_DBTP - truePeakDbtp));
 }

@@ -1,9 +1,9 @@
 import type { Clip, Take } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
-import { MIN_CLIP_DURATION_SEC } from '@/common/limits';
+import { MIN_CLIP_DURATION_SEC, TIME_EPSILON_SEC } from '@/common/limits';
 
-import { clampFades, putClip } from './clipRanges';
-import { createClip } from './clips';
+import { assignIdAndFades, putClip } from './clipRanges';
+import { clampClipGain, createClip, getClipPeriodSec } from './clips';
 import { getAudioFile } from './idea';
 import { canAddLane, createLane, insertLane } from './lanes';
 
@@ -47,6 +47,16 @@ export function findAlternativeTakes(idea: Pick<Idea, 'takes'>, clip: Clip): Tak
   });
 }
 
+/** A looped clip that has shrunk would repeat early, so each repetition becomes a clip. */
+function keepRepetitionTimes(clip: Clip, periodSec: number): Clip[] {
+  if (periodSec - getClipPeriodSec(clip) < TIME_EPSILON_SEC) return [clip];
+  return Array.from({ length: clip.loopCount }, (_, index) => ({
+    ...clip,
+    startSec: clip.startSec + index * periodSec,
+    loopCount: 1,
+  }));
+}
+
 /** Makes `clip` play the same part from an alternative take. It shrinks to a shorter take. */
 export function switchClipTake(idea: Idea, clip: Clip, take: Take): Idea {
   const clipTake = findClipTake(idea, clip);
@@ -60,11 +70,17 @@ export function switchClipTake(idea: Idea, clip: Clip, take: Take): Idea {
   const missingStartSec = clip.reversed
     ? clip.outSec + offsetSec - outSec
     : inSec - (clip.inSec + offsetSec);
-  const startSec = clip.startSec + missingStartSec;
-  return putClip(
-    idea,
-    clampFades({ ...clip, audioFileId: take.audioFileId, startSec, inSec, outSec }),
-  );
+  const switchedClip = {
+    ...clip,
+    audioFileId: take.audioFileId,
+    startSec: clip.startSec + missingStartSec,
+    inSec,
+    outSec,
+    // A louder take has less gain, so that it does not clip. The user's own change carries over.
+    gainDb: clampClipGain(take.gainDb + (clip.gainDb - clipTake.gainDb)),
+  };
+  const parts = assignIdAndFades(clip, keepRepetitionTimes(switchedClip, getClipPeriodSec(clip)));
+  return parts.reduce(putClip, idea);
 }
 
 /** Puts a take back where it was performed: on its lane, a new one, or else `fallbackLaneId`. */

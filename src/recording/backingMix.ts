@@ -1,11 +1,23 @@
 import type { Idea } from '@/common/ideaSchema';
-import { repeatBeatForFirstTake } from '@/src/domain/repeatBeat';
 import { clearLaneRange } from '@/src/domain/clipRanges';
+import { repeatShortBeat } from '@/src/domain/repeatBeat';
+import { isTakeUsed } from '@/src/domain/takes';
 
 import type { RecordingPlan } from './takeJournal';
 
 /** A short beat is repeated at least this far beyond the position. */
 const REPEAT_AHEAD_SEC = 60;
+
+function clearRecordedRange(idea: Idea, { laneId, startSec, endSec }: RecordingPlan): Idea {
+  return clearLaneRange(idea, laneId, startSec, endSec ?? Infinity);
+}
+
+/** A take counts as the first if no other plays beside it, so a retake after a false start does. */
+export function repeatBeatForFirstTake(idea: Idea, plan: RecordingPlan, endSec: number): Idea {
+  const clearedIdea = clearRecordedRange(idea, plan);
+  const hasOtherTake = idea.takes.some((take) => isTakeUsed(clearedIdea, take));
+  return hasOtherTake ? idea : repeatShortBeat(idea, endSec);
+}
 
 /**
  * Returns a getter for what the performer hears at a position: the idea with the recorded lane
@@ -17,8 +29,7 @@ export function createBackingMixGetter(plan: RecordingPlan): (positionSec: numbe
   return (positionSec) => {
     if (positionSec + REPEAT_AHEAD_SEC > coveredSec) {
       coveredSec = positionSec + 2 * REPEAT_AHEAD_SEC;
-      const idea = repeatBeatForFirstTake(plan.idea, coveredSec);
-      backingMix = clearLaneRange(idea, plan.laneId, plan.startSec, plan.endSec ?? Infinity);
+      backingMix = clearRecordedRange(repeatBeatForFirstTake(plan.idea, plan, coveredSec), plan);
     }
     return backingMix;
   };

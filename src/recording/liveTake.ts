@@ -1,5 +1,6 @@
 import type { Clip } from '@/common/arrangementSchemas';
 import { createClip } from '@/src/domain/clips';
+import { findFirstTakeGainDb } from '@/src/domain/takeGain';
 import { getTakeEndSec } from '@/src/domain/takes';
 import { getBarDurationSec } from '@/src/domain/tempo';
 import { clampValue } from '@/src/domain/units';
@@ -38,6 +39,6 @@ export function createLiveClip(recorder: TakeRecorder): Clip {
     startSec: plan.startSec,
     inSec: inSec + passOffsetSec,
     outSec: inSec + passOffsetSec + durationSec,
-    gainDb: plan.idea.takes.find((take) => take.laneId === plan.laneId)?.gainDb ?? 0,
+    gainDb: findFirstTakeGainDb(plan.idea, plan.laneId) ?? 0,
   });
 }

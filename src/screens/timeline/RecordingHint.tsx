@@ -6,6 +6,7 @@ import { AppText } from '@/src/components/AppText';
 import { Icon, type IconSource } from '@/src/components/Icon';
 import { ICONS } from '@/src/components/icons';
 import { hasHeadphones } from '@/src/domain/audioRoutes';
+import { findBeatLane } from '@/src/domain/lanes';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { EDITOR_ICONS } from '@/src/screens/editor/editorIcons';
 import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';
@@ -15,6 +16,7 @@ import { createThemedStyles } from '@/src/theme/useTheme';
 const HINTS = {
   clipping: { icon: ICONS.warning, text: 'Too loud. Move back from the microphone.' },
   silent: { icon: ICONS.microphoneOff, text: 'No sound is reaching the microphone.' },
+  beatLane: { icon: ICONS.microphone, text: 'A take on this lane replaces the beat.' },
   punchIn: { icon: EDITOR_ICONS.punchIn, text: 'Punch-in records between the red markers.' },
   click: { icon: ICONS.headphones, text: 'Use headphones to hear the click in a take.' },
   speaker: { icon: ICONS.headphones, text: 'Headphones keep the beat out of your take.' },
@@ -30,9 +32,12 @@ export function RecordingHint(): ReactNode {
   const isMetronomeOn = useStore(runtime.editorStore, (state) => state.isMetronomeOn);
   const hasClips = useOpenIdea((idea) => idea.clips.length > 0);
   const hasLoopRegion = useOpenIdea((idea) => idea.loopRegion !== null);
+  const selectedLaneId = useStore(runtime.editorStore, (state) => state.selectedLaneId);
+  const isBeatLaneSelected = useOpenIdea((idea) => findBeatLane(idea)?.id === selectedLaneId);
 
   const hint =
     (inputWarning && HINTS[inputWarning]) ||
+    (isBeatLaneSelected && hasClips && HINTS.beatLane) ||
     (isPunchInOn && hasLoopRegion && HINTS.punchIn) ||
     (isOnSpeaker && isMetronomeOn && HINTS.click) ||
     (isOnSpeaker && hasClips && HINTS.speaker);

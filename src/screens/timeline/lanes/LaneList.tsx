@@ -43,13 +43,14 @@ export function LaneList(): ReactNode {
   const closeMenu = (): void => setOpenMenu(null);
 
   const selectedLane = lanes.find(({ id }) => id === selectedLaneId) ?? lanes[0]!;
+  const clipLane = lanes.find(({ id }) => id === selectedClip?.laneId);
   const recordingLaneIndex = recorder ? selectedLane.index : undefined;
   const layouts = useMemo(
     () => getLaneLayouts(lanes.length, windowHeight, recordingLaneIndex),
     [lanes.length, windowHeight, recordingLaneIndex],
   );
   const selectedLayout = layouts[selectedLane.index]!;
-  const { scroll, scrollViewProps } = useLaneScroll(selectedLayout);
+  const { scroll, scrollViewProps } = useLaneScroll(layouts[(clipLane ?? selectedLane).index]!);
   const tapGesture = useLaneTapGesture(layouts, setOpenMenu);
   const getPeaks = usePeaksCache();
 
@@ -71,11 +72,11 @@ export function LaneList(): ReactNode {
             ))}
             <ClipLayer layouts={layouts} scroll={scroll} getPeaks={getPeaks} />
             {recorder && <LiveTake recorder={recorder} layout={selectedLayout} />}
-            {selectedClip && (
+            {selectedClip && clipLane && (
               <ClipSelection
                 key={selectedClip.id}
                 clip={selectedClip}
-                lane={selectedLane}
+                lane={clipLane}
                 layouts={layouts}
                 scroll={scroll}
                 getPeaks={getPeaks}
