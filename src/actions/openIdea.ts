@@ -4,6 +4,7 @@ import type { Runtime } from '@/src/state/runtime';
 import { discardDraftIdea } from './createIdea';
 import { commitGesture } from './editIdea';
 import { isRecorderBusy, pausePlayback } from './playback';
+import { removeUnusedImports } from './removeUnusedImports';
 import { stopRecording } from './stopRecording';
 import { getIdea } from './updateIdea';
 
@@ -21,6 +22,7 @@ export async function closeIdea(runtime: Runtime, ideaId: string): Promise<void>
   playbackStore.setState(playbackStore.getInitialState());
   recordingStore.setState(recordingStore.getInitialState());
   if (runtime.libraryStore.getState().draftIdeaId === ideaId) discardDraftIdea(runtime);
+  else removeUnusedImports(runtime, ideaId);
 }
 
 /** Makes a loaded idea the one that is edited and recorded into. Does nothing if it is already. */
