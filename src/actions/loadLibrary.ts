@@ -3,9 +3,9 @@ import { yieldToEventLoop } from '@/src/domain/yieldToEventLoop';
 import type { Runtime } from '@/src/state/runtime';
 import { readFolders } from '@/src/storage/folderFile';
 
-const PAGE_IDEA_COUNT = 12;
+const PAGE_IDEA_COUNT = 10;
 
-type LibraryRuntime = Pick<Runtime, 'ideaRepository' | 'libraryStore'> & {
+export type LibraryRuntime = Pick<Runtime, 'ideaRepository' | 'libraryStore'> & {
   services: Pick<Runtime['services'], 'fileSystem'>;
 };
 
@@ -36,11 +36,17 @@ export function loadIdeas(runtime: LibraryRuntime, ideaIds: readonly string[]): 
   libraryStore.setState({ ideas, unreadableIdeas, missingAudioFileIds });
 }
 
-/** Loads the newest page before it first yields, and each further page in a task of its own. */
-export async function loadLibrary(runtime: LibraryRuntime): Promise<void> {
+/** Loads the folders and the newest ideas. Returns the ids of the other ideas, newest first. */
+export function loadFirstPage(runtime: LibraryRuntime): string[] {
   runtime.libraryStore.setState({ folders: readFolders(runtime.services.fileSystem) });
   const pendingIds = runtime.ideaRepository.listIdeaIds();
   loadIdeas(runtime, pendingIds.splice(0, PAGE_IDEA_COUNT));
+  return pendingIds;
+}
+
+/** Loads the newest page before it first yields, and each further page in a task of its own. */
+export async function loadLibrary(runtime: LibraryRuntime): Promise<void> {
+  const pendingIds = loadFirstPage(runtime);
   while (pendingIds.length > 0) {
     runtime.libraryStore.setState({ status: 'partial' });
     await yieldToEventLoop();

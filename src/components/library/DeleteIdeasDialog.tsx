@@ -23,7 +23,7 @@ export function DeleteIdeasDialog({ ideas, onDeleted, onClose }: Props): ReactNo
     <ConfirmDialog
       title={isSingle ? `Delete “${ideas[0]!.name}”?` : `Delete ${ideas.length} ideas?`}
       message={`You can restore ${isSingle ? 'it' : 'them'} from Recently Deleted for ${RETENTION_DAYS} days.`}
-      confirmLabel="Delete"
+      confirmLabel={isSingle ? 'Delete' : `Delete ${ideas.length}`}
       isDestructive
       onConfirm={handleConfirm}
       onClose={onClose}

@@ -24,7 +24,7 @@ export function FolderNameDialog({ folder, ...dialogProps }: Props): ReactNode {
     <PromptDialog
       {...dialogProps}
       title={folder ? 'Rename Folder' : 'New Folder'}
-      message={isInUse(typedName) ? 'You already have a folder with this name.' : undefined}
+      message={isInUse(typedName) ? 'Another folder has this name.' : undefined}
       fieldLabel="Folder name"
       initialText={folder?.name}
       inputProps={{

@@ -3,7 +3,6 @@ import type { IconSource } from '../Icon';
 export const LIBRARY_ICONS = {
   camera: { ios: 'camera', android: 'photo_camera' },
   duplicate: { ios: 'doc.on.doc', android: 'content_copy' },
-  export: { ios: 'square.and.arrow.up', android: 'ios_share' },
   folder: { ios: 'folder', android: 'folder' },
   newFolder: { ios: 'folder.badge.plus', android: 'create_new_folder' },
   place: { ios: 'mappin.and.ellipse', android: 'location_on' },

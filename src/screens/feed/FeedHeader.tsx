@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '@/src/components/AppText';
 import { MicrophoneDeniedBanner } from '@/src/components/MicrophoneDeniedBanner';
 import { SaveFailedBanner } from '@/src/components/SaveFailedBanner';
+import { useTrialDaysLeft } from '@/src/hooks/useEntitlement';
 import { SyncBanner } from '@/src/screens/account/SyncBanner';
 import { TrialBanner } from '@/src/screens/paywall/TrialBanner';
 import { listActiveIdeas, type LibraryState } from '@/src/state/libraryStore';
@@ -14,11 +15,16 @@ import { PlaceTaggingOffer } from './PlaceTaggingOffer';
 import { RecoveredTakeBanner } from './RecoveredTakeBanner';
 import { SearchField, type QueryProps } from './SearchField';
 
+/** A feed with ideas mentions the trial from this many days before its end. */
+const TRIAL_REMINDER_DAYS = 2;
+
 type Props = QueryProps & { library: LibraryState; style?: StyleProp<ViewStyle> };
 
 export function FeedHeader({ library, style, ...queryProps }: Props): ReactNode {
   const ideaCount = listActiveIdeas(library).length;
   const folder = library.folders.find(({ id }) => id === library.selectedFolderId);
+  const isEmpty = library.status === 'complete' && ideaCount === 0;
+  const isTrialEnding = useTrialDaysLeft() <= TRIAL_REMINDER_DAYS;
   return (
     <View style={[styles.header, style]}>
       <AppText accessibilityRole="header" variant="largeTitle" isCompact>
@@ -28,7 +34,7 @@ export function FeedHeader({ library, style, ...queryProps }: Props): ReactNode 
       <MicrophoneDeniedBanner />
       <RecoveredTakeBanner />
       <SyncBanner />
-      <TrialBanner />
+      {(isEmpty || isTrialEnding) && <TrialBanner />}
       {ideaCount === 1 && library.recoveredIdeaIds.length === 0 && <PlaceTaggingOffer />}
       {(ideaCount > 0 || queryProps.query !== '') && <SearchField {...queryProps} />}
       <FilterPills library={library} {...queryProps} />

@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
     borderRadius: 17,
     backgroundColor: COVER_CONTROL_COLOR,
   },
-  menuButton: { alignSelf: 'flex-end', marginTop: -14, marginRight: -9, paddingBottom: 10 },
+  menuButton: { alignSelf: 'flex-end', marginTop: -11, marginRight: -6, paddingLeft: 10 },
 });

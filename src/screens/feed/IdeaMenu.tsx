@@ -46,7 +46,7 @@ export function IdeaMenu({ idea, onClose }: Props): ReactNode {
       <Row title="Rename" icon={LIBRARY_ICONS.rename} onPress={() => setStep('rename')} />
       <Row title="Duplicate" icon={LIBRARY_ICONS.duplicate} onPress={handleDuplicate} />
       <Row title="Move to Folder" icon={LIBRARY_ICONS.folder} onPress={() => setStep('move')} />
-      <Row title="Export" icon={LIBRARY_ICONS.export} onPress={() => showScreen('export')} />
+      <Row title="Export" icon={ICONS.share} onPress={() => showScreen('export')} />
       <Row title="Delete" icon={ICONS.delete} isDestructive onPress={() => setStep('delete')} />
     </Sheet>
   );

@@ -3,9 +3,12 @@ import type { ReactNode } from 'react';
 import { COUNT_IN_OPTIONS } from '@/src/components/CountInSelector';
 import { LargeTitleScreen } from '@/src/components/LargeTitleScreen';
 import { RowGroup } from '@/src/components/RowGroup';
+import { useRuntime } from '@/src/hooks/useRuntime';
 import { AccountRow } from '@/src/screens/account/AccountRow';
 import { BackupRow } from '@/src/screens/backup/BackupRow';
+import { BubbleRow } from '@/src/screens/bubble/BubbleRow';
 import { ProRow } from '@/src/screens/paywall/ProRow';
+import { VocalTimingRow } from '@/src/screens/vocal-timing/VocalTimingRow';
 
 import { AboutSection } from './AboutSection';
 import { PlaceTaggingRow } from './PlaceTaggingRow';
@@ -24,6 +27,7 @@ const APPEARANCE_OPTIONS = [
 ] as const;
 
 export function SettingsScreen(): ReactNode {
+  const { bubble } = useRuntime().services;
   return (
     <LargeTitleScreen title="Settings">
       <RowGroup>
@@ -32,12 +36,14 @@ export function SettingsScreen(): ReactNode {
         <BackupRow />
       </RowGroup>
       <RowGroup title="Recording">
+        {bubble && <BubbleRow bubble={bubble} />}
         <SettingRow
           name="defaultCountInBars"
           title="Default count-in"
           icon={{ ios: 'stopwatch', android: 'timer' }}
           options={COUNT_IN_OPTIONS}
         />
+        <VocalTimingRow />
       </RowGroup>
       <RowGroup title="Ideas">
         <SettingRow

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import type { Idea } from '@/common/ideaSchema';
 import { getPlayheadSec, seekTo } from '@/src/actions/playback';
+import { ICONS } from '@/src/components/icons';
 import { LIBRARY_ICONS } from '@/src/components/library/libraryIcons';
 import { PlayIdeaButton } from '@/src/components/library/PlayIdeaButton';
 import { RoundButton } from '@/src/components/RoundButton';
@@ -89,7 +90,7 @@ export function RowPlayer({ idea, onOpen }: Props): ReactNode {
         <View style={[styles.side, styles.links]}>
           <RoundButton
             accessibilityLabel="Export"
-            icon={LIBRARY_ICONS.export}
+            icon={ICONS.share}
             variant="plain"
             onPress={() => router.navigate(`/export/${idea.id}`)}
           />
