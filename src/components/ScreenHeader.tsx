@@ -6,6 +6,9 @@ import { PRESSED_OPACITY, SCREEN_MARGIN, SIZES } from '@/src/theme/metrics';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 
+/** A longer title does not fit between the two sides on a narrow phone. */
+const MAX_CENTRED_TITLE_LENGTH = 18;
+
 type Props = {
   title: string;
   subtitle?: string;
@@ -25,11 +28,18 @@ export function ScreenHeader({
 }: Props): ReactNode {
   const [isPressed, setIsPressed] = useState(false);
   const isActionEnabled = titleAction !== undefined && !titleAction.disabled;
+  const isTitleLong = title.length > MAX_CENTRED_TITLE_LENGTH;
+  const sideStyle = [styles.side, isTitleLong && styles.narrowSide];
   return (
     <View style={styles.header}>
-      <View style={styles.side}>{leading}</View>
+      <View style={sideStyle}>{leading}</View>
       <View style={[styles.titles, isPressed && styles.pressed]}>
-        <AppText accessibilityRole="header" variant="headline" isCompact style={styles.text}>
+        <AppText
+          accessibilityRole="header"
+          variant={isTitleLong ? 'label' : 'headline'}
+          isCompact
+          style={styles.text}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (
@@ -51,7 +61,7 @@ export function ScreenHeader({
           />
         )}
       </View>
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={[sideStyle, styles.trailing]}>{trailing}</View>
     </View>
   );
 }
@@ -65,6 +75,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN - (SIZES.touchTarget - SIZES.smallButton) / 2,
   },
   side: { flexDirection: 'row', alignItems: 'center', minWidth: 2 * SIZES.touchTarget },
+  narrowSide: { minWidth: SIZES.touchTarget },
   trailing: { justifyContent: 'flex-end' },
   titles: { flex: 1, justifyContent: 'center', minHeight: SIZES.touchTarget },
   pressed: { opacity: PRESSED_OPACITY },
