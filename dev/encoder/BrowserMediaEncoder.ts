@@ -15,9 +15,6 @@ import { writeBytes } from '@/src/storage/files';
 
 import { CanvasRasterizer } from './CanvasRasterizer';
 
-/** The encoder's delay. Audio starts this much before 0, and the file's edit list trims it. */
-const AAC_PRIMING_FRAMES = 1024;
-
 type OpenFile = {
   settings: EncoderSettings;
   output: Output<Mp4OutputFormat, BufferTarget>;
@@ -37,11 +34,7 @@ export class BrowserMediaEncoder implements MediaEncoder {
     const output = new Output({ format: new Mp4OutputFormat(), target: new BufferTarget() });
     const audioQuality = new Quality({ bitrate: settings.audioBitRate });
     const audioSource = new AudioSampleSource({ codec: 'aac', quality: audioQuality });
-    this.file = {
-      settings,
-      output,
-      audio: { source: audioSource, nextFrame: -AAC_PRIMING_FRAMES },
-    };
+    this.file = { settings, output, audio: { source: audioSource, nextFrame: 0 } };
     if (settings.video) {
       const rasterizer = new CanvasRasterizer(this.services.fileSystem, settings.video);
       const quality = new Quality({ bitrate: settings.video.bitRate });
