@@ -5,10 +5,11 @@ import { createDraftIdea } from './createIdea';
 import { requestMicrophonePermission } from './deviceStatus';
 import { requireIdeaCapacity } from './entitlementGates';
 import { createIdeaFromImport, discardImport } from './importAudio';
-import { openIdea, setCountInBars } from './openIdea';
+import { openIdea } from './openIdea';
 import { isRecorderBusy } from './playback';
 import { startRecording } from './startRecording';
 
+/** `countInBars` applies to the first take only. */
 type RecordingOptions = { bpm: number; countInBars: CountInBars };
 
 /**
@@ -30,7 +31,6 @@ export async function recordNewIdea(
   discardImport(runtime);
 
   await openIdea(runtime, ideaId);
-  setCountInBars(runtime, countInBars);
-  void startRecording(runtime);
+  void startRecording(runtime, countInBars);
   return ideaId;
 }

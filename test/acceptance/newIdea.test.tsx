@@ -31,6 +31,12 @@ async function chooseBeat(services: FakeServices) {
   await pressButton('Choose a beat');
 }
 
+async function chooseLoopAt96Bpm({ filePicker }: FakeServices) {
+  const samples = synthesizeBeat({ bpm: 96, rootNote: 57 }, 'boomBap');
+  filePicker.queueFile('loop.wav', encodeWav([samples]));
+  await pressButton('Choose a beat');
+}
+
 describe('tempo', () => {
   it('shows 120 BPM after 8 taps at 0.5 s intervals', async () => {
     await openNewIdea();
@@ -72,14 +78,22 @@ describe('tempo', () => {
   });
 
   it('takes the tempo that is detected in the beat', async () => {
-    const { filePicker } = await openNewIdea();
-    filePicker.queueFile(
-      'loop.wav',
-      encodeWav([synthesizeBeat({ bpm: 96, rootNote: 57 }, 'boomBap')]),
-    );
-    await pressButton('Choose a beat');
+    await chooseLoopAt96Bpm(await openNewIdea());
     expect(await screen.findByText('0:10 · tempo detected')).toBeOnTheScreen();
     expect(getBpmField()).toHaveDisplayValue('96');
+  });
+
+  it.each([
+    ['typed', async () => fireEvent.changeText(getBpmField(), '120')],
+    ['tapped', () => tapTempo(4, 500)],
+  ])('keeps a tempo that was %s during the import', async (_inputMethod, enterTempo) => {
+    const services = await openNewIdea();
+    const resumeDecoder = stallDecoder(services);
+    await chooseLoopAt96Bpm(services);
+    await enterTempo();
+    resumeDecoder();
+    await screen.findByRole('button', { name: 'Remove the beat' });
+    expect(getBpmField()).toHaveDisplayValue('120');
   });
 });
 
@@ -210,4 +224,28 @@ it('suggests headphones once the output is the speaker', async () => {
   const { audioSession } = await openNewIdea();
   act(() => audioSession.changeRoute(SPEAKER_ROUTE));
   expect(screen.getByText('Use headphones for a cleaner take')).toBeOnTheScreen();
+});
+
+describe('the second take of a new idea', () => {
+  async function countClicksOfSecondTake(services: FakeServices) {
+    await advanceTime(services, 1);
+    await pressButton('Stop recording');
+    await pressButton('Record');
+    await advanceTime(services, 3);
+    return findOnsetFrames(services.audioOutput.getLatestStreamAudio().left).length;
+  }
+
+  it('has the default count-in after quick record', async () => {
+    const services = await renderApp();
+    services.microphone.signal = () => 0;
+    await pressButton('Record now');
+    expect(await countClicksOfSecondTake(services)).toBe(4);
+  });
+
+  it('has the count-in that was chosen on New Idea', async () => {
+    const services = await openNewIdea();
+    fireEvent.press(screen.getByRole('radio', { name: 'Off' }));
+    await pressButton('REC');
+    expect(await countClicksOfSecondTake(services)).toBe(0);
+  });
 });

@@ -1,9 +1,10 @@
 import { router, useNavigation } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { discardImport, pickAndImportAudio } from '@/src/actions/importAudio';
+import { setCountInBars } from '@/src/actions/openIdea';
 import { recordNewIdea } from '@/src/actions/recordNewIdea';
 import { Card } from '@/src/components/Card';
 import { CountInSelector } from '@/src/components/CountInSelector';
@@ -33,24 +34,35 @@ export function NewIdeaScreen(): ReactNode {
   const runAction = useExclusiveAction();
   const isShortWindow = useIsShortWindow();
   const [bpmText, setBpmText] = useState(formatBpmValue(DEFAULT_BPM));
-  const [countInBars, setCountInBars] = useState(settingsStore.getState().defaultCountInBars);
+  const [countInBars, selectCountInBars] = useState(settingsStore.getState().defaultCountInBars);
   const isImporting = useStore(importStore, (state) => state.status === 'importing');
   const isDenied = useStore(deviceStore, (state) => state.microphonePermission === 'denied');
+  const isBpmEditedDuringImport = useRef(false);
   const bpm = parseBpm(bpmText);
 
   useEffect(() => () => discardImport(runtime), [runtime]);
 
+  function editBpm(text: string): void {
+    isBpmEditedDuringImport.current = true;
+    setBpmText(text);
+  }
+
   async function chooseBeat(): Promise<void> {
+    isBpmEditedDuringImport.current = false;
     const staged = await pickAndImportAudio(runtime);
     // The picker can still be copying a file when the user leaves.
     if (staged && !navigation.isFocused()) discardImport(runtime);
-    else if (staged?.detectedBpm) setBpmText(formatBpmValue(staged.detectedBpm));
+    else if (staged?.detectedBpm && !isBpmEditedDuringImport.current) {
+      setBpmText(formatBpmValue(staged.detectedBpm));
+    }
   }
 
   async function recordIdea(): Promise<void> {
     if (bpm === null) return;
     const ideaId = await recordNewIdea(runtime, { bpm, countInBars });
-    if (ideaId) router.replace(`/idea/${ideaId}`);
+    if (ideaId === null) return;
+    setCountInBars(runtime, countInBars);
+    router.replace(`/idea/${ideaId}`);
   }
 
   return (
@@ -75,10 +87,10 @@ export function NewIdeaScreen(): ReactNode {
           <MicrophoneDeniedBanner />
           <BeatCard onChoose={() => runAction(chooseBeat)} />
           <Card title="Tempo" style={styles.tempo}>
-            <TempoControl bpmText={bpmText} onChange={setBpmText} />
+            <TempoControl bpmText={bpmText} onChange={editBpm} />
           </Card>
           <Card title="Count-in" style={styles.countIn}>
-            <CountInSelector value={countInBars} onChange={setCountInBars} />
+            <CountInSelector value={countInBars} onChange={selectCountInBars} />
           </Card>
         </ScrollView>
       </KeyboardAvoidingView>
