@@ -9,6 +9,7 @@ import { createThemedStyles } from '@/src/theme/useTheme';
 
 import { EDITOR_ICONS } from '../editorIcons';
 import { useIsRecorderBusy } from '../useIsRecorderBusy';
+import { useStopMomentum } from '../useStopMomentum';
 import { IdleTransport } from './IdleTransport';
 import { MetronomeToggle } from './MetronomeToggle';
 import { RecordingTransport } from './RecordingTransport';
@@ -19,10 +20,11 @@ export function TransportBar(): ReactNode {
   const styles = useStyles();
   const runtime = useRuntime();
   const isRecorderBusy = useIsRecorderBusy();
+  const stopMomentum = useStopMomentum();
   const isSnapOn = useStore(runtime.editorStore, (state) => state.isSnapOn);
 
   return (
-    <View style={styles.bar}>
+    <View onTouchStart={stopMomentum} style={styles.bar}>
       <View style={styles.row}>
         <MetronomeToggle />
         <Timecode />
