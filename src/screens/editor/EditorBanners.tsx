@@ -7,6 +7,7 @@ import { Banner } from '@/src/components/Banner';
 import { MicrophoneDeniedBanner } from '@/src/components/MicrophoneDeniedBanner';
 import { SaveFailedBanner } from '@/src/components/SaveFailedBanner';
 import { useRuntime } from '@/src/hooks/useRuntime';
+import { CalibrationOffer } from '@/src/screens/vocal-timing/CalibrationOffer';
 import { SCREEN_MARGIN } from '@/src/theme/metrics';
 
 import { describeRecordingProblem } from './recordingProblemTexts';
@@ -26,6 +27,7 @@ export function EditorBanners(): ReactNode {
     <>
       <MicrophoneDeniedBanner style={styles.banner} />
       <SaveFailedBanner style={styles.banner} />
+      <CalibrationOffer style={styles.banner} />
       {problem && (
         <Banner
           tone="warning"

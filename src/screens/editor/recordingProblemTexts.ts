@@ -13,7 +13,7 @@ const PROBLEM_TEXTS: Record<RecordingProblemKind, { title: string; advice: strin
   },
   microphoneFailed: {
     title: "The microphone isn't available",
-    advice: 'Close other apps that use it, then try again.',
+    advice: 'End any call, close other apps that use it, then try again.',
   },
   playbackFailed: { title: 'The music stopped playing', advice: 'Try again.' },
 };
