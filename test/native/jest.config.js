@@ -3,6 +3,8 @@ module.exports = {
   roots: ['<rootDir>/test/native'],
   testEnvironment: 'node',
   testMatch: ['**/*.test.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transformIgnorePatterns: ['/node_modules/(?!nanoid)'],
   // The suites run bundlers and compilers.
   testTimeout: 900_000,
 };

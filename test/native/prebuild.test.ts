@@ -6,6 +6,7 @@ import path from 'node:path';
 import {
   createTemporaryDirectory,
   listLinkedDirectories,
+  MODULES_DIRECTORY,
   ROOT_DIRECTORY,
   runTool,
 } from './project';
@@ -65,6 +66,7 @@ describe('Android project', () => {
       'android.permission.MODIFY_AUDIO_SETTINGS',
       'android.permission.POST_NOTIFICATIONS',
       'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ]);
   });
@@ -88,6 +90,48 @@ describe('Android project', () => {
         'android:foregroundServiceType': 'mediaPlayback|microphone',
       },
     ]);
+  });
+
+  it("has the bubble's microphone service, which other apps cannot start", async () => {
+    const manifestPath = path.join(MODULES_DIRECTORY, 'recording-bubble/android', MANIFEST_PATH);
+    const { manifest } = await readAndroidManifestAsync(manifestPath);
+
+    expect(manifest.application![0].service!.map(({ $ }) => $)).toEqual([
+      {
+        'android:name': 'app.sixteens.recordingbubble.BubbleService',
+        'android:exported': 'false',
+        'android:foregroundServiceType': 'microphone',
+        'android:stopWithTask': 'false',
+      },
+    ]);
+  });
+
+  it.each([
+    ['VIEW', 'content'],
+    ['SEND', undefined],
+  ])('has a %s filter for audio, packs and backups', async (action, scheme) => {
+    const filters = getMainActivityOrThrow(await readAppManifest())['intent-filter']!;
+
+    const fileElements = filters
+      .filter((filter) => filter.action![0].$['android:name'] === `android.intent.action.${action}`)
+      .flatMap((filter) => filter.data!.map(({ $ }) => $))
+      .filter((element) => 'android:mimeType' in element);
+
+    expect(fileElements).toEqual(
+      [
+        'audio/*',
+        'application/ogg',
+        'application/octet-stream',
+        'application/zip',
+        'application/x-zip-compressed',
+      ].map((mimeType) => ({ 'android:mimeType': mimeType, 'android:scheme': scheme })),
+    );
+  });
+
+  it('drops the intent that Android replays from the recent apps', () => {
+    expect(readProjectFile('android/app/src/main/java/app/sixteens/MainActivity.kt')).toMatch(
+      /FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY[^]*super\.onCreate/,
+    );
   });
 
   it('turns automatic backup off', async () => {
@@ -147,6 +191,26 @@ describe('iOS project', () => {
 
   it('has audio as its only background mode', () => {
     expect(readInfoPlist().UIBackgroundModes).toEqual(['audio']);
+  });
+
+  it('opens packs, audio and zips from other apps', () => {
+    expect(readInfoPlist().CFBundleDocumentTypes).toMatchObject([
+      { LSHandlerRank: 'Owner', LSItemContentTypes: ['app.sixteens.pack'] },
+      { LSHandlerRank: 'Alternate', LSItemContentTypes: ['public.audio', 'public.zip-archive'] },
+    ]);
+  });
+
+  it('exports the type of .sixteens files', () => {
+    expect(readInfoPlist().UTExportedTypeDeclarations).toMatchObject([
+      {
+        UTTypeIdentifier: 'app.sixteens.pack',
+        UTTypeTagSpecification: { 'public.filename-extension': ['sixteens'] },
+      },
+    ]);
+  });
+
+  it('receives a copy of an opened document', () => {
+    expect(readInfoPlist().LSSupportsOpeningDocumentsInPlace).toBe(false);
   });
 
   it('has no entitlements', () => {
