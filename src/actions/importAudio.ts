@@ -1,6 +1,8 @@
+import type { Lane } from '@/common/arrangementSchemas';
+import type { Idea } from '@/common/ideaSchema';
 import { ImportError } from '@/src/audio/import/ImportError';
 import { stageAudio, type StagedAudio } from '@/src/audio/import/stageAudio';
-import { addAudioToLane, addBeat } from '@/src/domain/beat';
+import { addAudioToLane, addBeat, adoptTempo } from '@/src/domain/beat';
 import { DEFAULT_BPM } from '@/src/domain/tempo';
 import type { PickedFile } from '@/src/services/FilePicker';
 import { joinUri } from '@/src/services/FileSystem';
@@ -119,16 +121,20 @@ function moveStagedFiles(runtime: Runtime, staged: StagedAudio, ideaId: string):
   }
 }
 
-/** Opens the picker, and puts its file on a lane of the open idea at the playhead. */
-export async function importAudioOntoLane(runtime: Runtime, laneId: string): Promise<void> {
-  const ideaId = getOpenIdea(runtime).id;
-  const playheadSec = Math.max(0, getPlayheadSec(runtime));
+/** Opens the picker. The import is cancelled if the idea closes or loses a lane meanwhile. */
+async function importIntoOpenIdea(
+  runtime: Runtime,
+  addAudio: (idea: Idea, staged: StagedAudio) => Idea,
+): Promise<void> {
+  const { id: ideaId, lanes } = getOpenIdea(runtime);
   const staged = await pickAndImportAudio(runtime);
   const state = runtime.importStore.getState();
   if (!staged || state.status !== 'ready') return;
 
   const isIdeaOpen = runtime.editorStore.getState().ideaId === ideaId;
-  if (!isIdeaOpen || !getOpenIdea(runtime).lanes.some((lane) => lane.id === laneId)) {
+  const hasLane = ({ id }: Lane): boolean =>
+    getOpenIdea(runtime).lanes.some((lane) => lane.id === id);
+  if (!isIdeaOpen || !lanes.every(hasLane)) {
     discardImport(runtime);
     showNotice(runtime, 'Import cancelled');
     return;
@@ -139,6 +145,21 @@ export async function importAudioOntoLane(runtime: Runtime, laneId: string): Pro
     failImport(runtime, state.file, error);
     return;
   }
-  editIdea(runtime, (idea) => addAudioToLane(idea, staged, laneId, playheadSec));
+  editIdea(runtime, (idea) => addAudio(idea, staged));
   discardImport(runtime);
+}
+
+/** Opens the picker, and puts its file on a lane of the open idea at the playhead. */
+export function importAudioOntoLane(runtime: Runtime, laneId: string): Promise<void> {
+  const playheadSec = Math.max(0, getPlayheadSec(runtime));
+  return importIntoOpenIdea(runtime, (idea, staged) =>
+    addAudioToLane(idea, staged, laneId, playheadSec),
+  );
+}
+
+/** Opens the picker, and makes its file the open idea's beat. */
+export function importBeat(runtime: Runtime): Promise<void> {
+  return importIntoOpenIdea(runtime, (idea, { audioFile, soundRange }) =>
+    addBeat(adoptTempo(idea, audioFile), audioFile, soundRange),
+  );
 }
