@@ -1,5 +1,6 @@
-// The "native" build inflates in JavaScript. The default one needs WebAssembly, which Hermes lacks.
+// The default build of zip.js loads WebAssembly, which Hermes lacks.
 import { configure, Reader, ZipReader, type FileEntry } from '@zip.js/zip.js/index-native.js';
+import { Inflate } from 'pako';
 
 import type { TaskControl } from '@/src/domain/blockTask';
 import { yieldToEventLoop } from '@/src/domain/yieldToEventLoop';
@@ -10,10 +11,9 @@ import type { FileHandle } from '@/src/services/FileSystem';
 import { InvalidArchiveError } from './InvalidArchiveError';
 import { checkLimit, MAX_CENTRAL_DIRECTORY_BYTES } from './limits';
 
-/** A chunk inflates to at most 1,032 times its size, before its entry's size is checked. */
+/** A chunk inflates in one step, to at most 1,032 times its size. */
 const CHUNK_BYTES = 32 * 1024;
-/** Stored and deflated. Deflate64 has no useful bound on how far one chunk expands. */
-const COMPRESSION_METHODS = [0, 8];
+const COMPRESSION_METHODS = { stored: 0, deflated: 8 };
 const YIELD_INTERVAL_MS = 50;
 
 configure({ useWebWorkers: false, useCompressionStream: false, chunkSize: CHUNK_BYTES });
@@ -44,6 +44,16 @@ function normalizePath(fileName: string): string {
 function toInvalidArchiveError(message: string, error: unknown): InvalidArchiveError {
   if (error instanceof InvalidArchiveError) return error;
   return new InvalidArchiveError(message, 'damaged', error);
+}
+
+/** The inflater of zip.js never returns from a stream that ends before its input does. */
+function createInflater(onOutput: (chunk: Uint8Array) => void): (input: Uint8Array) => void {
+  const inflater = new Inflate({ raw: true });
+  inflater.onData = (chunk) => onOutput(chunk as Uint8Array);
+  return (input) => {
+    inflater.push(input);
+    if (inflater.err) throw new InvalidArchiveError(`inflating failed: ${inflater.msg}`);
+  };
 }
 
 /** Random access to the files of an untrusted zip, in bounded memory. */
@@ -97,28 +107,39 @@ export class ZipArchive {
     let offset = 0;
     let crc = 0;
     let consumerError: unknown;
+
+    const handleContent = (chunk: Uint8Array): void => {
+      if (offset + chunk.length > entry.uncompressedSize) {
+        throw new InvalidArchiveError(`${path} exceeds its size of ${entry.uncompressedSize}`);
+      }
+      try {
+        onChunk(chunk, offset);
+      } catch (error) {
+        consumerError = error;
+        throw error;
+      }
+      crc = this.audioDsp.updateCrc32(crc, chunk);
+      offset += chunk.length;
+    };
+    const isDeflated = entry.compressionMethod === COMPRESSION_METHODS.deflated;
+    const handleInput = isDeflated ? createInflater(handleContent) : handleContent;
     const output = new WritableStream<Uint8Array>({
       write: async (chunk) => {
-        try {
-          await this.yieldIfDue(control, offset / entry.uncompressedSize);
-          onChunk(chunk, offset);
-        } catch (error) {
-          consumerError = error;
-          throw error;
-        }
-        crc = this.audioDsp.updateCrc32(crc, chunk);
-        offset += chunk.length;
+        await this.yieldIfDue(control, offset / Math.max(1, entry.uncompressedSize));
+        handleInput(chunk);
       },
     });
 
     try {
-      await entry.getData(output, { preventClose: true });
+      await entry.getData(output, { passThrough: true });
     } catch (error) {
+      if (control.signal?.aborted) throw error;
       throw consumerError ?? toInvalidArchiveError(`reading ${path} failed`, error);
     }
-    if (consumerError) throw consumerError;
-    if (crc !== entry.signature) {
-      throw new InvalidArchiveError(`the CRC of ${path} is ${crc}, expected ${entry.signature}`);
+    if (offset !== entry.uncompressedSize || crc !== entry.signature) {
+      throw new InvalidArchiveError(
+        `size (${offset}) or CRC (${crc}) of ${path} is not as declared`,
+      );
     }
   }
 
@@ -128,18 +149,18 @@ export class ZipArchive {
     if (entry.offset + entry.compressedSize > this.fileBytes) {
       throw new InvalidArchiveError(`${path} extends past the end of the zip`);
     }
-    if (!COMPRESSION_METHODS.includes(entry.compressionMethod)) {
+    if (!Object.values(COMPRESSION_METHODS).includes(entry.compressionMethod)) {
       throw new InvalidArchiveError(`${path} has compressionMethod ${entry.compressionMethod}`);
     }
     return entry;
   }
 
-  private async yieldIfDue({ signal, onProgress }: TaskControl, progress: number): Promise<void> {
+  private async yieldIfDue(control: TaskControl, progress: number): Promise<void> {
     if (Date.now() >= this.nextYieldMs) {
-      onProgress?.(progress);
+      control.onProgress?.(progress);
       await yieldToEventLoop();
       this.nextYieldMs = Date.now() + YIELD_INTERVAL_MS;
     }
-    if (signal?.aborted) throw new Error(`signal was aborted at progress ${progress}`);
+    if (control.signal?.aborted) throw new Error(`signal was aborted at progress ${progress}`);
   }
 }
