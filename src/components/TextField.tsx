@@ -1,11 +1,11 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ComponentPropsWithRef, ReactNode } from 'react';
 import { TextInput } from 'react-native';
 
 import { RADII, SIZES } from '@/src/theme/metrics';
 import { MAX_FONT_SCALE, TYPOGRAPHY } from '@/src/theme/typography';
 import { createThemedStyles, useTheme } from '@/src/theme/useTheme';
 
-type Props = ComponentProps<typeof TextInput> & { accessibilityLabel: string };
+type Props = ComponentPropsWithRef<typeof TextInput> & { accessibilityLabel: string };
 
 export function TextField({ style, ...inputProps }: Props): ReactNode {
   const styles = useStyles();
