@@ -10,18 +10,17 @@ import { SUCCESS_ICON } from './paywallTexts';
 
 type Props = {
   title: string;
-  titleVariant: 'title' | 'headline';
   /** The payment terms, or the state of a product that the user has. */
   detail: string;
   isOwned: boolean;
   children: ReactNode;
 };
 
-export function OfferCard({ title, titleVariant, detail, isOwned, children }: Props): ReactNode {
+export function OfferCard({ title, detail, isOwned, children }: Props): ReactNode {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <AppText accessibilityRole="header" variant={titleVariant} style={styles.title}>
+        <AppText accessibilityRole="header" variant="title" style={styles.title}>
           {title}
         </AppText>
         {isOwned && <Icon icon={SUCCESS_ICON} size={18} color="success" />}

@@ -84,7 +84,7 @@ export function PaywallScreen(): ReactNode {
       <ScrollView contentContainerStyle={[styles.column, styles.content, { paddingBottom }]}>
         <PaywallHeading
           {...(isSyncFirst ? SYNC_HEADING : getProHeading(tier, dayCount, feature))}
-          hasIllustration={!banner && !isShortWindow}
+          hasIllustration={!isShortWindow && (!banner || isOwned)}
         />
         {isSyncFirst && syncCard}
         <ProCard

@@ -41,12 +41,7 @@ type Props = { isOwned: boolean; highlightedFeature?: ProFeature; purchaseButton
 
 export function ProCard({ isOwned, highlightedFeature, purchaseButton }: Props): ReactNode {
   return (
-    <OfferCard
-      title="Sixteens Pro"
-      titleVariant="title"
-      detail={isOwned ? 'Unlocked' : 'Pay once'}
-      isOwned={isOwned}
-    >
+    <OfferCard title="Sixteens Pro" detail={isOwned ? 'Unlocked' : 'Pay once'} isOwned={isOwned}>
       {BENEFITS.map(({ label, icon, features }) => {
         const isHighlighted = features.some((feature) => feature === highlightedFeature);
         return (

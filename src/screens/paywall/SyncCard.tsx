@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { openSubscriptionSettings } from '@/src/actions/purchases';
 import { refreshEntitlementInBackground } from '@/src/actions/refreshEntitlement';
+import { setSyncEnabled } from '@/src/actions/syncStates';
 import { AppText } from '@/src/components/AppText';
 import { PrimaryButton } from '@/src/components/PrimaryButton';
 import type { Entitlement } from '@/src/domain/entitlement';
@@ -55,19 +56,14 @@ function ActivationStatus(): ReactNode {
 
 export function SyncCard({ entitlement, prices, purchaseButton, onSignIn }: Props): ReactNode {
   const runtime = useRuntime();
-  const account = useStore(runtime.accountStore, (state) => state.account);
+  const { account, syncChoice } = useStore(runtime.accountStore);
   const isActive = account?.syncActive ?? false;
   const isSubscribed = isActive || entitlement.syncActive;
   const price = prices ? `${prices.syncMonthly} a month` : 'Monthly';
   const status = isActive ? 'Active' : 'Not active yet';
 
   return (
-    <OfferCard
-      title="Cloud Sync"
-      titleVariant="headline"
-      detail={isSubscribed ? status : price}
-      isOwned={isActive}
-    >
+    <OfferCard title="Cloud Sync" detail={isSubscribed ? status : price} isOwned={isActive}>
       <AppText variant="caption" color="secondaryText" style={styles.terms}>
         {isSubscribed ? describeSubscription(entitlement) : describeOffer(prices)}
       </AppText>
@@ -75,6 +71,9 @@ export function SyncCard({ entitlement, prices, purchaseButton, onSignIn }: Prop
         <>
           {!account && <PrimaryButton label="Sign in to sync" onPress={onSignIn} />}
           {account && !isActive && <ActivationStatus />}
+          {isActive && syncChoice !== 'on' && (
+            <PrimaryButton label="Sync this phone" onPress={() => setSyncEnabled(runtime, true)} />
+          )}
           <PrimaryButton
             label="Manage subscription"
             variant="secondary"

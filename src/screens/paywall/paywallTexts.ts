@@ -34,7 +34,7 @@ export function getProHeading(tier: Tier, dayCount: number, feature?: ProFeature
   const { title, limit } = FEATURE_TEXTS[feature ?? 'unlimitedIdeas'];
   switch (tier) {
     case 'owned':
-      return { title: 'Pro is yours', message: 'Thanks for backing Sixteens. Go make something.' };
+      return { title: 'Pro is yours', message: 'Thanks for backing Sixteens.' };
     case 'legacy':
       return {
         title: 'Pro is yours',
@@ -46,20 +46,20 @@ export function getProHeading(tier: Tier, dayCount: number, feature?: ProFeature
         message: `Your Pro trial has ${formatCount(dayCount, 'day')} left. ${SAVED_IDEAS_PROMISE}`,
       };
     case 'free': {
-      const status = feature ? `Your trial has ended, and ${limit}.` : 'Your Pro trial has ended.';
-      return { title, message: `${status} ${SAVED_IDEAS_PROMISE}` };
+      const status = feature ? `Trial ended: ${limit}.` : 'Your Pro trial has ended.';
+      return { title, message: `${status}\n${SAVED_IDEAS_PROMISE}` };
     }
   }
 }
 
 /** A purchase shows in its card, and a cancellation needs no message. */
-export const OUTCOME_BANNERS: Record<StoreOutcome, BannerProps | null> = {
+export const OUTCOME_BANNERS = {
   purchased: null,
   cancelled: null,
   pending: {
     icon: { ios: 'clock', android: 'schedule' },
     title: 'Purchase pending',
-    message: 'It unlocks by itself once the payment is approved.',
+    message: 'It unlocks once the payment is approved.',
   },
   refused: {
     tone: 'error',
@@ -85,4 +85,4 @@ export const OUTCOME_BANNERS: Record<StoreOutcome, BannerProps | null> = {
     title: 'Nothing to restore',
     message: `Check that ${STORE_NAME} is signed in to the account you bought with.`,
   },
-};
+} satisfies Record<StoreOutcome, BannerProps | null>;

@@ -62,20 +62,21 @@ export function useStoreOperations(): StoreOperations {
     continueAfterSignIn();
   }, [isFocused]);
 
-  function getButtonProps(name: OperationName, onPress: () => void): OperationButtonProps {
+  const startProPurchase = (): void => runOperation('pro', () => buyPro(runtime));
+  const startRestore = (): void => runOperation('restore', () => restorePurchases(runtime));
+
+  function getButtonState(name: OperationName): Omit<OperationButtonProps, 'onPress'> {
     const isAnyRunning = latestOperation?.outcome === null;
     const isBusy = isAnyRunning && latestOperation.name === name;
-    return { isBusy, disabled: isAnyRunning && !isBusy, onPress };
+    return { isBusy, disabled: isAnyRunning && !isBusy };
   }
 
   return {
     latestOperation,
     buttons: {
-      pro: getButtonProps('pro', () => runOperation('pro', () => buyPro(runtime))),
-      sync: getButtonProps('sync', startSyncPurchase),
-      restore: getButtonProps('restore', () =>
-        runOperation('restore', () => restorePurchases(runtime)),
-      ),
+      pro: { ...getButtonState('pro'), onPress: startProPurchase },
+      sync: { ...getButtonState('sync'), onPress: startSyncPurchase },
+      restore: { ...getButtonState('restore'), onPress: startRestore },
     },
     clearOutcome: () => setLatestOperation((operation) => (operation?.outcome ? null : operation)),
   };
