@@ -1,3 +1,4 @@
+import { seekTo } from '@/src/actions/playback';
 import { launchWithOpenIdea } from '@/test/utilities/launchRuntime';
 import { recordTake } from '@/test/utilities/recordTake';
 import { createSineSignal } from '@/test/utilities/signals';
@@ -29,4 +30,18 @@ it('sets the gain of a loop recording by its loudest pass', async () => {
   await recordTake(app, 2.2);
 
   expect(readStoredIdeas(app.services)[0].clips[0].gainDb).toBeCloseTo(10, 0);
+});
+
+it('matches the gain of the take that it continues', async () => {
+  const app = await launchWithOpenIdea();
+  for (const peakDbfs of [-23, -6]) {
+    app.services.microphone.signal = createSineSignal(1000, 10 ** (peakDbfs / 20));
+    await recordTake(app, 1);
+  }
+  app.services.microphone.signal = createSineSignal(1000, 0.05);
+  seekTo(app.runtime, 0.5);
+
+  await recordTake(app, 1);
+
+  expect(readStoredIdeas(app.services)[0].clips.at(-1).gainDb).toBeCloseTo(5, 0);
 });

@@ -81,7 +81,7 @@ export function completeTake(
   const passLevels = takes.map((take, index) =>
     measureLoudness(services, directory, audioFiles[index]!, take),
   );
-  const gainDb = getAutomaticGainDb(idea, plan.laneId, passLevels);
+  const gainDb = getAutomaticGainDb(idea, plan, passLevels);
   const ideaWithTakes = {
     ...repeatBeatForFirstTake(idea, plan, getTakeEndSec(playedTake)),
     audioFiles: [...idea.audioFiles, ...audioFiles],

@@ -1,6 +1,6 @@
 import type { Clip } from '@/common/arrangementSchemas';
 import { createClip } from '@/src/domain/clips';
-import { findFirstTakeGainDb } from '@/src/domain/takeGain';
+import { findLaneGainDb } from '@/src/domain/takeGain';
 import { getTakeEndSec } from '@/src/domain/takes';
 import { getBarDurationSec } from '@/src/domain/tempo';
 import { clampValue } from '@/src/domain/units';
@@ -39,6 +39,6 @@ export function createLiveClip(recorder: TakeRecorder): Clip {
     startSec: plan.startSec,
     inSec: inSec + passOffsetSec,
     outSec: inSec + passOffsetSec + durationSec,
-    gainDb: findFirstTakeGainDb(plan.idea, plan.laneId) ?? 0,
+    gainDb: findLaneGainDb(plan.idea, plan) ?? 0,
   });
 }
