@@ -1,15 +1,16 @@
 import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Path } from 'react-native-svg';
 
 import { getClipRange } from '@/src/domain/clipRanges';
 import { toFrames } from '@/src/domain/units';
 
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { queueToneFile } from '../utilities/pickedFiles';
 import { advanceTime, advanceTimers, pressButton } from '../utilities/renderApp';
 import { createConstant } from '../utilities/renderedMix';
 import { createSineSignal, measureFrequencyHz } from '../utilities/signals';
-import { pressControl, renderEditor, tapLane } from '../utilities/timelineInput';
+import { pressControl, renderEditor, scrubBy, tapLane } from '../utilities/timelineInput';
 
 const COUNT_IN_SEC = 2;
 
@@ -111,6 +112,49 @@ it('disables Record while the microphone is denied', async () => {
 
   expect(screen.getByText('Microphone is off')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Record' })).toBeDisabled();
+});
+
+it('records on the vocal lane after a tap on the beat', async () => {
+  const { services, idea, readIdea } = await renderEditor({
+    lanes: [{}, { kind: 'beat', clips: [{ samples: createConstant(0.1, 2) }] }],
+  });
+  await tapLane(0.5, 1);
+
+  await recordTone(services, 220);
+
+  expect(readIdea().takes[0].laneId).toBe(idea.lanes[0].id);
+});
+
+it("warns while the beat's lane is the one that records", async () => {
+  await renderEditor({
+    lanes: [{}, { kind: 'beat', name: 'Beat', clips: [{ samples: createConstant(0.1, 2) }] }],
+  });
+
+  await pressButton('Beat');
+
+  expect(screen.getByText('A take on this lane replaces the beat.')).toBeOnTheScreen();
+});
+
+it("imports an empty idea's beat onto a lane of its own", async () => {
+  const { services } = await renderEditor();
+  queueToneFile(services, 'beat.wav', 1);
+
+  await pressButton('Import a beat');
+
+  expect(await screen.findByLabelText('Beat clip')).toBeOnTheScreen();
+});
+
+it('records where a touch on Record stops a fling', async () => {
+  const { services, readIdea } = await renderEditor({
+    lanes: [{}, { clips: [{ samples: createConstant(0.1, 4), loopCount: 16 }] }],
+  });
+  await scrubBy(5, -1000);
+
+  fireEvent(screen.getByRole('button', { name: 'Record' }), 'touchStart');
+  await advanceTimers(80);
+  await recordTone(services, 220);
+
+  expect(readIdea().takes[0].startSec).toBeGreaterThan(5);
 });
 
 it('punches in between the edges of the loop region', async () => {

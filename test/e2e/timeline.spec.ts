@@ -9,7 +9,13 @@ import { expect } from './support/fixtures';
 import { pickFile } from './support/pickFile';
 import { copyFileSystem } from './support/previewFiles';
 import { test } from './support/timelineFixtures';
-import { dragFinger, moveFingers, pinchFingers, pressAndHold } from './support/touchInput';
+import {
+  dragFinger,
+  moveFingers,
+  pinchFingers,
+  pressAndHold,
+  sendTouch,
+} from './support/touchInput';
 
 const BEAT_LANE_INDEX = 1;
 
@@ -54,6 +60,23 @@ test('scrolls while a dragged clip is held at the edge', async ({ devToolsSessio
   await expect.poll(() => timeline.getPlayheadSec()).toBeGreaterThan(8);
 });
 
+test('follows the playhead again after a clip is deleted during its drag', async ({
+  page,
+  devToolsSession,
+  timeline,
+}) => {
+  const from = await timeline.getLanePoint(BEAT_LANE_INDEX, 0.5);
+  await moveFingers(devToolsSession, [[from, await timeline.getLanePoint(BEAT_LANE_INDEX, 1.5)]]);
+  await timeline.getButton('Delete').dispatchEvent('click');
+  await sendTouch(devToolsSession, 'touchEnd');
+  await timeline.tapButton('Undo');
+
+  await timeline.scrubNear(3);
+
+  const clip = page.getByRole('slider', { name: 'Beat clip' });
+  await expect.poll(async () => (await clip.boundingBox())!.x).toBeLessThan(from.x - 100);
+});
+
 test('trims a clip with its end handle', async ({ page, devToolsSession, timeline }) => {
   await timeline.tapButton('Trim');
   const from = await timeline.getLanePoint(BEAT_LANE_INDEX, 2.1);
@@ -91,6 +114,7 @@ test('punches in between markers that were drawn on the loop strip', async ({
   await dragFinger(devToolsSession, from, await timeline.getLoopStripPoint(1.33));
   await timeline.tapSwitch('Loop region');
   await timeline.tapSwitch('Punch-in');
+  await timeline.tapButton('Beat');
 
   await timeline.tapButton('Record');
 

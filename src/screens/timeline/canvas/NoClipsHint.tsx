@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
-import { importAudioOntoLane } from '@/src/actions/importAudio';
+import { importBeat } from '@/src/actions/importAudio';
 import { AppText } from '@/src/components/AppText';
 import { ICONS } from '@/src/components/icons';
 import { TextButton } from '@/src/components/TextButton';
@@ -15,8 +14,6 @@ import { RULER_HEIGHT } from './canvasMetrics';
 export function NoClipsHint(): ReactNode {
   const styles = useStyles();
   const runtime = useRuntime();
-  const laneId = useStore(runtime.editorStore, (state) => state.selectedLaneId);
-  if (laneId === null) return null;
 
   return (
     <View style={styles.card}>
@@ -30,7 +27,7 @@ export function NoClipsHint(): ReactNode {
         label="Import"
         accessibilityLabel="Import a beat"
         icon={ICONS.import}
-        onPress={() => void importAudioOntoLane(runtime, laneId)}
+        onPress={() => void importBeat(runtime)}
       />
     </View>
   );

@@ -113,6 +113,8 @@ export function useRangeDrag(options: Options): RangeDrag {
     frameCallback.setActive(activeTarget !== null);
     if (activeTarget === null) range.set({ startSec, endSec });
   }, [activeTarget, frameCallback, range, startSec, endSec]);
+  // A drag whose view unmounts gets no end event, which would leave the viewport held for good.
+  useEffect(() => () => viewport.heldCentreSec.set(null), [viewport.heldCentreSec]);
 
   const gesture = Gesture.Pan()
     .minDistance(ACTIVATION_DISTANCE)

@@ -33,6 +33,7 @@ export function ClipShape({
   laneLayout,
   tintColor,
   backgroundColor,
+  style,
   children,
   ...viewProps
 }: Props): ReactNode {
@@ -70,7 +71,7 @@ export function ClipShape({
           {...layout}
         />
       ))}
-      <View {...viewProps} style={[styles.shape, bounds]}>
+      <View {...viewProps} style={[styles.shape, bounds, style]}>
         {children}
       </View>
     </>

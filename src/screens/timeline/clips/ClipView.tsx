@@ -63,6 +63,7 @@ export const ClipView = memo(function ClipView(props: Props) {
       {...adjustableProps}
       tintColor={isAudible ? lane.colour : applyOpacity(colors.secondaryText, 0.4)}
       backgroundColor={applyOpacity(lane.colour, isAudible ? 0.14 : 0.09)}
+      style={[styles.outline, { borderColor: applyOpacity(lane.colour, isAudible ? 0.45 : 0.2) }]}
     >
       <View style={styles.badges}>
         {clip.muted && <Icon icon={EDITOR_ICONS.mute} size={14} />}
@@ -78,4 +79,8 @@ export const ClipView = memo(function ClipView(props: Props) {
   );
 });
 
-const styles = StyleSheet.create({ badges: { flexDirection: 'row', gap: 4, padding: 4 } });
+const styles = StyleSheet.create({
+  // Shows where a split or a punch-in has cut a continuous waveform.
+  outline: { borderWidth: 1 },
+  badges: { flexDirection: 'row', gap: 4, padding: 4 },
+});
