@@ -3,6 +3,8 @@ import { AndroidConfig, IOSConfig, XML } from 'expo/config-plugins';
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { PACK_EXTENSION, PACK_FILE_TYPE } from '@/src/archive/packFileType';
+
 import {
   createTemporaryDirectory,
   listLinkedDirectories,
@@ -150,6 +152,24 @@ describe('Android project', () => {
     expect(AndroidConfig.Scheme.hasScheme('sixteens', await readAppManifest())).toBe(true);
   });
 
+  it.each(['VIEW', 'SEND'])('receives audio and packs by the %s action', async (actionName) => {
+    const mimeTypes = getMainActivityOrThrow(await readAppManifest())
+      ['intent-filter']!.filter(
+        ({ action }) => action![0].$['android:name'] === `android.intent.action.${actionName}`,
+      )
+      .flatMap(({ data = [] }) => data.map(({ $ }) => $['android:mimeType']));
+
+    expect(mimeTypes).toEqual(
+      expect.arrayContaining(['audio/*', 'application/octet-stream', 'application/zip']),
+    );
+  });
+
+  it('drops a replayed intent before it creates the activity', () => {
+    expect(readProjectFile('android/app/src/main/java/app/sixteens/MainActivity.kt')).toMatch(
+      /LAUNCHED_FROM_HISTORY.*super\.onCreate/s,
+    );
+  });
+
   it('has an adaptive icon with a monochrome layer', () => {
     expect(readProjectFile('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml')).toContain(
       '<monochrome',
@@ -230,6 +250,22 @@ describe('iOS project', () => {
 
   it('opens sixteens:// links', () => {
     expect(IOSConfig.Scheme.hasScheme('sixteens', readInfoPlist())).toBe(true);
+  });
+
+  it('receives copies of packs, audio and zips', () => {
+    expect(readInfoPlist()).toMatchObject({
+      LSSupportsOpeningDocumentsInPlace: false,
+      UTExportedTypeDeclarations: [
+        {
+          UTTypeIdentifier: PACK_FILE_TYPE.uti,
+          UTTypeTagSpecification: { 'public.filename-extension': [PACK_EXTENSION] },
+        },
+      ],
+      CFBundleDocumentTypes: [
+        { LSItemContentTypes: [PACK_FILE_TYPE.uti] },
+        { LSItemContentTypes: ['public.audio', 'public.zip-archive'] },
+      ],
+    });
   });
 
   it('targets iPhone and iPad', () => {
