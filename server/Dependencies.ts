@@ -31,7 +31,7 @@ export type Settings = {
 };
 
 export const DEFAULT_SETTINGS: Settings = {
-  quotaBytes: 20 * 2 ** 30,
+  quotaBytes: 20e9,
   trustedProxyCount: 0,
   hourlyCodesPerEmail: 5,
   // Mobile carriers put many phones behind one address.

@@ -31,18 +31,19 @@ test('signing in', async ({ api, page, openScenario, captureState }) => {
 });
 
 test('Cloud Sync', async ({ api, page, openScenario, captureState }) => {
-  await openScenario('microphone-denied', '/account');
+  test.slow();
+  await openScenario('trial-expired', '/account');
   await signIn(page, api, SUBSCRIBER_EMAIL);
   await captureState('sync-off');
 
   const fullMessage = 'Your cloud storage is full. Delete ideas you no longer need.';
   await refuseRequests(page, `${api.url}/ideas/*`, 413, fullMessage);
   await page.getByRole('switch', { name: 'Cloud Sync' }).tap();
-  await page.getByText(fullMessage).waitFor();
+  await page.getByText('Not up to date').waitFor();
   await captureState('sync-failed');
 
   await page.getByRole('button', { name: /^Back$/ }).tap();
-  await page.getByText('Sync failed').waitFor();
+  await page.getByText('Sync failed').first().waitFor();
   await captureState('feed-sync-failed');
 
   await page.route(`${api.url}/**`, (route) => route.abort());
@@ -51,8 +52,8 @@ test('Cloud Sync', async ({ api, page, openScenario, captureState }) => {
 
   await page.unrouteAll();
   await refuseRequests(page, `${api.url}/ideas/*`, 403, 'Cloud Sync needs an active subscription.');
-  await openScenario('microphone-denied', '/account');
-  await page.getByText('Cloud Sync stopped').waitFor();
+  await openScenario('trial-expired', '/account');
+  await page.getByRole('button', { name: 'Renew' }).waitFor();
   await captureState('sync-stopped');
 
   await page.unrouteAll();
@@ -65,7 +66,7 @@ test('Cloud Sync', async ({ api, page, openScenario, captureState }) => {
   await captureState('confirm-delete');
 
   await refuseRequests(page, `${api.url}/account`, 401, 'Sign in to continue.');
-  await openScenario('microphone-denied');
+  await openScenario('trial-expired');
   await page.getByText('You were signed out').waitFor();
   await captureState('feed-signed-out');
 });

@@ -22,7 +22,8 @@ export async function fetchUploadOffset(connection: Connection, file: FileDigest
     const offset = Number(response.headers[UPLOAD_OFFSET_HEADER]);
     return uploadStatusSchema.shape.receivedBytes.parse(offset);
   } catch (error) {
-    if (hasStatus(error, 404)) return 0;
+    // A response to HEAD has no body, so the reason for a 403 comes from the PUT that follows.
+    if (hasStatus(error, 403, 404)) return 0;
     throw error;
   }
 }

@@ -22,6 +22,10 @@ function describeQueue(library: LibraryState, isOffline: boolean): string {
   return listFailedIdeas(library).length > 0 ? 'Not up to date' : 'Up to date';
 }
 
+function openPaywall(): void {
+  router.navigate('/paywall?reason=sync');
+}
+
 export function CloudSection(): ReactNode {
   const runtime = useRuntime();
   const { account, syncChoice, lastBackupAt } = useStore(runtime.accountStore);
@@ -46,7 +50,7 @@ export function CloudSection(): ReactNode {
           subtitle="Uploads ideas as you work"
           value="Off"
           hasChevron
-          onPress={() => router.navigate('/paywall?reason=sync')}
+          onPress={openPaywall}
         />
       )}
       <Row
@@ -56,6 +60,15 @@ export function CloudSection(): ReactNode {
         hasChevron
         onPress={() => router.navigate('/backup')}
       />
+      {account?.syncActive && (
+        <Row
+          icon={{ ios: 'creditcard', android: 'credit_card' }}
+          title="Subscription"
+          value="Active"
+          hasChevron
+          onPress={openPaywall}
+        />
+      )}
     </RowGroup>
   );
 }

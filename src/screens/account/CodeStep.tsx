@@ -51,6 +51,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: Props): ReactNode
       <FormField
         label={`${CODE_LENGTH}-digit code`}
         errorMessage={errorMessage}
+        placeholder={'•'.repeat(CODE_LENGTH)}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

@@ -10,7 +10,7 @@ import { FormField } from './FormField';
 import { useRequest } from './useRequest';
 
 const MESSAGE = 'Everything in your cloud is deleted for good. The ideas on this phone stay.';
-const SUBSCRIPTION_MESSAGE = "This doesn't cancel Cloud Sync. Cancel it in your app store first.";
+const SUBSCRIPTION_MESSAGE = 'Only your app store can cancel Cloud Sync.';
 
 type Props = { hasSubscription: boolean; onClose: () => void };
 
@@ -49,7 +49,6 @@ export function DeleteAccountDialog({ hasSubscription, onClose }: Props): ReactN
         label={`Type ${DELETION_CONFIRMATION} to confirm`}
         errorMessage={errorMessage}
         autoCapitalize="characters"
-        autoFocus
         value={text}
         onChangeText={setText}
       />

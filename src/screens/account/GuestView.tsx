@@ -41,17 +41,17 @@ export function GuestView({ onSignedIn }: Props): ReactNode {
         <Row
           icon={ACCOUNT_ICONS.upload}
           title="Cloud backup"
-          subtitle="Free. Get every idea back on a new phone."
+          subtitle="Free. Restore ideas on a new phone"
         />
         <Row
           icon={ACCOUNT_ICONS.sync}
           title="Cloud Sync"
-          subtitle="A subscription that uploads ideas as you work."
+          subtitle="Subscribe to upload as you work"
         />
         <Row
           icon={ICONS.microphone}
           title="Your takes stay yours"
-          subtitle="Nothing is uploaded until you ask."
+          subtitle="Nothing is uploaded until you ask"
         />
       </RowGroup>
     </>

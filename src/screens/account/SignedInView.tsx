@@ -1,8 +1,7 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import type { AccountResponse } from '@/common/api/account';
-import { refreshAccount, signOut } from '@/src/actions/account';
+import { signOut } from '@/src/actions/account';
 import { ConfirmDialog } from '@/src/components/ConfirmDialog';
 import { ICONS } from '@/src/components/icons';
 import { Row } from '@/src/components/Row';
@@ -14,6 +13,7 @@ import { CloudSection } from './CloudSection';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { ProfileCard } from './ProfileCard';
 import { SyncBanner } from './SyncBanner';
+import { useAccountRefresh } from './useAccountRefresh';
 
 type Props = { account: AccountResponse };
 
@@ -22,7 +22,7 @@ export function SignedInView({ account }: Props): ReactNode {
   const runAction = useExclusiveAction();
   const [dialog, setDialog] = useState<'signOut' | 'delete' | null>(null);
 
-  useFocusEffect(useCallback(() => void refreshAccount(runtime), [runtime]));
+  useAccountRefresh();
 
   return (
     <>

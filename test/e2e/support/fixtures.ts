@@ -25,6 +25,7 @@ function hideMediaDevices(): void {
 
 export const test = baseTest.extend<Fixtures, WorkerFixtures>({
   api: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
     async ({}, provide) => {
       const api = await startTemporaryDevServer();
       await provide(api);
