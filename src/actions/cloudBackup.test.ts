@@ -23,7 +23,7 @@ const COVER_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 1, 2, 3);
 const api = setUpTestServer();
 
 const getDirectory = ({ services }, idea) => getIdeaDirectory(services.fileSystem, idea.id);
-const backUp = ({ runtime }) => api.waitFor(createCloudBackup(runtime));
+const runBackup = ({ runtime }) => api.waitFor(createCloudBackup(runtime));
 const listNames = ({ services }) =>
   readStoredIdeas(services)
     .map(({ name }) => name)
@@ -43,19 +43,19 @@ async function launchPhone(name = 'Night Drive', durationSec = 0.1) {
 
 async function launchBackedUpPhone(durationSec?: number) {
   const phone = await launchPhone('Night Drive', durationSec);
-  await backUp(phone);
+  await runBackup(phone);
   api.takeRequests();
   return phone;
 }
 
-async function restore({ runtime }) {
+async function runRestore({ runtime }) {
   await api.waitFor(restoreCloudBackup(runtime));
   return runtime.transferStore.getState().dialog?.summary;
 }
 
 async function restoreOnNewPhone() {
   const phone = await launchRuntime(await api.createSignedInPhone());
-  const summary = await restore(phone);
+  const summary = await runRestore(phone);
   return { ...phone, summary, idea: readStoredIdeas(phone.services)[0] };
 }
 
@@ -87,7 +87,7 @@ describe('a restore on a new phone', () => {
     const oldPhone = await launchPhone();
     const folderId = createFolder(oldPhone.runtime, 'Mixtape');
     moveIdeas(oldPhone.runtime, [oldPhone.idea.id], folderId);
-    await backUp(oldPhone);
+    await runBackup(oldPhone);
 
     const { runtime, idea } = await restoreOnNewPhone();
 
@@ -100,9 +100,9 @@ describe('a restore on a new phone', () => {
     const oldPhone = await launchPhone();
     const folderId = createFolder(oldPhone.runtime, 'Mixtape');
     moveIdeas(oldPhone.runtime, [oldPhone.idea.id], folderId);
-    await backUp(oldPhone);
+    await runBackup(oldPhone);
     deleteFolder(oldPhone.runtime, folderId);
-    await backUp(oldPhone);
+    await runBackup(oldPhone);
 
     const { runtime } = await restoreOnNewPhone();
 
@@ -116,7 +116,7 @@ describe('a restore on a new phone', () => {
       getAudioUri(getDirectory(oldPhone, oldPhone.idea), audioFile),
     );
     renameIdea(oldPhone, oldPhone.idea, 'Renamed');
-    await backUp(oldPhone);
+    await runBackup(oldPhone);
 
     const { runtime, idea } = await restoreOnNewPhone();
 
@@ -158,7 +158,7 @@ describe('a restore on a new phone', () => {
     const phone = await launchRuntime(await api.createSignedInPhone());
     phone.services.fileSystem.setAvailableBytes(STORAGE_RESERVE_BYTES + 5000);
 
-    const summary = await restore(phone);
+    const summary = await runRestore(phone);
 
     expect(summary.stopMessage).toMatch(/isn't enough storage/);
   });
@@ -167,7 +167,7 @@ describe('a restore on a new phone', () => {
 it('downloads nothing for an idea that the phone has', async () => {
   const phone = await launchBackedUpPhone();
 
-  const summary = await restore(phone);
+  const summary = await runRestore(phone);
 
   expect(summary.results).toEqual([{ name: 'Night Drive', outcome: 'skipped' }]);
   expect(api.takeRequests()).not.toContain('GET /media/*');
@@ -177,7 +177,7 @@ it('restores an idea that has changed since as a copy', async () => {
   const phone = await launchBackedUpPhone();
   renameIdea(phone, phone.idea, 'Renamed');
 
-  await restore(phone);
+  await runRestore(phone);
 
   expect(listNames(phone)).toEqual(['Night Drive', 'Renamed']);
 });
@@ -185,7 +185,7 @@ it('restores an idea that has changed since as a copy', async () => {
 it('sends no idea again that has not changed', async () => {
   const phone = await launchBackedUpPhone();
 
-  await backUp(phone);
+  await runBackup(phone);
 
   expect(api.takeRequests()).toEqual(['PUT /backup/folders', 'GET /backup/ideas/versions']);
 });
@@ -194,7 +194,7 @@ it("keeps the old phone's ideas when a new phone backs up", async () => {
   await launchBackedUpPhone();
   const newPhone = await launchPhone('Uptown');
 
-  await backUp(newPhone);
+  await runBackup(newPhone);
 
   expect(await api.readDocuments(getUserId(newPhone.runtime), 'backup')).toHaveLength(2);
 });
@@ -203,9 +203,9 @@ it('reports an idea of which another phone has backed up a later version', async
   const oldPhone = await launchBackedUpPhone();
   const newPhone = await restoreOnNewPhone();
   renameIdea(newPhone, newPhone.idea, 'Renamed');
-  await backUp(newPhone);
+  await runBackup(newPhone);
 
-  const result = await backUp(oldPhone);
+  const result = await runBackup(oldPhone);
 
   expect(result).toEqual({ uploadedCount: 0, outdatedNames: ['Night Drive'], failures: [] });
 });
@@ -226,7 +226,7 @@ it('sends no further request after a cancellation', async () => {
     return send();
   };
 
-  await backUp(phone);
+  await runBackup(phone);
 
   expect(api.takeRequests().filter((request) => request.endsWith('*'))).toEqual([]);
   expect(phone.runtime.accountStore.getState().lastBackupAt).toBeNull();
