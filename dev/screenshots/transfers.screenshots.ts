@@ -29,7 +29,10 @@ async function stallTransfer(page: Page): Promise<void> {
     const { setTimeout: startTimer } = window;
     window.setTimeout = ((callback, delayMs, ...rest) => {
       const percent = document.querySelector('[aria-valuenow]')?.ariaValueNow;
-      return delayMs === 0 && Number(percent) > 5 ? 0 : startTimer(callback, delayMs, ...rest);
+      const isTargetYield = delayMs === 0 && Number(percent) > 5;
+      if (!isTargetYield) return startTimer(callback, delayMs, ...rest);
+      window.setTimeout = startTimer;
+      return 0;
     }) as typeof setTimeout;
   });
 }
@@ -54,8 +57,10 @@ test('backup and restore', async ({ page, openScenario, captureState }) => {
   await tapButton(page, 'Restore');
   await page.getByText('Restore incomplete').waitFor();
   await captureState('restore-incomplete');
-  await tapButton(page, 'Done');
+});
 
+test('backup running', async ({ page, openScenario, captureState }) => {
+  await openScenario('demo', '/backup');
   await stallTransfer(page);
   await tapButton(page, /^Create zip/);
   await page.getByText(/\d%$/).waitFor();

@@ -8,6 +8,8 @@ import {
   type BackupItem,
 } from '@/src/archive/planBackup';
 import type { TaskControl } from '@/src/domain/blockTask';
+import { formatNameList } from '@/src/domain/nameList';
+import { formatCount } from '@/src/domain/quantities';
 import { clampValue } from '@/src/domain/units';
 import { forEachWeighted } from '@/src/domain/weightedSteps';
 import { getOutputDirectory, removeOldExports } from '@/src/export/exportFiles';
@@ -73,6 +75,16 @@ async function planBackup(
   return { items, parts: planBackupParts(items, library.folders, maxPartBytes), omittedNames };
 }
 
+async function confirmOmissions(runtime: Runtime, omittedNames: string[]): Promise<boolean> {
+  if (omittedNames.length === 0) return true;
+  const answer = await askQuestion(runtime, {
+    title: `Back up without ${formatCount(omittedNames.length, 'idea')}?`,
+    message: `Too large or unreadable: ${formatNameList(omittedNames)}`,
+    confirmLabel: 'Back up',
+  });
+  return answer === 'confirm';
+}
+
 /** Replaces the previous part. Resolves to the zip's URI, or to null if it was not written. */
 function writePart(runtime: Runtime, entries: ZipEntry[], label?: string): Promise<string | null> {
   const { fileSystem } = runtime.services;
@@ -133,8 +145,9 @@ export function createZipBackup(runtime: Runtime): Promise<ZipBackupResult | nul
     const plan = await runTransfer(runtime, { title: TITLE, describeFailure }, ({ signal }) =>
       planBackup(runtime, signal),
     );
-    const lastPartUri = plan && (await writeParts(runtime, plan.parts));
-    if (!plan || !lastPartUri) return null;
+    if (!plan || !(await confirmOmissions(runtime, plan.omittedNames))) return null;
+    const lastPartUri = await writeParts(runtime, plan.parts);
+    if (!lastPartUri) return null;
 
     runtime.settingsStore.setState({ lastZipBackupAt: new Date().toISOString() });
     void shareBackupPart(runtime, lastPartUri);

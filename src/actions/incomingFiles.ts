@@ -6,6 +6,7 @@ import { reportError, showNotice } from './notices';
 import { openFile } from './openFile';
 import { isRecorderBusy } from './playback';
 import { runTransfer, runTransferFlow, type TransferOptions } from './runTransfer';
+import { waitForLibrary } from './waitForLibrary';
 
 const COPY_OPTIONS: TransferOptions = {
   title: 'Opening file',
@@ -43,9 +44,11 @@ export function openNextIncomingFile(runtime: Runtime): Promise<string | null> {
     const [incomingFile, ...incomingFiles] = runtime.transferStore.getState().incomingFiles;
     if (!incomingFile) return null;
     runtime.transferStore.setState({ incomingFiles });
-    const file = await runTransfer(runtime, COPY_OPTIONS, ({ signal }) =>
-      copyUnlessAborted(runtime, incomingFile, signal),
-    );
+    const file = await runTransfer(runtime, COPY_OPTIONS, async ({ signal }) => {
+      // The dialog covers this wait, so that no take can start before the file opens.
+      await waitForLibrary(runtime);
+      return signal.aborted ? null : copyUnlessAborted(runtime, incomingFile, signal);
+    });
     return file && openFile(runtime, file, 'audio');
   }).catch((error: unknown) => {
     reportError(runtime, "That file couldn't be opened. Try again.", error);

@@ -106,35 +106,35 @@ export class ZipArchive {
     const entry = this.getEntry(path);
     let offset = 0;
     let crc = 0;
-    let consumerError: unknown;
 
     const handleContent = (chunk: Uint8Array): void => {
       if (offset + chunk.length > entry.uncompressedSize) {
         throw new InvalidArchiveError(`${path} exceeds its size of ${entry.uncompressedSize}`);
       }
-      try {
-        onChunk(chunk, offset);
-      } catch (error) {
-        consumerError = error;
-        throw error;
-      }
+      onChunk(chunk, offset);
       crc = this.audioDsp.updateCrc32(crc, chunk);
       offset += chunk.length;
     };
     const isDeflated = entry.compressionMethod === COMPRESSION_METHODS.deflated;
     const handleInput = isDeflated ? createInflater(handleContent) : handleContent;
+    // zip.js replaces an error of the output stream with one of its own.
+    let outputError: unknown;
     const output = new WritableStream<Uint8Array>({
       write: async (chunk) => {
-        await this.yieldIfDue(control, offset / Math.max(1, entry.uncompressedSize));
-        handleInput(chunk);
+        try {
+          await this.yieldIfDue(control, offset / Math.max(1, entry.uncompressedSize));
+          handleInput(chunk);
+        } catch (error) {
+          outputError = error;
+          throw error;
+        }
       },
     });
 
     try {
       await entry.getData(output, { passThrough: true });
     } catch (error) {
-      if (control.signal?.aborted) throw error;
-      throw consumerError ?? toInvalidArchiveError(`reading ${path} failed`, error);
+      throw outputError ?? toInvalidArchiveError(`reading ${path} failed`, error);
     }
     if (offset !== entry.uncompressedSize || crc !== entry.signature) {
       throw new InvalidArchiveError(

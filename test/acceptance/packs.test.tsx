@@ -12,6 +12,8 @@ import { createSineSignal, sampleSignal } from '../utilities/signals';
 import { readStoredIdeas } from '../utilities/storedIdeas';
 
 const BEAT = encodeWav([sampleSignal(createSineSignal(220, 0.5), 0.5)]);
+/** Reanimated registers the editor's frame callbacks in timers, which must run before it closes. */
+const FRAME_MS = 17;
 let pack: Uint8Array;
 
 beforeAll(async () => {
@@ -37,6 +39,7 @@ async function sendFile(services: FakeServices, name: string, bytes: Uint8Array)
 
 async function waitForEditor(ideaName: string | RegExp) {
   await screen.findByRole('header', { name: ideaName });
+  await advanceTimers(FRAME_MS);
   expect(screen.getByRole('button', { name: 'Close idea' })).toBeOnTheScreen();
 }
 
@@ -145,7 +148,8 @@ describe('files from other apps', () => {
 
     await sendFile(services, 'Song.sixteens', pack);
     await advanceTime(services, 1.5);
-    await pressButton('Stop recording');
+    fireEvent.press(screen.getByRole('button', { name: 'Stop recording' }));
+    await advanceTimers(FRAME_MS);
 
     await waitForEditor('Night Drive');
     const recordedIdea = readStoredIdeas(services).find(({ name }) => name !== 'Night Drive');

@@ -30,7 +30,7 @@ export function ZipBackupBanners({ result }: Props): ReactNode {
         <Banner
           tone="error"
           title={`${formatCount(omittedNames.length, 'idea')} left out`}
-          message={`Too large or unreadable: ${formatNameList(omittedNames)}`}
+          message={formatNameList(omittedNames)}
         />
       )}
     </>
