@@ -48,10 +48,12 @@ export function getRouteLatency(settings: TimingSettings, route: AudioRoute): Ro
     return { source: 'calibrated', outputSec: Math.max(0, roundTripSec - inputSec), roundTripSec };
   }
   // The value for Bluetooth can omit the buffer in the headphones.
-  const reportedSec = route.outputKind === 'bluetooth' ? null : route.outputLatencySec;
-  const outputSec = reportedSec ?? TYPICAL_OUTPUT_LATENCY_SEC[route.outputKind];
-  const source = reportedSec === null ? 'typical' : 'reported';
-  return { source, outputSec, roundTripSec: outputSec + inputSec };
+  if (route.outputLatencySec === null || route.outputKind === 'bluetooth') {
+    const outputSec = TYPICAL_OUTPUT_LATENCY_SEC[route.outputKind];
+    return { source: 'typical', outputSec, roundTripSec: outputSec + TYPICAL_INPUT_LATENCY_SEC };
+  }
+  const outputSec = route.outputLatencySec;
+  return { source: 'reported', outputSec, roundTripSec: outputSec + inputSec };
 }
 
 /** How long after a frame leaves the app the vocal that belongs to that frame reaches the app. */

@@ -47,5 +47,5 @@ export function CalibrationCard(): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: SCREEN_MARGIN, padding: SCREEN_MARGIN },
   // The minimum height keeps the button in one position across the states.
-  content: { minHeight: 148, justifyContent: 'center', gap: 12 },
+  content: { minHeight: 152, justifyContent: 'center', gap: 12 },
 });

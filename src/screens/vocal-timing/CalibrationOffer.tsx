@@ -25,7 +25,7 @@ export function CalibrationOffer({ style }: Pick<BannerProps, 'style'>): ReactNo
     <Banner
       icon={ICONS.headphones}
       title="Vocals off the beat?"
-      message="Fix your next takes in ten seconds."
+      message="Fix it for new takes."
       action={{ label: 'Calibrate', onPress: acceptOffer }}
       onDismiss={() => dismissCalibrationOffer(runtime)}
       style={style}

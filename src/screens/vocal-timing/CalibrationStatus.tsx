@@ -20,7 +20,7 @@ function describeOutcome(outcome: CalibrationOutcome | null): Description {
     return { title: 'Listening…', advice, icon: ICONS.microphone, color: 'accent' };
   }
   if (outcome.kind === 'measured') {
-    const advice = 'New takes now land on the beat. Turn the volume back down before you listen.';
+    const advice = 'New takes now land on the beat. You can turn the volume down.';
     return { title: 'You’re in time', advice, icon: ICONS.check, color: 'success' };
   }
   return { ...FAILURE_TEXTS[outcome.failure], icon: ICONS.warning, color: 'warning' };

@@ -38,7 +38,7 @@ export const FAILURE_TEXTS: Record<CalibrationFailure, { title: string; advice: 
 export const POSITION_STEPS: Record<AudioRoute['outputKind'], string> = {
   speaker: 'Put the phone down, with its speaker and microphone uncovered.',
   wired: 'Hold one earbud or ear cup against the microphone you record with.',
-  bluetooth: 'Hold one earbud or ear cup against the microphone at the bottom of your phone.',
+  bluetooth: 'Hold one earbud or ear cup against the bottom of your phone.',
   external: 'Hold the phone where you record, facing the speaker.',
 };
 
