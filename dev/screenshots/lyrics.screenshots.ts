@@ -82,7 +82,6 @@ test.describe('with lyrics', () => {
   });
 
   test('recording prompt', async ({ page, captureState }) => {
-    await tapButton(page, 'Go to 0:13');
     await page.getByRole('switch', { name: 'Loop region' }).tap();
     await page.getByRole('tab', { name: 'Timeline' }).tap();
     await tapButton(page, 'Record');

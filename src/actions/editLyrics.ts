@@ -22,6 +22,11 @@ function getOpenCurrentLine(runtime: Runtime): LyricLine | undefined {
   return getCurrentLine(getOpenIdea(runtime), runtime.editorStore.getState().selectedLineId);
 }
 
+/** Selects the line that is current by default, so that it scrolls into view. */
+export function selectCurrentLine(runtime: Runtime): void {
+  runtime.editorStore.setState({ selectedLineId: getOpenCurrentLine(runtime)?.id ?? null });
+}
+
 function applyCaretEdit(runtime: Runtime, lineId: string, { idea, caretOffset }: CaretEdit): void {
   editIdea(runtime, () => idea);
   requestCaret(runtime, lineId, caretOffset);

@@ -38,6 +38,12 @@ it('does not join when a selection from the start is deleted', () => {
   expect(filter.handleKeyPress('Backspace', 'ab')).toBe(false);
 });
 
+it('does not join after undo has put text before the caret', () => {
+  const filter = createFilter('ios', 0);
+  filter.handleValueChange('red');
+  expect(filter.handleKeyPress('Backspace', 'red')).toBe(false);
+});
+
 it('keeps the joined text if iOS reports the old text for the same backspace', () => {
   const filter = createFilter('ios', 0);
   filter.handleKeyPress('Backspace', 'light');

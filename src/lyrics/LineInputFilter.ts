@@ -5,7 +5,7 @@ type Selection = { start: number; end: number };
  * that later. Call each method from the event of its name.
  */
 export class LineInputFilter {
-  private isCaretAtStart = true;
+  private isCaretAtStart = false;
   private isBackspacePending = false;
   private hasUnreportedDeletion = false;
   private textAtJoin: string | null = null;
@@ -16,6 +16,11 @@ export class LineInputFilter {
 
   handleSelectionChange({ start, end }: Selection): void {
     this.isCaretAtStart = start === 0 && end === 0;
+  }
+
+  /** A text that the app sets, as on undo, moves the caret without a selection event on iOS. */
+  handleValueChange(lineText: string): void {
+    if (lineText !== this.lastNativeText) this.isCaretAtStart = false;
   }
 
   /** Returns whether the key is a backspace with nothing before the caret, which joins lines. */

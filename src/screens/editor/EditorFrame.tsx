@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
 import { useIsTyping } from '@/src/screens/lyrics/useIsTyping';
@@ -28,7 +28,12 @@ export function EditorFrame({ children }: Props): ReactNode {
       style={styles.frame}
     >
       <PlayheadProvider>
-        {!(isTyping && isShortWindow) && <EditorHeader />}
+        {!(isTyping && isShortWindow) && (
+          // The header opens sheets and screens, which must not find a line still focused.
+          <View onTouchStart={isTyping ? Keyboard.dismiss : undefined}>
+            <EditorHeader />
+          </View>
+        )}
         {children}
         {!isTyping && <TransportBar />}
       </PlayheadProvider>

@@ -19,15 +19,13 @@ export function EditorTabBar({ state, descriptors, navigation }: BottomTabBarPro
     <View>
       <View style={styles.row}>
         <HistoryButton direction="undo" />
-        {tabs.length > 1 && (
-          <SegmentedControl
-            accessibilityLabel="Editor view"
-            options={tabs}
-            value={currentRoute.name}
-            onChange={(name) => navigation.navigate(name, currentRoute.params)}
-            style={styles.tabs}
-          />
-        )}
+        <SegmentedControl
+          accessibilityLabel="Editor view"
+          options={tabs}
+          value={currentRoute.name}
+          onChange={(name) => navigation.navigate(name, currentRoute.params)}
+          style={styles.tabs}
+        />
         <HistoryButton direction="redo" />
       </View>
       <EditorBanners />

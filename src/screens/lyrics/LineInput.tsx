@@ -34,10 +34,13 @@ export type LineInputProps = {
   caretOffset: number | null;
 };
 
+/** Android ignores `textDecorationColor`, so only the background shows there. */
 function createRhymeStyle(colour: string): TextStyle {
-  // Android ignores `textDecorationColor`, so the word is marked by its background.
-  if (Platform.OS === 'android') return { backgroundColor: applyOpacity(colour, 0.3) };
-  return { textDecorationLine: 'underline', textDecorationColor: colour };
+  return {
+    backgroundColor: applyOpacity(colour, 0.2),
+    textDecorationLine: 'underline',
+    textDecorationColor: colour,
+  };
 }
 
 /**
@@ -58,6 +61,7 @@ export function LineInput({
   const [filter] = useState(() => new LineInputFilter(Platform.OS === 'android'));
   const [before, rhymeWord, after] = rhymeColour ? splitAtRhymeWord(text) : [text || ' ', '', ''];
 
+  useEffect(() => filter.handleValueChange(text), [filter, text]);
   useEffect(() => {
     if (caretOffset === null) return;
     input.current?.focus();

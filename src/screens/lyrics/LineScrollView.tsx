@@ -14,8 +14,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { clampValue } from '@/src/domain/units';
 
-/** The bottom of the followed line rests at this fraction of the viewport's height. */
-const FOLLOW_ANCHOR = 0.66;
 const FOLLOW_PAUSE_MS = 3000;
 const MAX_REVEAL_MARGIN = 44;
 
@@ -34,14 +32,17 @@ export function useLineViewRef(lineId: string): RefCallback<View> {
 }
 
 type Props = ScrollViewProps & {
-  /** Is scrolled to the middle when it changes, unless the user has just scrolled. */
+  /** Is scrolled to `followAnchor` when it changes, unless the user has just scrolled. */
   followedLineId: string | null;
+  /** The bottom of the followed line rests at this fraction of the viewport's height. */
+  followAnchor: number;
   /** Is scrolled into view when it, the content or the viewport changes. */
   revealedLineId?: string | null;
 };
 
 export function LineScrollView({
   followedLineId,
+  followAnchor,
   revealedLineId = null,
   contentContainerStyle,
   children,
@@ -67,10 +68,7 @@ export function LineScrollView({
 
   function followLine(): void {
     if (Date.now() < followResumeMs.current) return;
-    scrollToLine(
-      followedLineId,
-      (_top, bottom) => bottom - FOLLOW_ANCHOR * viewport.current.height,
-    );
+    scrollToLine(followedLineId, (_top, bottom) => bottom - followAnchor * viewport.current.height);
   }
 
   function revealLine(): void {

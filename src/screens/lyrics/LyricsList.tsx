@@ -72,8 +72,8 @@ export function LyricsList(): ReactNode {
   return (
     <>
       <LineScrollView
-        testID="lyrics-list"
         followedLineId={isTyping ? null : activeLineId}
+        followAnchor={0.6}
         revealedLineId={selectedLineId}
         keyboardShouldPersistTaps="always"
         contentContainerStyle={styles.content}

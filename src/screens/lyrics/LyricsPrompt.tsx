@@ -45,11 +45,15 @@ export function LyricsPrompt(): ReactNode {
   const isShortWindow = useIsShortWindow();
   if (lines.length === 0) return null;
 
+  // With the next line at the bottom, it and the active line both fit even if they wrap.
+  const nextLine = lines[lines.findIndex(({ id }) => id === activeLineId) + 1];
+  const nextLineId = activeLineId && (nextLine?.id ?? activeLineId);
   return (
     <View style={[styles.prompt, isShortWindow && styles.shortPrompt]}>
       <LineScrollView
         testID="lyrics-prompt"
-        followedLineId={activeLineId}
+        followedLineId={nextLineId}
+        followAnchor={1}
         contentContainerStyle={styles.content}
       >
         {lines.map(({ id, text }) => (
@@ -69,12 +73,12 @@ export function LyricsPrompt(): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   prompt: {
     height: 120,
-    paddingVertical: 10,
+    paddingVertical: 6,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.separator,
   },
-  shortPrompt: { height: 100, paddingVertical: 2 },
+  shortPrompt: { height: 108, paddingVertical: 0 },
   content: { justifyContent: 'center', paddingHorizontal: SCREEN_MARGIN },
-  line: { paddingVertical: 4, lineHeight: 24, textAlign: 'center' },
+  line: { paddingVertical: 7, lineHeight: 22, textAlign: 'center' },
   activeLine: { fontSize: 20, fontWeight: '700', letterSpacing: -0.4 },
 }));

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { clearCurrentStamp } from '@/src/actions/editLyrics';
+import { clearCurrentStamp, selectCurrentLine } from '@/src/actions/editLyrics';
 import { RoundButton } from '@/src/components/RoundButton';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { getCurrentLine } from '@/src/lyrics/lines';
@@ -25,6 +25,11 @@ export function LyricsToolbar(): ReactNode {
   const selectedLineId = useStore(runtime.editorStore, (state) => state.selectedLineId);
   const stampSec = useOpenIdea((idea) => getCurrentLine(idea, selectedLineId)?.stampSec ?? null);
   const [areRhymesOpen, setAreRhymesOpen] = useState(false);
+
+  function toggleRhymes(): void {
+    selectCurrentLine(runtime);
+    setAreRhymesOpen(!areRhymesOpen);
+  }
 
   return (
     <View style={styles.toolbar}>
@@ -49,7 +54,7 @@ export function LyricsToolbar(): ReactNode {
             icon={isTyping ? undefined : LYRICS_ICONS.rhymes}
             variant={areRhymesOpen ? 'outlined' : 'secondary'}
             aria-expanded={areRhymesOpen}
-            onPress={() => setAreRhymesOpen(!areRhymesOpen)}
+            onPress={toggleRhymes}
           />
           {isTyping && (
             <RoundButton

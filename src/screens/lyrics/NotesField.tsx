@@ -35,7 +35,12 @@ export function NotesField(): ReactNode {
         style={styles.preview}
       >
         <Icon icon={LYRICS_ICONS.notes} size={20} color="secondaryText" />
-        <AppText variant="secondary" color="secondaryText" numberOfLines={4} style={styles.text}>
+        <AppText
+          variant="secondary"
+          color={previewText ? 'text' : 'secondaryText'}
+          numberOfLines={4}
+          style={styles.text}
+        >
           {previewText || 'Notes'}
         </AppText>
       </AppPressable>
@@ -65,7 +70,7 @@ const useStyles = createThemedStyles((colors) => ({
     marginBottom: 12,
     padding: 12,
     borderRadius: RADII.card,
-    backgroundColor: colors.fill,
+    backgroundColor: colors.inset,
   },
   text: { flex: 1 },
   input: { height: 200, paddingTop: 12, paddingBottom: 12, textAlignVertical: 'top' },

@@ -132,7 +132,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomColor: colors.separator,
   },
   // Overlaps the empty top of the fader's row, and takes the touches there.
-  header: { zIndex: 1, flexDirection: 'row', marginBottom: -8 },
+  header: { zIndex: 1, flexDirection: 'row', marginBottom: -11 },
   title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 7 },
   dot: { width: 9, height: 9, borderRadius: 4.5 },
   name: { flexShrink: 1 },
