@@ -57,7 +57,7 @@ export function LibraryOverview(): ReactNode {
   return (
     <>
       <Card style={styles.card}>
-        <View aria-hidden style={styles.covers}>
+        <View aria-hidden style={[styles.covers, newestIdeas.length === 2 && styles.coverPair]}>
           {newestIdeas.length === 0 && <Icon icon={BACKUP_ICON} size={48} color="secondaryText" />}
           {newestIdeas.map((idea, index) => (
             <View key={idea.id} style={[styles.coverFrame, COVER_POSITIONS[index]]}>
@@ -86,6 +86,8 @@ export function LibraryOverview(): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: 2, padding: 18 },
   covers: { alignItems: 'center', justifyContent: 'center', height: COVER_SIZE, marginBottom: 12 },
+  // Centres two covers, of which the second is on the left.
+  coverPair: { left: 22 },
   coverFrame: {
     position: 'absolute',
     padding: COVER_BORDER_WIDTH,
