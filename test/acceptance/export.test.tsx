@@ -19,8 +19,6 @@ import { storeIdea } from '../utilities/storedIdeas';
 
 const LYRICS = createStampedLyrics([['Über den Dächern', 12]]);
 
-afterEach(() => jest.mocked(console.warn).mockRestore?.());
-
 describe('opening', () => {
   it("opens from the editor's header", async () => {
     const services = createFakeServices();
@@ -179,7 +177,7 @@ describe('jobs', () => {
   });
 
   it('exports on Try Again after the encoder failed', async () => {
-    jest.spyOn(console, 'warn').mockImplementation();
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     const services = await openExportScreen();
     jest.spyOn(services.mediaEncoder, 'finishFile').mockRejectedValueOnce(new Error('codec'));
     await runExport();

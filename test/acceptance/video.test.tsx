@@ -1,7 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
-import { readEncodedAudio, stallEncoder } from '../utilities/exportJobs';
+import { listExportFiles, readEncodedAudio, stallEncoder } from '../utilities/exportJobs';
 import { openExportScreen, pressControl, runExport } from '../utilities/exportScreen';
 import { createFreeTierServices } from '../utilities/freeTier';
 import { advanceTimers, pressButton } from '../utilities/renderApp';
@@ -57,6 +57,14 @@ it('shows a stamped line as a caption from its stamp', async () => {
   expect(countFramesWithText(services, 'Über den Dächern')).toBe(15);
 });
 
+it('keeps the tempo after a very long name', async () => {
+  const { mediaEncoder } = await openVideoOptions({ ...LYRICS, name: 'a'.repeat(300) });
+
+  await runExport();
+
+  expect(mediaEncoder.frameTexts[0]).toEqual([`${'a'.repeat(80)}… · 120 BPM`]);
+});
+
 it('leaves the captions out when they are turned off', async () => {
   const services = await openVideoOptions(LYRICS);
 
@@ -89,6 +97,26 @@ it('exports only the loop region', async () => {
   expect(services.mediaEncoder.frames).toHaveLength(15);
 });
 
+it('fails if the cover photo is never displayed', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  await openVideoOptions({ coverUri: 'cover.jpg' });
+  await pressButton('Export video');
+  await advanceTimers(100);
+
+  await advanceTimers(20_000);
+
+  expect(screen.getByText('Export failed')).toBeOnTheScreen();
+});
+
+it('leaves no file when the screen closes during a capture', async () => {
+  const services = await openVideoOptions();
+  await pressButton('Export video');
+
+  await pressButton('Close');
+
+  expect(listExportFiles(services)).toEqual([]);
+});
+
 it('plays the captions in the preview', async () => {
   await openVideoOptions(LYRICS);
 
@@ -102,7 +130,7 @@ it('offers a retry after the app was in the background', async () => {
   stallEncoder(await openVideoOptions());
   await pressButton('Export video');
 
-  act(() => addListener.mock.calls.forEach(([, listener]) => listener('background')));
+  await act(async () => addListener.mock.calls.forEach(([, listener]) => listener('background')));
 
   expect(screen.getByText('The video was interrupted')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Try Again' })).toBeOnTheScreen();

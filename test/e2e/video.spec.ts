@@ -10,6 +10,7 @@ import {
   ONE_BAR_IDEA_ID,
 } from './support/exportPage';
 import { expect, test } from './support/fixtures';
+import { pickFile } from './support/pickFile';
 
 /** Plays the file in Chromium, and counts the white pixels of two areas at one second. */
 async function inspectVideo(page: Page, bytes: Buffer, layout: VideoLayout) {
@@ -42,9 +43,16 @@ function expectWholeIdea(video: Awaited<ReturnType<typeof inspectVideo>>) {
   expect(video.textPixelCount).toBeGreaterThan(1000);
 }
 
-test.beforeEach(({ openScenario }) => openScenario('trial-expired', `/export/${ONE_BAR_IDEA_ID}`));
+/** Uses a screenshot as the photo. */
+async function chooseCoverPhoto(page: Page) {
+  await page.getByRole('button', { name: 'Change cover' }).tap();
+  await pickFile(page.getByText('Choose Photo'), 'photo.png', await page.screenshot());
+  await page.getByTestId('cover-photo').waitFor();
+}
 
-test("a free user's 9:16 video has the watermark", async ({ page }) => {
+test("a free user's 9:16 video has the watermark", async ({ page, openScenario }) => {
+  await openScenario('trial-expired', `/export/${ONE_BAR_IDEA_ID}`);
+
   const { bytes } = await downloadExport(page, /^9:16/);
 
   const video = await inspectVideo(page, bytes, VIDEO_LAYOUTS.portrait.cover);
@@ -53,7 +61,10 @@ test("a free user's 9:16 video has the watermark", async ({ page }) => {
   expect(video.watermarkPixelCount).toBeGreaterThan(1000);
 });
 
-test("a Pro user's 1:1 video has no watermark", async ({ page }) => {
+test("a Pro user's 1:1 video with a photo has no watermark", async ({ page, openScenario }) => {
+  await openScenario('trial-expired', `/details/${ONE_BAR_IDEA_ID}`);
+  await chooseCoverPhoto(page);
+  await page.goto(`/export/${ONE_BAR_IDEA_ID}`);
   await page.getByRole('radio', { name: /^1:1/ }).tap();
   await page.getByRole('radio', { name: 'Waveform' }).tap();
   await page.getByRole('button', { name: 'Enlarge the preview' }).tap();

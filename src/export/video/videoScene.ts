@@ -10,7 +10,8 @@ import { VIDEO_LAYOUTS, VIDEO_SHAPES, type VideoShape, type VideoStyle } from '.
 
 /** A caption ends at the next stamp, or after the longer of these two times. */
 const CAPTION_TIMEOUT = { barCount: 4, durationSec: 8 };
-const SMALL_TITLE_HEIGHT = 84;
+const SMALL_TITLE_HEIGHT = 72;
+const CAPTION_OFFSET = 88;
 
 export type VideoOptions = { style: VideoStyle; hasCaptions: boolean; isLoopOnly: boolean };
 export type SceneOptions = VideoOptions & { shape: VideoShape; watermark: boolean };
@@ -77,8 +78,8 @@ export function createVideoScene(
   const captions = options.hasCaptions ? getCaptions(idea, range) : [];
   const captionBounds = {
     ...layout.text,
-    y: layout.text.y + SMALL_TITLE_HEIGHT,
-    height: layout.text.height - SMALL_TITLE_HEIGHT,
+    y: layout.text.y + CAPTION_OFFSET,
+    height: layout.text.height - CAPTION_OFFSET,
   };
   return {
     style: options.style,

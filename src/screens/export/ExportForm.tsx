@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -9,6 +9,7 @@ import { discardExport, startExport } from '@/src/actions/exportIdea';
 import { findRequiredFeature } from '@/src/domain/entitlement';
 import { EXPORT_FORMATS, EXPORT_KINDS, type ExportKind } from '@/src/export/exportFormats';
 import { DEFAULT_EXPORT_OPTIONS, type ExportOptions } from '@/src/export/ExportRequest';
+import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { RADII, READABLE_WIDTH, SCREEN_MARGIN, SHADOWS } from '@/src/theme/metrics';
 import { createThemedStyles } from '@/src/theme/useTheme';
@@ -18,6 +19,9 @@ import { ExportNotices } from './ExportNotices';
 import { FormatList } from './FormatList';
 import { FormatOptions } from './FormatOptions';
 import { StillStage, useStillCapture } from './video/StillStage';
+
+/** In points, at the default text size. */
+const AUDIO_GROUP_HEIGHT = 196;
 
 type Props = { idea: Idea };
 
@@ -32,6 +36,8 @@ export function ExportForm({ idea }: Props): ReactNode {
   const styles = useStyles();
   const runtime = useRuntime();
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
+  const listRef = useRef<ScrollView>(null);
   const [kind, setKind] = useState(() => getInitialKind(idea));
   const [options, setOptions] = useState(DEFAULT_EXPORT_OPTIONS);
   const isRunning = useStore(runtime.exportStore, (state) => state.controller !== null);
@@ -49,12 +55,23 @@ export function ExportForm({ idea }: Props): ReactNode {
     setOptions((previous) => ({ ...previous, ...changes }));
   }
 
+  /** In a short window, the panel of a video would cover the video formats. */
+  function revealVideoFormats(): void {
+    if (isShortWindow && EXPORT_FORMATS[kind].videoShape)
+      listRef.current?.scrollTo({ y: AUDIO_GROUP_HEIGHT });
+  }
+
   return (
     <View style={styles.form}>
       {pendingCapture && (
         <StillStage key={pendingCapture.still.imageName} idea={idea} {...pendingCapture} />
       )}
-      <ScrollView style={styles.list} contentContainerStyle={styles.listContent}>
+      <ScrollView
+        ref={listRef}
+        onLayout={revealVideoFormats}
+        style={styles.list}
+        contentContainerStyle={styles.listContent}
+      >
         <ExportNotices idea={idea} />
         <FormatList
           idea={idea}
@@ -88,6 +105,7 @@ const useStyles = createThemedStyles((colors) => ({
   listContent: {
     gap: 12,
     paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 4,
     paddingBottom: RADII.dialog + SCREEN_MARGIN,
   },
   panel: {

@@ -19,7 +19,7 @@ export async function buyProForExport(page: Page) {
 export async function downloadExport(page: Page, formatName: RegExp) {
   await page.getByRole('radio', { name: formatName }).tap();
   const [download] = await Promise.all([
-    page.waitForEvent('download', { timeout: 0 }),
+    page.waitForEvent('download', { timeout: 120_000 }),
     page.getByRole('button', { name: /^Export / }).tap(),
   ]);
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };

@@ -8,6 +8,8 @@ import { useRuntime } from '@/src/hooks/useRuntime';
 
 import { hasPhoto, StillView } from './StillView';
 
+const READY_TIMEOUT_MS = 20_000;
+
 type PendingCapture = { still: Still; onReady: (view: View) => void };
 
 /** `captureStill` works while the caller renders a `StillStage` for `pendingCapture`. */
@@ -25,12 +27,18 @@ export function useStillCapture(): {
   }, []);
 
   async function captureStill(still: Still, outputUri: string): Promise<void> {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const mounting = new Promise<View>((onReady, reject) => {
+      const message = `${still.imageName} was not ready within ${READY_TIMEOUT_MS} ms`;
+      timer = setTimeout(() => reject(new Error(message)), READY_TIMEOUT_MS);
+      setPendingCapture({ still, onReady });
+    });
     try {
-      const mounting = new Promise<View>((onReady) => setPendingCapture({ still, onReady }));
       const view = await Promise.race([mounting, unmounting.current]);
       if (!view) throw new Error(`The screen was unmounted before capturing ${still.imageName}`);
       await viewCapture.captureView(view, outputUri);
     } finally {
+      clearTimeout(timer);
       setPendingCapture(null);
     }
   }
@@ -38,7 +46,7 @@ export function useStillCapture(): {
   return { pendingCapture, captureStill };
 }
 
-/** Mounts a still beside the screen, and calls `onReady` once it is laid out with its photo. */
+/** Mounts a still invisibly, and calls `onReady` once it is laid out with its photo. */
 export function StillStage({ idea, still, onReady }: PendingCapture & { idea: Idea }): ReactNode {
   const viewRef = useRef<View>(null);
   const [isLoading, setIsLoading] = useState(hasPhoto(idea, still));
@@ -62,5 +70,13 @@ export function StillStage({ idea, still, onReady }: PendingCapture & { idea: Id
 }
 
 const styles = StyleSheet.create({
-  stage: { position: 'absolute', left: -5000, top: -5000, pointerEvents: 'none' },
+  // A capture ignores the opacity and the clipping of the captured view's parent.
+  stage: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'flex-start',
+    overflow: 'hidden',
+    opacity: 0,
+    pointerEvents: 'none',
+  },
 });

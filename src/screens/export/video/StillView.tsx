@@ -15,6 +15,8 @@ import { Watermark } from './Watermark';
 
 const TEMPO_LINE_HEIGHT = 72;
 const LARGE_COVER_WIDTH = 400;
+/** A longer name would push the tempo out of the small title. */
+const MAX_NAME_LENGTH = 80;
 const NO_BREAK_SPACE = '\u00A0';
 
 type Props = { idea: Idea; still: Still; onPhotoLoadEnd?: () => void };
@@ -22,6 +24,11 @@ type Props = { idea: Idea; still: Still; onPhotoLoadEnd?: () => void };
 /** Whether a `StillView` calls `onPhotoLoadEnd`. */
 export function hasPhoto(idea: Idea, still: Still): boolean {
   return still.kind === 'cover' && idea.coverUri !== null;
+}
+
+function truncateName(name: string): string {
+  const prefix = [...name].slice(0, MAX_NAME_LENGTH).join('');
+  return prefix === name ? name : `${prefix}…`;
 }
 
 function renderContent({ idea, still, onPhotoLoadEnd }: Props): ReactNode {
@@ -41,11 +48,11 @@ function renderContent({ idea, still, onPhotoLoadEnd }: Props): ReactNode {
         />
       );
     case 'smallTitle': {
-      const text = `${idea.name} · ${tempo}`;
+      const text = `${truncateName(idea.name)} · ${tempo}`;
       return <FittedText text={text} {...size} maxFontSize={42} style={styles.secondaryText} />;
     }
     case 'largeTitle': {
-      const nameBox = { width, height: height - TEMPO_LINE_HEIGHT, maxFontSize: 96 };
+      const nameBox = { width, height: height - TEMPO_LINE_HEIGHT, maxFontSize: 84 };
       const tempoBox = { width, height: TEMPO_LINE_HEIGHT, maxFontSize: 44 };
       return (
         <View style={styles.largeTitle}>

@@ -53,7 +53,7 @@ export function VideoControls({ idea, shape, watermark, options, onChange }: Pro
   const hasStamps = getCaptions(idea, scene.range).length > 0;
   const durationSec = scene.range.endSec - scene.range.startSec;
   const byteCount = getEncodedByteCount(toFrames(durationSec), VIDEO_SHAPES[shape].bitRate);
-  const summary = `${formatDuration(durationSec)} · up to ${formatByteCount(byteCount)}`;
+  const summary = `${formatDuration(durationSec)} · about ${formatByteCount(byteCount)}`;
 
   return (
     <View style={styles.row}>

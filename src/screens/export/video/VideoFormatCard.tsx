@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Idea } from '@/common/ideaSchema';
 import { AppPressable, type ButtonProps } from '@/src/components/AppPressable';
 import { AppText } from '@/src/components/AppText';
-import { GeneratedCover } from '@/src/components/GeneratedCover';
+import { IdeaCover } from '@/src/components/IdeaCover';
 import type { VideoShape } from '@/src/export/video/videoLayouts';
 import { RADII } from '@/src/theme/metrics';
 import { createThemedStyles } from '@/src/theme/useTheme';
@@ -31,7 +31,7 @@ export function VideoFormatCard({
       style={[styles.card, buttonProps['aria-checked'] && styles.selectedCard]}
       {...buttonProps}
     >
-      <GeneratedCover idea={idea} barCount={barCount} style={[styles.thumbnail, size]} />
+      <IdeaCover idea={idea} barCount={barCount} style={[styles.thumbnail, size]} />
       <View style={styles.texts}>
         <AppText variant="headline" isCompact>
           {title}
