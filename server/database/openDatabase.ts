@@ -10,6 +10,8 @@ import { runMigrations } from './runMigrations';
 
 const MAX_CONNECTION_COUNT = 10;
 const CONNECTION_TIMEOUT_MS = 5000;
+/** Without it, a database that stops answering holds every pooled connection until TCP times out. */
+const QUERY_TIMEOUT_MS = 12_000;
 
 export type PostgresDatabase = Database & { close(): Promise<void> };
 
@@ -27,23 +29,39 @@ function runLockedTransaction<Result>(
   });
 }
 
-/** Connects and migrates. Of replicas that start together, one migrates and the others wait. */
-export async function openDatabase(databaseUrl: string): Promise<PostgresDatabase> {
-  const sequelize = new Sequelize(databaseUrl, {
+function createSequelize(databaseUrl: string, queryTimeoutMs?: number): Sequelize {
+  return new Sequelize(databaseUrl, {
     logging: false,
     pool: { max: MAX_CONNECTION_COUNT },
-    dialectOptions: { connectionTimeoutMillis: CONNECTION_TIMEOUT_MS },
+    dialectOptions: {
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      query_timeout: queryTimeoutMs,
+    },
     define: { freezeTableName: true, timestamps: false, underscored: true },
   });
+}
+
+/** Has no query timeout: of replicas that start together, one migrates and the others wait. */
+async function migrateDatabase(databaseUrl: string): Promise<void> {
+  const sequelize = createSequelize(databaseUrl);
   try {
     await runLockedTransaction(sequelize, 'migrations', (transaction) =>
       runMigrations(sequelize, transaction),
     );
   } catch (cause) {
-    await sequelize.close();
     throw new Error(`The database at DATABASE_URL cannot be opened: ${cause}`, { cause });
+  } finally {
+    await sequelize.close();
   }
+}
 
+/** Migrates and connects. */
+export async function openDatabase(
+  databaseUrl: string,
+  queryTimeoutMs = QUERY_TIMEOUT_MS,
+): Promise<PostgresDatabase> {
+  await migrateDatabase(databaseUrl);
+  const sequelize = createSequelize(databaseUrl, queryTimeoutMs);
   const models = defineModels(sequelize);
   const createRepositories = (transaction?: Transaction): Repositories => ({
     ...createAccountRepositories(models, transaction),

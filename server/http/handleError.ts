@@ -2,6 +2,7 @@ import type { NextFunction, Request, Response } from 'express';
 import { z } from 'zod';
 
 import type { ErrorResponse } from '../../common/api/errors';
+import { isDatabaseUnavailable } from '../database/isDatabaseUnavailable';
 import { HttpError } from './HttpError';
 
 /** What Express and its body parsers throw for a bad request. */
@@ -13,6 +14,9 @@ const clientErrorSchema = z.object({
 
 function convertError(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
+  if (isDatabaseUnavailable(error)) {
+    return new HttpError(503, "The server isn't available right now. Try again later.");
+  }
 
   const clientError = clientErrorSchema.safeParse(error).data;
   if (!clientError) return new HttpError(500, 'Something went wrong on our side. Try again later.');
