@@ -37,16 +37,19 @@ export async function sendCode(
   await rateLimiters.dailyCodesPerEmail.countRequest(email);
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  await mailer.sendCode({ email, code, purpose }).catch(async (cause: unknown) => {
+    // No code is stored, so an SMTP outage neither locks the address out nor allows more guesses.
+    await rateLimiters.hourlyCodesPerEmail.decrementCount(email);
+    await rateLimiters.dailyCodesPerEmail.decrementCount(email);
+    throw new HttpError(503, "We couldn't send the code. Check the address and try again.", {
+      cause,
+    });
+  });
   await database.codes.save({
     email,
     codeHash: await hashCode(code, randomBytes(16).toString('hex')),
     guessCount: 0,
     expiresAt: addMinutes(getNow(), CODE_LIFETIME_MINUTES),
-  });
-  await mailer.sendCode({ email, code, purpose }).catch((cause: unknown) => {
-    throw new HttpError(503, "We couldn't send the code. Check the address and try again.", {
-      cause,
-    });
   });
 }
 

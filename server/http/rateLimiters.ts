@@ -13,6 +13,7 @@ const MINUTE_MS = 60_000;
 type RateLimiter = {
   /** Throws a 429 when `key` has exceeded the limit. */
   countRequest(key: string): Promise<void>;
+  decrementCount(key: string): Promise<void>;
   deleteCount(key: string): Promise<void>;
 };
 
@@ -33,6 +34,9 @@ function createRateLimiter(database: Database, limit: RateLimit): RateLimiter {
       throw new HttpError(429, `Too many attempts. Try again in ${delay}.`, {
         headers: { 'Retry-After': String(Math.ceil(msBeforeNext / 1000)) },
       });
+    },
+    async decrementCount(key) {
+      await counter.reward(hash('sha256', key));
     },
     async deleteCount(key) {
       await counter.delete(hash('sha256', key));

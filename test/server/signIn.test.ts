@@ -90,12 +90,29 @@ describe.each(BACKENDS)('sign-in on %s', (backend) => {
     await verifyCode(await server.requestCode(createEmail())).expect(400);
   });
 
-  it('answers 503 when the SMTP server is down', async () => {
-    const stoppedInbox = await startSmtpInbox();
-    await stoppedInbox.stop();
-    await server.restartApp({ mailer: createSmtpMailer(stoppedInbox.url, MAIL_FROM) });
+  describe('a code request while the SMTP server is down', () => {
+    async function createUnreachableMailer() {
+      const stoppedInbox = await startSmtpInbox();
+      await stoppedInbox.stop();
+      return createSmtpMailer(stoppedInbox.url, MAIL_FROM);
+    }
 
-    await postEmail(email).expect(503);
+    it('leaves the previous code valid', async () => {
+      const code = await server.requestCode(email);
+      await server.restartApp({ mailer: await createUnreachableMailer() });
+
+      await postEmail(email).expect(503);
+
+      await verifyCode(code).expect(200);
+    });
+
+    it("does not count against the e-mail address's limit", async () => {
+      const mailer = await createUnreachableMailer();
+      await server.restartApp({ mailer, settings: { hourlyCodesPerEmail: 1 } });
+      await postEmail(email);
+
+      await postEmail(email).expect(503);
+    });
   });
 
   it('revokes only the token that signs out', async () => {
