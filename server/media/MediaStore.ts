@@ -6,7 +6,7 @@ export type FileKey = { userId: string; id: string };
 /** `end` is inclusive, as in HTTP. */
 export type ByteRange = { start: number; end: number };
 
-/** The file was deleted, by a concurrent request, after its record was read. */
+/** A concurrent request has deleted the record's file, or the storage has lost bytes of it. */
 export class MissingFileError extends Error {}
 
 /** `getSize`, `writeFile` and `openFile` reject with `MissingFileError`. */

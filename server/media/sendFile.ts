@@ -5,6 +5,7 @@ import type { Request, Response } from 'express';
 import { HttpError } from '../http/HttpError';
 import type { MediaRecord } from '../Repositories';
 import type { ByteRange, MediaStore } from './MediaStore';
+import { checkStoredSize } from './uploadStatus';
 
 function getEntityTag(file: MediaRecord): string {
   return `"${file.md5}"`;
@@ -40,6 +41,7 @@ export async function sendFile(
   request: Request,
   response: Response,
 ): Promise<void> {
+  await checkStoredSize(mediaStore, file);
   const requestedRange = getRequestedRange(request, file);
   const { start, end } = requestedRange ?? { start: 0, end: file.byteCount - 1 };
   const stream = await mediaStore.openFile(file, { start, end });

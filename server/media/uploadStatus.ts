@@ -4,7 +4,7 @@ import {
   type UploadStatus,
 } from '../../common/api/media';
 import type { MediaRecord, MediaRepository } from '../Repositories';
-import type { MediaStore } from './MediaStore';
+import { type MediaStore, MissingFileError } from './MediaStore';
 
 export type MediaKey = { userId: string; remoteKey: string };
 
@@ -19,6 +19,14 @@ export async function findMedia(media: MediaRepository, key: MediaKey): Promise<
   };
 }
 
+/** A truncated file counts as missing, so that a client uploads it again from byte 0. */
+export async function checkStoredSize(mediaStore: MediaStore, file: MediaRecord): Promise<void> {
+  const storedBytes = await mediaStore.getSize(file);
+  if (storedBytes < file.byteCount) {
+    throw new MissingFileError(`file ${file.id} has ${storedBytes} of ${file.byteCount} bytes`);
+  }
+}
+
 /**
  * The offset of an incomplete upload is its file's size, so it survives a killed replica. It stays
  * below the total until the upload is verified: resending the last byte repeats the verification.
@@ -28,8 +36,11 @@ export async function getUploadStatus(
   record: MediaRecord,
 ): Promise<UploadStatus> {
   const totalBytes = record.byteCount;
-  const maxOffset = record.isComplete ? totalBytes : totalBytes - 1;
-  return { receivedBytes: Math.min(await mediaStore.getSize(record), maxOffset), totalBytes };
+  if (record.isComplete) {
+    await checkStoredSize(mediaStore, record);
+    return { receivedBytes: totalBytes, totalBytes };
+  }
+  return { receivedBytes: Math.min(await mediaStore.getSize(record), totalBytes - 1), totalBytes };
 }
 
 export function createUploadHeaders(status: UploadStatus): Record<string, string> {

@@ -20,6 +20,18 @@ describe.each(BACKENDS)('media on %s', (backend) => {
     user = await server.createUser();
   });
 
+  it.each(['head', 'get'])(
+    'answers %s with 404 for a file that the storage truncated',
+    async (method) => {
+      await putFile(user, 'take', bytes);
+      const [id] = await server.mediaStore.listFileIds(user.userId);
+      await server.mediaStore.deleteFiles(user.userId, [id]);
+      await server.mediaStore.createFile({ userId: user.userId, id });
+
+      await user.api[method]('/media/take').expect(404);
+    },
+  );
+
   describe('a whole file', () => {
     it('is returned as it was sent', async () => {
       await putFile(user, 'take', bytes).expect(200, { receivedBytes: 1000, totalBytes: 1000 });
