@@ -37,6 +37,10 @@ export function getRemoteKeys({ idea, coverKey }: RemoteIdea): string[] {
 export const ideaVersionSchema = z.object({ id: z.uuid(), updatedAt: dateTimeSchema });
 export type IdeaVersion = z.infer<typeof ideaVersionSchema>;
 
+/** Query of `DELETE {collection}/{id}`. With `updatedAt`, a newer version is not deleted. */
+export const ideaDeletionQuerySchema = z.object({ updatedAt: dateTimeSchema.optional() });
+export type IdeaDeletionQuery = z.infer<typeof ideaDeletionQuerySchema>;
+
 /** The 422 response of `PUT {collection}/{id}`. Upload these keys, then send the idea again. */
 export const missingMediaResponseSchema = errorResponseSchema.extend({
   missingKeys: z.array(remoteKeySchema),

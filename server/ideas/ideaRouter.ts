@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import {
   type Collection,
+  ideaDeletionQuerySchema,
   ideaPageQuerySchema,
   type IdeaVersion,
   MAX_DOCUMENT_BYTES,
@@ -64,7 +65,8 @@ export function createIdeaRouter(context: Context, collection: Collection): Rout
   });
 
   router.delete('/:id', async (request, response) => {
-    await deleteIdea(context, await authorizeIdea(request));
+    const key = await authorizeIdea(request);
+    await deleteIdea(context, key, parseInput(ideaDeletionQuerySchema, request.query));
     response.sendStatus(204);
   });
 

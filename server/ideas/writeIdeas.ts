@@ -1,4 +1,4 @@
-import { getRemoteKeys, type RemoteIdea } from '../../common/api/ideas';
+import { getRemoteKeys, type IdeaDeletionQuery, type RemoteIdea } from '../../common/api/ideas';
 import { checkQuota, getUsage } from '../accounts/quota';
 import { runWithUserLock } from '../accounts/userLock';
 import type { Dependencies } from '../Dependencies';
@@ -15,6 +15,13 @@ function createRecord(key: IdeaKey, document: RemoteIdea): IdeaRecord {
     byteCount: Buffer.byteLength(json),
     json,
   };
+}
+
+/** Throws a 409 if `stored` is newer than `updatedAt`. */
+function checkVersion(stored: IdeaRecord | null, updatedAt: string): void {
+  if (stored && Date.parse(stored.updatedAt) > Date.parse(updatedAt)) {
+    throw new HttpError(409, 'A newer version of this idea is already in the cloud.');
+  }
 }
 
 /** Returns the complete file of each of the idea's keys, or throws a 422. */
@@ -40,9 +47,7 @@ export async function saveIdea(
   const idea = createRecord(key, document);
   const deletedFileIds = await runWithUserLock(database, key.userId, async (repositories) => {
     const previous = await repositories.ideas.findByKey(key);
-    if (previous && Date.parse(previous.updatedAt) > Date.parse(idea.updatedAt)) {
-      throw new HttpError(409, 'A newer version of this idea is already in the cloud.');
-    }
+    checkVersion(previous, idea.updatedAt);
     const files = await requireFiles(repositories, idea);
     const addedBytes = idea.byteCount - (previous?.byteCount ?? 0);
     checkQuota(await getUsage(repositories, key.userId), addedBytes, settings.quotaBytes);
@@ -65,8 +70,10 @@ export async function saveIdea(
 export async function deleteIdea(
   { database, mediaStore, getNow }: Dependencies,
   key: IdeaKey,
+  { updatedAt }: IdeaDeletionQuery,
 ): Promise<void> {
   const deletedFileIds = await runWithUserLock(database, key.userId, async ({ ideas, media }) => {
+    if (updatedAt) checkVersion(await ideas.findByKey(key), updatedAt);
     await ideas.deleteByKey(key);
     return media.deleteUnreferenced(key.userId, getNow());
   });

@@ -63,6 +63,15 @@ describe.each(BACKENDS)('ideas on %s', (backend) => {
       await user.api.get(`${path}/${id}`).expect(200, createVersion('11'));
     });
 
+    it('refuses the deletion of an older version', async () => {
+      await putIdea(user, createVersion('11'), path);
+      const { updatedAt } = createVersion('10').idea;
+
+      await user.api.delete(`${path}/${id}`).query({ updatedAt }).expect(409);
+
+      await user.api.get(`${path}/${id}`).expect(200);
+    });
+
     it('accepts a retry of the stored version', async () => {
       await putIdea(user, createVersion('10'), path);
 
