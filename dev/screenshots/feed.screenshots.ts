@@ -14,6 +14,17 @@ test('grid', async ({ page, openScenario, captureState }) => {
   await captureState('grid-end');
 });
 
+test('first idea', async ({ page, openScenario, captureState }) => {
+  await openScenario('new-install');
+  await page.getByRole('button', { name: 'Record now' }).tap();
+  await page.getByRole('button', { name: 'Stop recording' }).waitFor();
+  await page.waitForTimeout(3000);
+  await page.getByRole('button', { name: 'Stop recording' }).tap();
+  await page.getByRole('button', { name: 'Close idea' }).tap();
+  await page.getByText('Remember where?').waitFor();
+  await captureState('first-idea');
+});
+
 test('damaged library', async ({ openScenario, captureState }) => {
   await openScenario('damaged-library');
   await captureState('damaged-library');

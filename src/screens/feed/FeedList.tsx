@@ -1,11 +1,19 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '@/src/hooks/useRuntime';
 import type { LibraryState } from '@/src/state/libraryStore';
+import { MOTION_DURATION_MS } from '@/src/theme/metrics';
 
 import { FEED_ACTIONS_HEIGHT } from './FeedActions';
 import type { FeedEntry } from './feedEntries';
@@ -21,7 +29,7 @@ import { UnreadableIdeaItem } from './UnreadableIdeaItem';
 
 type Props = QueryProps &
   Pick<IdeaItemProps, 'onPress' | 'onOpenMenu'> & {
-    ref: Ref<FlashListRef<FeedEntry>>;
+    ref: RefObject<FlashListRef<FeedEntry> | null>;
     library: LibraryState;
     entries: FeedEntry[];
     isGrid: boolean;
@@ -38,6 +46,23 @@ export function FeedList(props: Props): ReactNode {
   const columnCount = isGrid ? gridColumnCount : 1;
   const paddingBottom = FEED_ACTIONS_HEIGHT + useSafeAreaInsets().bottom;
   const IdeaItem = isGrid ? IdeaCard : IdeaRow;
+
+  // A row that opens near the bottom would have its controls under the floating buttons.
+  const scrollOffset = useRef(0);
+  const revealPlayer = useEffectEvent((ideaId: string | null) => {
+    const list = ref.current;
+    const index = entries.findIndex((entry) => entry.id === ideaId);
+    const layout = isGrid || index < 0 ? undefined : list?.getLayout(index);
+    if (!list || !layout) return;
+    const rowBottom = list.getFirstItemOffset() + layout.y + layout.height;
+    const offset = rowBottom + paddingBottom - list.getWindowSize().height;
+    if (offset > scrollOffset.current) list.scrollToOffset({ offset, animated: true });
+  });
+  useEffect(() => {
+    // The list cannot scroll far enough until it has measured the open row.
+    const timer = setTimeout(() => revealPlayer(playheadIdeaId), MOTION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [playheadIdeaId]);
 
   function renderEntry({ item }: { item: FeedEntry }): ReactElement {
     if (item.kind === 'unreadable') {
@@ -67,6 +92,8 @@ export function FeedList(props: Props): ReactNode {
       getItemType={(entry) => entry.kind}
       renderItem={renderEntry}
       maintainVisibleContentPosition={{ disabled: true }}
+      onLoad={() => (scrollOffset.current = 0)}
+      onScroll={(event) => (scrollOffset.current = event.nativeEvent.contentOffset.y)}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ ...(isGrid && gridStyles.grid), paddingBottom }}

@@ -66,7 +66,7 @@ export function FoldersScreen(): ReactNode {
           <EmptyState
             icon={LIBRARY_ICONS.folder}
             title="No folders yet"
-            message="Keep a mixtape, your hooks or a collab together."
+            message="Keep a mixtape or your hooks together."
             action={{ label: 'New Folder', onPress: () => setIsNaming(true) }}
           />
         )}

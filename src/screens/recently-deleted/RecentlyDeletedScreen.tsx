@@ -31,6 +31,8 @@ export function RecentlyDeletedScreen(): ReactNode {
   const runtime = useRuntime();
   const ideas = listDeletedIdeas(useStore(runtime.libraryStore));
   const canExpire = useRemainingIdeaCount() > 0;
+  const hasSignedIn = useStore(runtime.accountStore, (state) => state.lastUserId !== null);
+  const deletionScope = hasSignedIn ? 'this phone and your cloud backup' : 'this phone';
   const [menuIdea, setMenuIdea] = useState<Idea | null>(null);
   const [targets, setTargets] = useState<readonly Idea[]>([]);
   const targetIds = targets.map((idea) => idea.id);
@@ -90,7 +92,7 @@ export function RecentlyDeletedScreen(): ReactNode {
       {targets.length > 0 && (
         <ConfirmDialog
           title={`Delete ${targets.length === 1 ? `“${targets[0]!.name}”` : `${targets.length} ideas`} for good?`}
-          message="Every take and all lyrics will be deleted. This can't be undone."
+          message={`All takes and lyrics will be deleted from ${deletionScope}. This can't be undone.`}
           confirmLabel="Delete"
           isDestructive
           onConfirm={() => deleteIdeasPermanently(runtime, targetIds)}
