@@ -93,7 +93,7 @@ if (Platform.OS === 'android') {
     await turnBubbleOn(services);
 
     expect(getSwitch()).not.toBeChecked();
-    expect(screen.getByRole('alert')).toHaveTextContent(/Allow the microphone/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/Microphone is off/);
   });
 
   it('shows the bubble again at the next launch', async () => {

@@ -3,10 +3,9 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { disableBubble, enableBubble } from '@/src/actions/bubble';
-import { openAppSettings } from '@/src/actions/deviceStatus';
 import { Banner } from '@/src/components/Banner';
 import { ConfirmDialog } from '@/src/components/ConfirmDialog';
-import { ICONS } from '@/src/components/icons';
+import { MicrophoneDeniedBanner } from '@/src/components/MicrophoneDeniedBanner';
 import { SwitchRow } from '@/src/components/SwitchRow';
 import { useExclusiveAction } from '@/src/hooks/useExclusiveAction';
 import { useRuntime } from '@/src/hooks/useRuntime';
@@ -19,7 +18,6 @@ export function BubbleRow({ bubble }: Props): ReactNode {
   const runAction = useExclusiveAction();
   const isOn = useStore(runtime.settingsStore, (settings) => settings.isBubbleOn);
   const missingPermission = useStore(runtime.bubbleStore, (state) => state.missingPermission);
-  const microphonePermission = useStore(runtime.deviceStore, (state) => state.microphonePermission);
   const [isOverlayDialogOpen, setIsOverlayDialogOpen] = useState(false);
 
   function requestBubble(): void {
@@ -50,20 +48,7 @@ export function BubbleRow({ bubble }: Props): ReactNode {
           style={styles.banner}
         />
       )}
-      {missingPermission === 'microphone' && microphonePermission !== 'granted' && (
-        <Banner
-          tone="warning"
-          icon={ICONS.microphoneOff}
-          title="The bubble is off"
-          message="Allow the microphone, then turn it on again."
-          action={{
-            label: 'Settings',
-            accessibilityLabel: 'Open Settings',
-            onPress: () => openAppSettings(runtime),
-          }}
-          style={styles.banner}
-        />
-      )}
+      {missingPermission === 'microphone' && <MicrophoneDeniedBanner style={styles.banner} />}
       {isOverlayDialogOpen && (
         <ConfirmDialog
           title="Record over other apps"
