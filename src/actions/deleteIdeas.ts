@@ -56,9 +56,9 @@ export function deleteIdeasPermanently(runtime: Runtime, ideaIds: readonly strin
     reportError(runtime, "An idea couldn't be deleted. Restart Sixteens and try again.", error);
   }
   // The cloud copy of an unreadable idea stays, because it can be the only intact one.
-  const readableIds = removedIds.filter((id) => runtime.libraryStore.getState().ideas[id]);
+  const readableIdeas = removedIds.flatMap((id) => runtime.libraryStore.getState().ideas[id] ?? []);
   runtime.libraryStore.setState((library) => omitIdeas(library, removedIds));
-  queueRemoteDeletions(runtime, readableIds);
+  queueRemoteDeletions(runtime, readableIdeas);
 }
 
 /** Nothing expires while the free limit keeps the user from restoring it. */

@@ -1,4 +1,4 @@
-import type { Collection } from '@/common/api/ideas';
+import type { Collection, IdeaVersion } from '@/common/api/ideas';
 import { isSyncRunning } from '@/src/state/accountStore';
 import type { Runtime } from '@/src/state/runtime';
 import type { RemoteDeletion } from '@/src/sync/accountFile';
@@ -6,12 +6,12 @@ import type { Connection } from '@/src/sync/apiRequest';
 import { deleteRemoteIdea } from '@/src/sync/ideaApi';
 
 /** Queues the removal of ideas that were deleted for good from Cloud Sync and the cloud backup. */
-export function queueRemoteDeletions(runtime: Runtime, ideaIds: readonly string[]): void {
+export function queueRemoteDeletions(runtime: Runtime, ideas: readonly IdeaVersion[]): void {
   const { lastUserId: userId, syncChoice, pendingDeletions } = runtime.accountStore.getState();
-  if (userId === null || ideaIds.length === 0) return;
+  if (userId === null || ideas.length === 0) return;
   const collections: Collection[] = syncChoice === 'undecided' ? ['backup'] : ['backup', 'sync'];
-  const deletions = ideaIds.flatMap((ideaId) =>
-    collections.map((collection) => ({ userId, collection, ideaId })),
+  const deletions = ideas.flatMap(({ id, updatedAt }) =>
+    collections.map((collection) => ({ userId, collection, version: { id, updatedAt } })),
   );
   runtime.accountStore.setState({ pendingDeletions: [...pendingDeletions, ...deletions] });
 }
@@ -32,8 +32,8 @@ export async function sendDeletions(
 ): Promise<void> {
   for (const deletion of listDueDeletions(runtime)) {
     if (deletion.collection !== collection) continue;
-    const isRestored = deletion.ideaId in runtime.libraryStore.getState().ideas;
-    if (!isRestored) await deleteRemoteIdea(connection, collection, deletion.ideaId);
+    const isRestored = deletion.version.id in runtime.libraryStore.getState().ideas;
+    if (!isRestored) await deleteRemoteIdea(connection, collection, deletion.version);
     runtime.accountStore.setState(({ pendingDeletions }) => ({
       pendingDeletions: pendingDeletions.filter((other) => other !== deletion),
     }));

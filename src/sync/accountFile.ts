@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { accountResponseSchema } from '@/common/api/account';
+import { ideaVersionSchema } from '@/common/api/ideas';
 import { dateTimeSchema } from '@/common/fieldSchemas';
 import { FORMAT_VERSION, parseVersionedJson } from '@/common/manifest';
 import type { FileSystem } from '@/src/services/FileSystem';
@@ -9,7 +10,7 @@ import { RevisionedFile } from '@/src/storage/RevisionedFile';
 const remoteDeletionSchema = z.object({
   userId: z.string(),
   collection: z.enum(['sync', 'backup']),
-  ideaId: z.uuid(),
+  version: ideaVersionSchema,
 });
 export type RemoteDeletion = z.infer<typeof remoteDeletionSchema>;
 

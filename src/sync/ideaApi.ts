@@ -17,7 +17,11 @@ const FOLDERS_PATH = '/backup/folders';
 
 const documentPageSchema = ideaPageSchema.extend({ ideas: z.array(z.unknown()) });
 
-/** Also resolves if the server has a newer version, which it keeps. */
+/** A 409 means that the server keeps a newer version of the idea, so nothing is left to send. */
+function ignoreVersionConflict(error: unknown): void {
+  if (!hasStatus(error, 409)) throw error;
+}
+
 export async function putRemoteIdea(
   connection: Connection,
   collection: Collection,
@@ -28,18 +32,19 @@ export async function putRemoteIdea(
     url: `${COLLECTION_PATHS[collection]}/${document.idea.id}`,
     data: document,
     timeoutMs: TRANSFER_TIMEOUT_MS,
-  }).catch((error: unknown) => {
-    if (!hasStatus(error, 409)) throw error;
-  });
+  }).catch(ignoreVersionConflict);
 }
 
 export async function deleteRemoteIdea(
   connection: Connection,
   collection: Collection,
-  ideaId: string,
+  { id, updatedAt }: IdeaVersion,
 ): Promise<void> {
-  const url = `${COLLECTION_PATHS[collection]}/${ideaId}`;
-  await sendApiRequest(connection, { method: 'DELETE', url });
+  await sendApiRequest(connection, {
+    method: 'DELETE',
+    url: `${COLLECTION_PATHS[collection]}/${id}`,
+    params: { updatedAt },
+  }).catch(ignoreVersionConflict);
 }
 
 export async function fetchBackupVersions(connection: Connection): Promise<IdeaVersion[]> {
