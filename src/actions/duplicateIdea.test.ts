@@ -1,5 +1,6 @@
 import { STORAGE_RESERVE_BYTES } from '@/src/storage/files';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
+import { createFreeTierServices } from '@/test/utilities/freeTier';
 import { launchRuntime } from '@/test/utilities/launchRuntime';
 import { createSineSignal, measureMaxDifference, sampleSignal } from '@/test/utilities/signals';
 import { readStoredIdeas, readStoredSamples, storeIdea } from '@/test/utilities/storedIdeas';
@@ -41,4 +42,15 @@ it('leaves no file behind when the disk fills after the first file', async () =>
   );
   expect(runtime.noticeStore.getState().notice?.message).toMatch(/couldn't be duplicated/);
   expect(services.fileSystem.listFileUris()).toEqual(fileUris);
+});
+
+it('gives the last free idea to only one of two concurrent copies', async () => {
+  const services = await createFreeTierServices(1);
+  const { id } = storeIdea(services, { lanes: [{ clips: [{ samples: SAMPLES }] }] });
+  const { runtime } = await launchRuntime(services);
+  void duplicateIdea(runtime, id);
+  void duplicateIdea(runtime, id);
+  await jest.advanceTimersByTimeAsync(100);
+  expect(readStoredIdeas(services)).toHaveLength(3);
+  expect(runtime.entitlementStore.getState().paywallRequest).not.toBeNull();
 });

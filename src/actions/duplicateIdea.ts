@@ -28,6 +28,8 @@ export async function duplicateIdea(runtime: Runtime, ideaId: string): Promise<v
   showNotice(runtime, 'Duplicating…');
   try {
     await copyIdeaMedia(fileSystem, original, stagedDirectory);
+    // Another idea can have reached the limit during the copy.
+    if (!(await requireIdeaCapacity(runtime))) return fileSystem.remove(stagedDirectory);
     const names = Object.values(runtime.libraryStore.getState().ideas).map((idea) => idea.name);
     const name = createUniqueName(original.name, names);
     addStagedIdea(runtime, { ...copyIdeaWithId(original, copyId), name }, stagedDirectory);
