@@ -31,6 +31,11 @@ export function hasDueUploads(runtime: Runtime): boolean {
   return listDueDeletions(runtime).length > 0 || listDueIdeaIds(runtime).length > 0;
 }
 
+/** Whether `error` would also fail every later request of the pass. It uses up no retry. */
+function isInterruption(error: unknown, { signal }: Connection): boolean {
+  return signal?.aborted || error instanceof UnreachableError || hasStatus(error, 401, 403);
+}
+
 /** Rejects if the idea should be tried again later. */
 async function syncIdea(
   runtime: Runtime,
@@ -41,8 +46,7 @@ async function syncIdea(
   try {
     await sendIdea(runtime, connection, 'sync', idea);
   } catch (error) {
-    const isInterrupted = connection.signal?.aborted || error instanceof UnreachableError;
-    if (isInterrupted || hasStatus(error, 401, 403)) throw error;
+    if (isInterruption(error, connection)) throw error;
 
     const failureCount = (failureCounts.get(idea.id) ?? 0) + 1;
     failureCounts.set(idea.id, failureCount);
@@ -55,7 +59,7 @@ async function syncIdea(
   failureCounts.delete(idea.id);
 }
 
-/** Sends the deletions and ideas that are due. Rejects at the first one that needs a retry. */
+/** Sends the deletions and ideas that are due. Rejects if one of them needs a retry. */
 export async function runUploadPass(
   runtime: Runtime,
   connection: Connection,
@@ -66,10 +70,19 @@ export async function runUploadPass(
     await fetchAccount(connection);
     runtime.syncStore.setState({ isOffline: false });
   }
-  await sendDeletions(runtime, connection, 'backup');
-  await sendDeletions(runtime, connection, 'sync');
+
+  // Deletions go first because they free quota, but a refused one does not block the ideas.
+  let deletionError: unknown;
+  try {
+    await sendDeletions(runtime, connection, 'backup');
+    await sendDeletions(runtime, connection, 'sync');
+  } catch (error) {
+    if (isInterruption(error, connection)) throw error;
+    deletionError = error;
+  }
   for (const ideaId of listDueIdeaIds(runtime)) {
     const idea = runtime.libraryStore.getState().ideas[ideaId];
     if (idea) await syncIdea(runtime, connection, idea, failureCounts);
   }
+  if (deletionError) throw deletionError;
 }

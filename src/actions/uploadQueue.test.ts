@@ -1,3 +1,4 @@
+import { createUuid } from '@/src/domain/ids';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { launchRuntime } from '@/test/utilities/launchRuntime';
 import { advanceStream } from '@/test/utilities/recordTake';
@@ -10,6 +11,7 @@ import { handleForeground } from './appLifecycle';
 import { createDraftIdea } from './createIdea';
 import { deleteIdeasPermanently } from './deleteIdeas';
 import { openIdea } from './openIdea';
+import { queueRemoteDeletions } from './remoteDeletions';
 import { getUserId } from './session';
 import { startRecording } from './startRecording';
 import { stopRecording } from './stopRecording';
@@ -197,6 +199,18 @@ it('removes an idea that was deleted for good before a restart', async () => {
   await api.advanceTime(4);
 
   expect(await readRemoteNames()).toEqual([]);
+});
+
+it('sends an edit while the server refuses a deletion', async () => {
+  const { runtime, idea, renameIdea, readRemoteNames } = await launchSyncedPhone();
+  api.interceptRequest = async (request, send) =>
+    request.method === 'DELETE' ? SERVER_ERROR : send();
+  queueRemoteDeletions(runtime, [{ ...idea, id: createUuid(new Date()) }]);
+
+  renameIdea('Renamed');
+  await api.advanceTime(4);
+
+  expect(await readRemoteNames()).toEqual(['Renamed']);
 });
 
 describe('when another subscriber signs in', () => {
