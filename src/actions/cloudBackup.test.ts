@@ -59,6 +59,12 @@ async function restoreOnNewPhone() {
   return { ...phone, summary, idea: readStoredIdeas(phone.services)[0] };
 }
 
+async function backUpEditOnNewPhone() {
+  const newPhone = await restoreOnNewPhone();
+  renameIdea(newPhone, newPhone.idea, 'Renamed');
+  await runBackup(newPhone);
+}
+
 afterEach(() => jest.restoreAllMocks());
 
 describe('a restore on a new phone', () => {
@@ -138,6 +144,20 @@ describe('a restore on a new phone', () => {
     expect(listNames(phone)).toEqual([]);
   });
 
+  it('reports a connection error for a response that ends early', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    await launchBackedUpPhone();
+    api.interceptRequest = async (request, send) => {
+      const response = await send();
+      if (request.responseType === 'arraybuffer') response.data = response.data.slice(0, 3);
+      return response;
+    };
+
+    const { summary } = await restoreOnNewPhone();
+
+    expect(summary.stopMessage).toMatch(/Check your connection/);
+  });
+
   it('goes on past an idea in a newer format', async () => {
     jest.spyOn(console, 'warn').mockImplementation(() => {});
     await launchBackedUpPhone();
@@ -201,13 +221,35 @@ it("keeps the old phone's ideas when a new phone backs up", async () => {
 
 it('reports an idea of which another phone has backed up a later version', async () => {
   const oldPhone = await launchBackedUpPhone();
-  const newPhone = await restoreOnNewPhone();
-  renameIdea(newPhone, newPhone.idea, 'Renamed');
-  await runBackup(newPhone);
+  await backUpEditOnNewPhone();
 
   const result = await runBackup(oldPhone);
 
   expect(result).toEqual({ uploadedCount: 0, outdatedNames: ['Night Drive'], failures: [] });
+});
+
+it('does not send an outdated idea whose folder was deleted', async () => {
+  const oldPhone = await launchPhone();
+  const folderId = createFolder(oldPhone.runtime, 'Mixtape');
+  moveIdeas(oldPhone.runtime, [oldPhone.idea.id], folderId);
+  await runBackup(oldPhone);
+  await backUpEditOnNewPhone();
+  deleteFolder(oldPhone.runtime, folderId);
+
+  const result = await runBackup(oldPhone);
+
+  expect(result.uploadedCount).toBe(0);
+});
+
+it("keeps another phone's later version of an idea that is deleted for good", async () => {
+  const { runtime, idea } = await launchBackedUpPhone();
+  await backUpEditOnNewPhone();
+
+  deleteIdeasPermanently(runtime, [idea.id]);
+  await api.settle();
+
+  expect(await api.readDocuments(getUserId(runtime), 'backup')).toHaveLength(1);
+  expect(runtime.accountStore.getState().pendingDeletions).toEqual([]);
 });
 
 it('removes an idea that is deleted for good', async () => {

@@ -76,7 +76,7 @@ async function uploadLibrary(
     Date.parse(updatedAt) - (remoteTimesMs.get(id) ?? -Infinity);
   const ideas = listBackupIdeas(library);
   const dueIdeas = ideas.filter(
-    (idea) => getLeadMs(idea) > 0 || deletedFolderIds.has(idea.folderId),
+    (idea) => getLeadMs(idea) > 0 || (getLeadMs(idea) === 0 && deletedFolderIds.has(idea.folderId)),
   );
 
   const failures: CloudBackupResult['failures'] = [];

@@ -6,7 +6,13 @@ import {
   type FileDigest,
 } from '@/common/api/media';
 
-import { hasStatus, sendApiRequest, TRANSFER_TIMEOUT_MS, type Connection } from './apiRequest';
+import {
+  hasStatus,
+  sendApiRequest,
+  TRANSFER_TIMEOUT_MS,
+  UnreachableError,
+  type Connection,
+} from './apiRequest';
 
 /** The most media that is in memory at a time. It arrives within the timeout at 50 kbit/s. */
 export const CHUNK_BYTES = 512 * 1024;
@@ -65,8 +71,11 @@ export async function fetchChunk(
     timeoutMs: TRANSFER_TIMEOUT_MS,
   });
   const bytes = new Uint8Array(response.data as ArrayBuffer);
+  // On Android, Expo's `fetch` resolves with the partial body of a broken connection.
   if (bytes.length !== endOffset - offset) {
-    throw new Error(`the range from ${offset} to ${endOffset} arrived as ${bytes.length} bytes`);
+    throw new UnreachableError(
+      `the range from ${offset} to ${endOffset} arrived as ${bytes.length} bytes`,
+    );
   }
   return bytes;
 }
