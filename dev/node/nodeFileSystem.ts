@@ -8,11 +8,8 @@ function openHandle(uri: string, flags: 'r' | 'r+' | 'w+'): FileHandle {
   const descriptor = fs.openSync(fileURLToPath(uri), flags);
   return {
     getSize: () => fs.fstatSync(descriptor).size,
-    read(offset, byteCount) {
-      const bytes = new Uint8Array(byteCount);
-      const readCount = fs.readSync(descriptor, bytes, 0, byteCount, offset);
-      return readCount === byteCount ? bytes : bytes.slice(0, readCount);
-    },
+    read: (offset, byteCount, scratch = new Uint8Array(byteCount)) =>
+      scratch.subarray(0, fs.readSync(descriptor, scratch, 0, byteCount, offset)),
     write(offset, bytes) {
       for (let index = 0; index < bytes.length;) {
         index += fs.writeSync(descriptor, bytes, index, bytes.length - index, offset + index);

@@ -1,8 +1,11 @@
 /** An open file. Every call is synchronous and throws on failure. */
 export interface FileHandle {
   getSize(): number;
-  /** Returns a new array, which is shorter than `byteCount` at the end of the file. */
-  read(offset: number, byteCount: number): Uint8Array;
+  /**
+   * Returns fewer than `byteCount` bytes at the end of the file. They are in a new array, or at the
+   * start of `scratch` if the platform can read into existing memory, which expo-file-system cannot.
+   */
+  read(offset: number, byteCount: number, scratch?: Uint8Array): Uint8Array;
   /** `offset` is at most the file's size. A failed write may have written a prefix of `bytes`. */
   write(offset: number, bytes: Uint8Array): void;
   close(): void;
