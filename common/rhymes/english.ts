@@ -4,7 +4,7 @@ import { readTable, type RhymeIndex } from './indexFormat';
 import type { Pronunciation } from './phonemes';
 import { removeAccents } from './words';
 
-/** Rap spellings and their dictionary spellings: nothin, playa, boyz, sooo. */
+/** Rap spellings and elisions: nothin, playa, boyz, sooo, heav'n, mem'ry, fam'ly. */
 const RESPELLINGS: [RegExp, string][] = [
   [/in$/, 'ing'],
   [/ah?$/, 'er'],
@@ -12,16 +12,24 @@ const RESPELLINGS: [RegExp, string][] = [
   [/z$/, 's'],
   [/\B(.)\1{2,}/g, '$1'],
   [/\B(.)\1{2,}/g, '$1$1'],
+  [/'/g, 'e'],
+  [/'/g, 'o'],
+  [/'/g, 'i'],
 ];
 
-/** Tries the dictionary, then rap spellings, then the words that end in the same letters. */
+function pronounceByDictionary(word: string, index: RhymeIndex): Pronunciation[] {
+  const readWord: ReadPronunciations = (spelling) => readTable(index.words, spelling);
+  const listed = readWord(word);
+  return listed.length > 0 ? listed : pronounceInflection(word, readWord);
+}
+
+/** Tries the dictionary, then other spellings, then the words that end in the same letters. */
 export function pronounceEnglish(lowerCaseWord: string, index: RhymeIndex): Pronunciation[] {
   const word = removeAccents(lowerCaseWord);
-  const readWord: ReadPronunciations = (spelling) => readTable(index.words, spelling);
-  const respellings = RESPELLINGS.map(([pattern, ending]) => word.replace(pattern, ending));
-  for (const spelling of new Set([word, ...respellings])) {
-    const listed = readWord(spelling);
-    const pronunciations = listed.length > 0 ? listed : pronounceInflection(spelling, readWord);
+  const listed = pronounceByDictionary(word, index);
+  if (listed.length > 0) return listed;
+  for (const [pattern, replacement] of RESPELLINGS) {
+    const pronunciations = pronounceByDictionary(word.replace(pattern, replacement), index);
     if (pronunciations.length > 0) return pronunciations;
   }
   return pronounceBySuffix(word, index);

@@ -113,6 +113,30 @@ describe('findRhymes in German', () => {
     expect(findRhymes(word, 'de')).toContain(expectedRhyme);
   });
 
+  it.each([
+    ['Tod', 'Not'],
+    ['Knast', 'passt'],
+    ['frei', 'sei'],
+  ])('suggests a frequent word for %s: %s', (word, expectedRhyme) => {
+    expect(findRhymes(word, 'de')).toContain(expectedRhyme);
+  });
+
+  it.each([
+    ['Strasse', 'Straße'],
+    ['schoen', 'schön'],
+    ['Fuesse', 'Füße'],
+    ['Kuß', 'Kuss'],
+    ['Muth', 'Mut'],
+    ['Thür', 'Tür'],
+    ['Brodt', 'Brot'],
+    ['seyn', 'sein'],
+    ['Hertz', 'Herz'],
+    ['ruffen', 'rufen'],
+    ['Leb’n', 'Leben'],
+  ])('reads %s as %s', (word, standardSpelling) => {
+    expect(findRhymes(word, 'de')).toEqual(findRhymes(standardSpelling, 'de'));
+  });
+
   it('matches an unknown word by its suffix', () => {
     expect(findRhymes('Schnurpselacht', 'de')).toContain('Nacht');
   });

@@ -15,7 +15,7 @@ const PREFIXED_STEM_PATTERN = new RegExp(`${PREFIX}${ONSET}$`);
 const SUFFIX_LIKE_STEM_PATTERN = /^(?:ung|ich|isch|e[^aeiouäöüy]+[eu])/;
 
 /** From a reduced e to the end of the word: "-en", "-ern", "-elte", "-enden", "-erung". */
-const REDUCED_ENDING_PATTERN = /^e(?:[lr](?:nd?|s?t|s)?|n[ds]?|s?t|[ms])?(?:$|e|ung|i[gn]|lich)/;
+const REDUCED_ENDING_PATTERN = /^e(?:[lr](?:nd?|s?t|s)?|nd?s?|s?t|[ms])?(?:$|e|ung|i[gn]|lich)/;
 /** Suffixes with a full but unstressed vowel. The hyphen stands before that vowel. */
 const UNSTRESSED_SUFFIX_PATTERNS = [
   /(?:-ig|-isch|l-ich)(?:s?t|er)?(?:e[mnrs]?)?$/,

@@ -1,6 +1,7 @@
 import type { LyricsLanguage } from '../lyricsSchemas';
 import { pronounceEnglish } from './english';
 import { pronounceGerman } from './german';
+import { respellGerman } from './germanRespelling';
 import { getLastWord } from './getLastWord';
 import { loadIndex } from './loadIndex';
 import type { Pronunciation } from './phonemes';
@@ -11,7 +12,9 @@ const PRONOUNCERS = { en: pronounceEnglish, de: pronounceGerman };
 /** Returns the lower-case words that are spoken for one result of `splitWords`. */
 export function getSpokenWords(word: string, language: LyricsLanguage): string[] {
   const digits = word.replace(/\D/g, '');
-  return digits ? spellNumber(Number(digits), language) : [word.toLowerCase()];
+  if (digits) return spellNumber(Number(digits), language);
+  const lowerCaseWord = word.toLowerCase();
+  return [language === 'de' ? respellGerman(lowerCaseWord, loadIndex('de')) : lowerCaseWord];
 }
 
 /** Returns the last spoken word of `text` in lower case, or '' if it has none. */

@@ -1,5 +1,5 @@
 import type { LyricsLanguage } from '../lyricsSchemas';
-import { getRhymeKeys } from './getRhymeKey';
+import { getRhymeKeys } from './getRhymeKeys';
 
 export type RhymeGroups = { perfect: string[]; near: string[] };
 

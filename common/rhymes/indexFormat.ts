@@ -61,6 +61,10 @@ export function encodeBucket(entries: BucketEntry[]): string {
     .join('\n');
 }
 
+export function hasBucketWord(bucket: string, word: string): boolean {
+  return bucket.startsWith(`${word} `) || bucket.includes(`\n${word} `);
+}
+
 export function decodeBucket(bucket: string): BucketEntry[] {
   return bucket.split('\n').map((line) => {
     const [word = '', phonemes = '', cost, leadingVowels = ''] = line.split(' ');

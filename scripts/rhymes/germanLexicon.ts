@@ -41,7 +41,11 @@ export function readGermanLexicon(): GermanLexicon {
   for (const [infinitive, { PRÄ, PRT, KJ2, PA2 = [] }] of Object.entries(verbs)) {
     const subjunctives = getTenseForms(KJ2).filter((form) => !nounForms.has(form));
     const forms = [infinitive, ...getTenseForms(PRÄ), ...getTenseForms(PRT), ...subjunctives];
-    formsByInfinitive.set(infinitive, [...new Set([...forms, ...PA2])]);
+    // The dictionary has spellings from before 1996: "paßt" for "passt".
+    const spellings = [...forms, ...PA2].flatMap((form) =>
+      infinitive.includes('ss') ? [form, form.replace(/ß(?=t)/, 'ss')] : [form],
+    );
+    formsByInfinitive.set(infinitive, [...new Set(spellings)]);
   }
   return { nounLemmas, nounForms, formsByInfinitive, adjectives: new Set(Object.keys(adjectives)) };
 }

@@ -1,6 +1,6 @@
 import type { LyricLine, LyricsLanguage } from '@/common/lyricsSchemas';
 import { getLastWord, getMainWords } from '@/common/rhymes/getLastWord';
-import { getRhymeKeys } from '@/common/rhymes/getRhymeKey';
+import { getRhymeKeys } from '@/common/rhymes/getRhymeKeys';
 import { getVowels } from '@/common/rhymes/phonemes';
 import { LANE_COLOURS } from '@/src/domain/lanes';
 
