@@ -7,7 +7,7 @@ import type { SectionHeading } from '@/src/lyrics/sectionLabels';
 import type { Runtime } from '@/src/state/runtime';
 
 import { editIdea, getOpenIdea } from './editIdea';
-import { requestCaret, selectLine } from './lyricsCursor';
+import { requestCaret, selectLine, shiftCaretRequest } from './lyricsCursor';
 import { getPlayheadSec } from './playback';
 
 /** Android opens no keyboard for a window that is still beneath a closing menu. */
@@ -32,6 +32,10 @@ function applyCaretEdit(runtime: Runtime, lineId: string, { idea, caretOffset }:
   requestCaret(runtime, lineId, caretOffset);
 }
 
+export function getLineText(runtime: Runtime, lineId: string): string {
+  return findLine(getOpenIdea(runtime), lineId)?.text ?? '';
+}
+
 /** Line breaks in `text`, from a return or a paste, make new lines and sections. */
 export function setLineText(runtime: Runtime, lineId: string, text: string): void {
   const idea = getOpenIdea(runtime);
@@ -40,6 +44,7 @@ export function setLineText(runtime: Runtime, lineId: string, text: string): voi
   if (hasLineBreak(text)) return applyCaretEdit(runtime, lineId, splitLine(idea, line, text));
   const mergeKey = getTypingMergeKey(lineId, line.text, text);
   editIdea(runtime, () => changeLine(idea, line, { text }), mergeKey);
+  shiftCaretRequest(runtime, lineId, text.length - line.text.length);
 }
 
 export function joinWithPreviousLine(runtime: Runtime, lineId: string): void {

@@ -11,6 +11,13 @@ export function requestCaret(runtime: Runtime, lineId: string, offset: number): 
   runtime.editorStore.setState({ selectedLineId: lineId, caretRequest: { lineId, offset } });
 }
 
+/** Keeps a caret that the input has not applied yet after the text that was typed meanwhile. */
+export function shiftCaretRequest(runtime: Runtime, lineId: string, lengthChange: number): void {
+  const { caretRequest } = runtime.editorStore.getState();
+  if (caretRequest?.lineId !== lineId) return;
+  requestCaret(runtime, lineId, Math.max(0, caretRequest.offset + lengthChange));
+}
+
 export function clearCaretRequest(runtime: Runtime): void {
   runtime.editorStore.setState({ caretRequest: null });
 }

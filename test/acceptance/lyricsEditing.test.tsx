@@ -46,6 +46,19 @@ describe('typing', () => {
     expect(screen.getByDisplayValue('red light') === input).toBe(true);
   });
 
+  it('joins once for two backspaces that arrive before a render', async () => {
+    const { readIdea } = await renderLyrics({ Hook: ['one', 'two', ''] });
+    const input = await editLine(2);
+    const event = { nativeEvent: { key: 'Backspace' }, preventDefault() {} };
+
+    act(() => {
+      fireEvent(input, 'keyPress', event);
+      fireEvent(input, 'keyPress', event);
+    });
+
+    expect(listSections(readIdea())).toEqual([['Hook', 'one', 'two']]);
+  });
+
   it('joins nothing on a backspace inside a line', async () => {
     await renderLyrics({ Hook: ['red ', 'light'] });
 

@@ -8,7 +8,7 @@ import {
   type TextStyle,
 } from 'react-native';
 
-import { joinWithPreviousLine, setLineText } from '@/src/actions/editLyrics';
+import { getLineText, joinWithPreviousLine, setLineText } from '@/src/actions/editLyrics';
 import { clearCaretRequest, handleLineBlur, handleLineFocus } from '@/src/actions/lyricsCursor';
 import { AppText } from '@/src/components/AppText';
 import { TextField } from '@/src/components/TextField';
@@ -72,8 +72,13 @@ export function LineInput({
   // An input that is removed sends no blur event.
   useEffect(() => () => handleLineBlur(runtime, lineId), [lineId, runtime]);
 
+  // Several events can arrive before the next render, so the handlers do not read `text`.
+  function handleChangeText(nativeText: string): void {
+    setLineText(runtime, lineId, filter.handleChangeText(nativeText, getLineText(runtime, lineId)));
+  }
+
   function handleKeyPress(event: TextInputKeyPressEvent): void {
-    if (!filter.handleKeyPress(event.nativeEvent.key, text)) return;
+    if (!filter.handleKeyPress(event.nativeEvent.key, getLineText(runtime, lineId))) return;
     event.preventDefault();
     joinWithPreviousLine(runtime, lineId);
   }
@@ -106,9 +111,7 @@ export function LineInput({
         disableFullscreenUI
         value={text}
         selection={caretOffset === null ? undefined : { start: caretOffset, end: caretOffset }}
-        onChangeText={(nativeText) =>
-          setLineText(runtime, lineId, filter.handleChangeText(nativeText, text))
-        }
+        onChangeText={handleChangeText}
         onKeyPress={handleKeyPress}
         onSelectionChange={({ nativeEvent }) => filter.handleSelectionChange(nativeEvent.selection)}
         onFocus={() => handleLineFocus(runtime, lineId)}
