@@ -137,3 +137,10 @@ describe('the proof reaches the server', () => {
     expect(screen.getByRole('button', { name: 'Sync this phone' })).toBeOnTheScreen();
   });
 });
+
+it('leads with what Cloud Sync does when it is opened for that', async () => {
+  await renderApp(api.createPhone(), '/paywall?reason=sync');
+  await api.settle();
+
+  expect(screen.getByRole('header', { name: 'Backed up as you work' })).toBeOnTheScreen();
+});

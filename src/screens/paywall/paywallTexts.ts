@@ -25,8 +25,8 @@ const FEATURE_TEXTS: Record<ProFeature, { title: string; limit: string }> = {
 };
 
 export const SYNC_HEADING: Heading = {
-  title: 'From phone to desktop',
-  message: 'Cloud Sync brings your ideas to the Sixteens library on your computer.',
+  title: 'Backed up as you work',
+  message: 'Cloud Sync uploads each change to your account, ready to restore on another phone.',
 };
 
 /** `feature` is the locked feature that opened the Paywall. */
