@@ -40,19 +40,19 @@ export async function requirePro(runtime: Runtime, feature: ProFeature): Promise
   return hasPro(runtime);
 }
 
-/** The idea limit, without the Paywall. Resolves to whether `addedCount` more ideas are allowed. */
-export async function canAddIdeas(runtime: Runtime, addedCount = 1): Promise<boolean> {
+/** The idea limit, without the Paywall. Resolves to whether another idea is allowed. */
+export async function canAddIdeas(runtime: Runtime): Promise<boolean> {
   // With Pro, recording does not wait for a large library to load.
   if (await hasPro(runtime)) return true;
   await waitForLibrary(runtime);
   const entitlement = await waitForEntitlement(runtime);
   const ideaCount = listActiveIdeas(runtime.libraryStore.getState()).length;
-  return addedCount <= countRemainingIdeas(entitlement, ideaCount, Date.now());
+  return countRemainingIdeas(entitlement, ideaCount, Date.now()) > 0;
 }
 
 /** Like `canAddIdeas`, but shows the Paywall at the limit and resolves to true after a purchase. */
-export async function requireIdeaCapacity(runtime: Runtime, addedCount = 1): Promise<boolean> {
-  return (await canAddIdeas(runtime, addedCount)) || requirePro(runtime, 'unlimitedIdeas');
+export async function requireIdeaCapacity(runtime: Runtime): Promise<boolean> {
+  return (await canAddIdeas(runtime)) || requirePro(runtime, 'unlimitedIdeas');
 }
 
 /** Shows the Paywall for a locked export. Resolves to null if the export is still locked then. */

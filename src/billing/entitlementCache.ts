@@ -1,4 +1,4 @@
-import { entitlementSchema, type Entitlement } from '@/src/domain/entitlement';
+import { entitlementSchema, type Entitlement } from '@/common/accountSchemas';
 import type { KeyValueStore } from '@/src/services/KeyValueStore';
 
 const CACHE_KEY = 'entitlement';

@@ -1,23 +1,10 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { z } from 'zod';
 
+import type { Entitlement } from '@/common/accountSchemas';
 import type { ExportJob } from '@/common/exportJobSchema';
-import { dateTimeSchema } from '@/common/fieldSchemas';
 
 export const PRO_TRIAL_DAYS = 7;
 export const FREE_IDEA_LIMIT = 3;
-
-export const entitlementSchema = z.object({
-  installAt: dateTimeSchema,
-  proTrialEnds: dateTimeSchema,
-  proOwned: z.boolean(),
-  /** The user bought the former paid version. */
-  legacyPaid: z.boolean(),
-  /** The store reports a subscription. The server has its own flag for each account. */
-  syncActive: z.boolean(),
-  syncTrialEnds: dateTimeSchema.nullable(),
-});
-export type Entitlement = z.infer<typeof entitlementSchema>;
 
 export type Tier = 'owned' | 'legacy' | 'trial' | 'free';
 export type ProFeature = 'unlimitedIdeas' | 'wav' | 'stems' | 'pack' | 'mastering' | 'watermark';

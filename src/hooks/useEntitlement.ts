@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
 
+import type { Entitlement } from '@/common/accountSchemas';
 import {
   countRemainingIdeas,
   countTrialDaysLeft,
   getTier,
-  type Entitlement,
   type Tier,
 } from '@/src/domain/entitlement';
 import { listActiveIdeas } from '@/src/state/libraryStore';

@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Entitlement } from '@/common/accountSchemas';
 import type { PurchaseProof } from '@/common/api/subscription';
-import type { Entitlement, ProFeature } from '@/src/domain/entitlement';
+import type { ProFeature } from '@/src/domain/entitlement';
 import type { Product } from '@/src/services/Billing';
 
 /** An action that is suspended until the Paywall closes. */

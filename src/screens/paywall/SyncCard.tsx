@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import type { Entitlement } from '@/common/accountSchemas';
 import { openSubscriptionSettings } from '@/src/actions/purchases';
 import { refreshEntitlementInBackground } from '@/src/actions/refreshEntitlement';
 import { setSyncEnabled } from '@/src/actions/syncStates';
 import { AppText } from '@/src/components/AppText';
 import { PrimaryButton } from '@/src/components/PrimaryButton';
-import type { Entitlement } from '@/src/domain/entitlement';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import type { Prices } from '@/src/services/Billing';
 
