@@ -11,14 +11,13 @@ export function PlayheadProvider({ children }: Props): ReactNode {
   const playhead = useTransportPlayhead();
 
   /** Any touch ends a scrub's momentum, so that a button acts on the position that is shown. */
-  function stopMomentum(): false {
+  function stopMomentum(): void {
     cancelAnimation(playhead.positionSec);
-    return false;
   }
 
   return (
     <PlayheadContext value={playhead}>
-      <View onStartShouldSetResponderCapture={stopMomentum} style={styles.container}>
+      <View onTouchStart={stopMomentum} style={styles.container}>
         {children}
       </View>
     </PlayheadContext>

@@ -9,7 +9,6 @@ import { createThemedStyles } from '@/src/theme/useTheme';
 
 import { EDITOR_ICONS } from '../editorIcons';
 import { useIsRecorderBusy } from '../useIsRecorderBusy';
-import { useStopMomentum } from '../useStopMomentum';
 import { IdleTransport } from './IdleTransport';
 import { MetronomeToggle } from './MetronomeToggle';
 import { RecordingTransport } from './RecordingTransport';
@@ -20,11 +19,10 @@ export function TransportBar(): ReactNode {
   const styles = useStyles();
   const runtime = useRuntime();
   const isRecorderBusy = useIsRecorderBusy();
-  const stopMomentum = useStopMomentum();
   const isSnapOn = useStore(runtime.editorStore, (state) => state.isSnapOn);
 
   return (
-    <View onTouchStart={stopMomentum} style={styles.bar}>
+    <View style={styles.bar}>
       <View style={styles.row}>
         <MetronomeToggle />
         <Timecode />
