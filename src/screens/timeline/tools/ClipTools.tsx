@@ -6,7 +6,6 @@ import type { Clip } from '@/common/arrangementSchemas';
 import { setActiveTool } from '@/src/actions/editorSelection';
 import { TextButton } from '@/src/components/TextButton';
 import { useRuntime } from '@/src/hooks/useRuntime';
-import { useStopMomentum } from '@/src/screens/editor/useStopMomentum';
 import type { ClipTool } from '@/src/state/editorStore';
 import { SCREEN_MARGIN } from '@/src/theme/metrics';
 import { createThemedStyles } from '@/src/theme/useTheme';
@@ -36,11 +35,10 @@ export function ClipTools({ clip }: Props): ReactNode {
   const styles = useStyles();
   const runtime = useRuntime();
   const activeTool = useStore(runtime.editorStore, (state) => state.activeTool);
-  const stopMomentum = useStopMomentum();
   const Tool = TOOLS[activeTool ?? 'none'];
 
   return (
-    <View onTouchStart={stopMomentum} style={styles.bar}>
+    <View style={styles.bar}>
       <View style={styles.tool}>
         <Tool clip={clip} />
       </View>
