@@ -12,6 +12,8 @@ export type PreviewControl = {
   /** Takes the audio away, as a call does. */
   raiseInterruption(): void;
   changeRoute(outputKind: AudioRoute['outputKind']): void;
+  /** Sets the free storage until the next launch. */
+  setAvailableBytes(byteCount: number): void;
   /** Opens a file in the app, as another app does. */
   sendFile(name: string, bytes: Uint8Array): void;
   /** Returns the changes that recreate the app's files. */

@@ -82,6 +82,7 @@ export async function startPreview(): Promise<Services> {
     billing,
     raiseInterruption: () => audioSession.raiseInterruption(),
     changeRoute: (outputKind) => audioSession.changeRoute(outputKind),
+    setAvailableBytes: (byteCount) => fileSystem.setAvailableBytes(byteCount),
     createFileSnapshot: () => createSnapshot(fileSystem),
     resetScenario: () => resetScenario(database),
   };

@@ -17,11 +17,19 @@ import { refreshEntitlementInBackground, startBilling } from './refreshEntitleme
 import { startSyncProofSubmission } from './submitSyncProof';
 import { retryFailedSaves } from './updateIdea';
 
+/** A file that cannot be removed must not keep the library from loading. */
+function removeTemporaryFiles({ services: { fileSystem } }: Runtime): void {
+  try {
+    fileSystem.remove(getStagingDirectory(fileSystem));
+    removeOldExports(fileSystem, 0);
+  } catch (error) {
+    console.warn('Removing temporary files failed', error);
+  }
+}
+
 async function openLibrary(runtime: Runtime): Promise<void> {
-  const { fileSystem } = runtime.services;
-  fileSystem.remove(getStagingDirectory(fileSystem));
+  removeTemporaryFiles(runtime);
   recoverTakes(runtime);
-  removeOldExports(fileSystem, 0);
   await loadLibrary(runtime);
   void deleteExpiredIdeas(runtime);
 }
