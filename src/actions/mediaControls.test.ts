@@ -1,3 +1,4 @@
+import { createRuntime } from '@/src/state/runtime';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { SPEAKER_ROUTE } from '@/test/fakes/FakeAudioSession';
 import { advanceAudio } from '@/test/utilities/advanceAudio';
@@ -5,8 +6,9 @@ import { flushPromises } from '@/test/utilities/background';
 import { launchWithOpenIdea } from '@/test/utilities/launchRuntime';
 import { advanceStream } from '@/test/utilities/recordTake';
 import { sampleSignal } from '@/test/utilities/signals';
-import { readStoredIdeas } from '@/test/utilities/storedIdeas';
+import { readStoredIdeas, storeIdea } from '@/test/utilities/storedIdeas';
 
+import { startApp } from './appLifecycle';
 import { closeIdea } from './openIdea';
 import { getPlayheadSec, seekTo, startPlayback } from './playback';
 import { startRecording } from './startRecording';
@@ -46,6 +48,22 @@ it('shows nothing for a take without the microphone permission', async () => {
   await flushPromises();
 
   expect(show).not.toHaveBeenCalled();
+});
+
+it('stops playback from the feed when the app is closed', async () => {
+  jest.useFakeTimers();
+  const services = createFakeServices();
+  const idea = storeIdea(services, {
+    lanes: [{ clips: [{ samples: sampleSignal(() => 0.25, 4) }] }],
+  });
+  const runtime = createRuntime(services);
+  const closeApp = startApp(runtime);
+  await jest.advanceTimersByTimeAsync(0);
+  await startPlayback(runtime, idea.id);
+
+  closeApp();
+
+  expect(runtime.transport.getPositionSec()).toBeNull();
 });
 
 describe('during playback from 0:20', () => {

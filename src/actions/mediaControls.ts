@@ -95,6 +95,8 @@ export function startMediaControls(runtime: Runtime): Unsubscribe {
   ];
   return () => {
     subscriptions.forEach((unsubscribe) => unsubscribe());
+    // On Android, JavaScript outlives the closed app and would keep playing without controls.
+    pausePlayback(runtime);
     publisher.publish(null);
   };
 }
