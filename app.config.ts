@@ -13,6 +13,35 @@ const INCOMING_MIME_TYPES = [
   'application/x-zip-compressed',
 ];
 
+/** Expo's template and libraries declare these for features that the app does not use. */
+const UNUSED_PERMISSIONS = [
+  'android.permission.ACCESS_FINE_LOCATION',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'android.permission.VIBRATE',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // Launcher badges, from the ShortcutBadger dependency of expo-notifications.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 const config: ExpoConfig = {
   name: 'Sixteens',
   slug: 'sixteens',
@@ -63,16 +92,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/android-icon-monochrome.png',
       backgroundColor: '#0B0B0F',
     },
-    // Expo's template and libraries declare these for features that the app does not use.
-    blockedPermissions: [
-      'android.permission.ACCESS_FINE_LOCATION',
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.RECEIVE_BOOT_COMPLETED',
-      'android.permission.VIBRATE',
-    ],
+    blockedPermissions: UNUSED_PERMISSIONS,
   },
   plugins: [
     'expo-router',
+    // An app that is built with Xcode 27 does not launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-audio',
       {
@@ -108,15 +133,16 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'Sixteens tags new ideas with the place and the weather.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links Core Motion, so App Store Connect rejects a build without this text.
+        motionUsagePermission: 'Sixteens does not use your motion or fitness activity.',
       },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     // On iOS this would add a share extension, so files arrive there by their document types.
     ['expo-sharing', { android: { enabled: true, singleShareMimeTypes: INCOMING_MIME_TYPES } }],
+    './plugins/withCurrentIntent',
     './plugins/withLegacyCameraStorage',
     './plugins/withoutPushEntitlement',
-    './plugins/withoutReplayedIntent',
     [
       'expo-splash-screen',
       {

@@ -8,6 +8,7 @@ import '@/index';
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-audio', () => jest.requireActual('@/test/mocks/expoAudio'));
 jest.mock('expo-notifications', () => jest.requireActual('@/test/mocks/expoNotifications'));
+jest.mock('expo-sharing', () => ({ clearSharedPayloads: jest.fn(), getSharedPayloads: () => [] }));
 jest.mock('react-native-audio-api', () => jest.requireActual('@/test/mocks/audioApi'));
 jest.mock('react-native-nitro-modules', () => ({
   NitroModules: { createHybridObject: jest.fn() },

@@ -22,6 +22,8 @@ async function receiveFiles(launchUrl: string | null, laterUrl?: string) {
   return Promise.all(files.map((file) => file.copyToCache()));
 }
 
+beforeEach(() => jest.mocked(getSharedPayloads).mockReturnValue([]));
+
 it.each([
   ['file:///Documents/Inbox/Night%20Drive.sixteens', 'Night Drive.sixteens'],
   ['content://documents/document/primary%3AMusic%2Fbeat.mp3', 'beat.mp3'],
@@ -45,11 +47,14 @@ it("moves the inbox's copy on iOS, and leaves the sender's file on Android", asy
   expect(callCounts).toEqual(Platform.select({ ios: [1, 0], android: [0, 1] }));
 });
 
-it('reads a share intent on Android only', async () => {
-  const payload = { value: 'content://media/beat.wav', shareType: 'audio' } as const;
-  jest.mocked(getSharedPayloads).mockReturnValue([payload]);
+it.each(['sixteens://expo-sharing', null])(
+  'reads a share intent with the launch URL %s on Android only',
+  async (launchUrl) => {
+    const payload = { value: 'content://media/beat.wav', shareType: 'audio' } as const;
+    jest.mocked(getSharedPayloads).mockReturnValue([payload]);
 
-  const files = await receiveFiles('sixteens://expo-sharing');
+    const files = await receiveFiles(launchUrl);
 
-  expect(files).toMatchObject(Platform.select({ ios: [], android: [{ name: 'beat.wav' }] }));
-});
+    expect(files).toMatchObject(Platform.select({ ios: [], android: [{ name: 'beat.wav' }] }));
+  },
+);

@@ -49,7 +49,8 @@ export function createDeviceIncomingFiles(): IncomingFiles {
       }
 
       getLaunchUrl()
-        .then(handleUrl)
+        // A share that restores an ended process has a payload but no launch URL.
+        .then((url) => handleUrl(url ?? SHARED_FILE_URL))
         .catch((error: unknown) => console.warn('Reading the launch URL failed', error));
       const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
       return () => subscription.remove();
