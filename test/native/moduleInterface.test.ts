@@ -1,35 +1,77 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { parseNativeInterface, parseTypeScriptInterface } from './moduleInterface';
-import { findFiles, listLocalModules, MODULES_DIRECTORY, readExpoModuleConfig } from './project';
+import {
+  parseNativeInterface,
+  parseRecordFields,
+  parseSentEvents,
+  parseTypeProperties,
+  parseTypeScriptInterface,
+} from './moduleInterface';
+import {
+  findFiles,
+  listLocalModules,
+  MODULES_DIRECTORY,
+  readExpoModuleConfig,
+  ROOT_DIRECTORY,
+} from './project';
 
-const PLATFORMS = [
-  { platform: 'android', language: 'kotlin', extension: '.kt' },
-  { platform: 'apple', language: 'swift', extension: '.swift' },
-] as const;
+const PLATFORMS = {
+  android: { language: 'kotlin', extension: '.kt' },
+  apple: { language: 'swift', extension: '.swift' },
+} as const;
 
-const nativeClasses = listLocalModules().flatMap((moduleName) =>
-  PLATFORMS.flatMap(({ platform, language, extension }) => {
-    const classNames: string[] = readExpoModuleConfig(moduleName)?.[platform]?.modules ?? [];
+function readModuleFile(moduleName: string, pathSuffix: string) {
+  const [filePath] = findFiles(path.join(MODULES_DIRECTORY, moduleName), pathSuffix);
+  return fs.readFileSync(filePath!, 'utf8');
+}
+
+const nativeClasses = listLocalModules().flatMap((moduleName) => {
+  const config = readExpoModuleConfig(moduleName);
+  const platforms: (keyof typeof PLATFORMS)[] = config?.platforms ?? [];
+  return platforms.flatMap((platform) => {
+    const { language, extension } = PLATFORMS[platform];
+    const classNames: string[] = config[platform].modules;
     return classNames.map((className) => ({
       moduleName,
       language,
-      pathSuffix: path.join(...className.split('.')) + extension,
+      source: readModuleFile(moduleName, path.join(...className.split('.')) + extension),
     }));
-  }),
-);
+  });
+});
 
-it.each(nativeClasses)(
-  '$moduleName has the same name, functions and events in $language as in TypeScript',
-  ({ moduleName, language, pathSuffix }) => {
-    const directory = path.join(MODULES_DIRECTORY, moduleName);
-    const nativeSource = fs.readFileSync(findFiles(directory, pathSuffix)[0]!, 'utf8');
-    const typeScriptSource = fs.readFileSync(path.join(directory, 'index.ts'), 'utf8');
+it('covers every module except audio-dsp, whose interface Nitrogen generates', () => {
+  const uncoveredNames = listLocalModules().filter((name) =>
+    nativeClasses.every(({ moduleName }) => moduleName !== name),
+  );
 
-    expect(parseNativeInterface(nativeSource, language)).toEqual(
-      parseTypeScriptInterface(typeScriptSource),
+  expect(uncoveredNames).toEqual(['audio-dsp']);
+});
+
+describe.each(nativeClasses)('$moduleName in $language', ({ moduleName, language, source }) => {
+  const expectedInterface = parseTypeScriptInterface(readModuleFile(moduleName, 'index.ts'));
+
+  it('has the same name, functions and events as in TypeScript', () => {
+    expect(parseNativeInterface(source, language)).toEqual(expectedInterface);
+  });
+
+  it('sends exactly the declared events', () => {
+    expect(parseSentEvents(source)).toEqual(expectedInterface.events);
+  });
+});
+
+// A record gives a field with a misspelled name its default value, without an error.
+it.each(['Records.kt', 'Records.swift'])(
+  "has the encoder's TypeScript fields in %s",
+  (fileName) => {
+    const types = fs.readFileSync(
+      path.join(ROOT_DIRECTORY, 'src/services/MediaEncoder.ts'),
+      'utf8',
     );
+    // Native code distinguishes the kinds of draw operation by imageName.
+    const expectedFields = parseTypeProperties(types).filter((name) => name !== 'kind');
+
+    expect(parseRecordFields(readModuleFile('media-encoder', fileName))).toEqual(expectedFields);
   },
 );
 

@@ -18,6 +18,10 @@ const FUNCTION_PATTERNS: Record<NativeLanguage, RegExp> = {
 /** A `Promise` parameter is supplied by Expo, not by the caller. */
 const PARAMETER_PATTERN = /\b[a-z_]\w*: (?!Promise\b)/g;
 
+function listUniqueMatches(source: string, pattern: RegExp): string[] {
+  return [...new Set(source.match(pattern))].sort();
+}
+
 export function parseNativeInterface(source: string, language: NativeLanguage): ModuleInterface {
   const functions = [...source.matchAll(FUNCTION_PATTERNS[language])].map(
     ([, asyncPrefix, name, parameters = '']) => [
@@ -32,8 +36,29 @@ export function parseNativeInterface(source: string, language: NativeLanguage): 
   return {
     name: /\bName\("(\w+)"\)/.exec(source)?.[1],
     functions: Object.fromEntries(functions),
-    events: [...(eventArguments.match(/\w+/g) ?? [])].sort(),
+    events: listUniqueMatches(eventArguments, /\w+/g),
   };
+}
+
+/** Returns the event names that the source passes to `sendEvent`, sorted. */
+export function parseSentEvents(source: string): string[] {
+  return listUniqueMatches(source, /(?<=\bsendEvent\(\s*")\w+/g);
+}
+
+/** Returns the field names of all records in Kotlin or Swift source, sorted. */
+export function parseRecordFields(source: string): string[] {
+  return listUniqueMatches(source, /(?<=@Field va[lr] )\w+/g);
+}
+
+/** Returns the property names of all object types in TypeScript source, sorted. */
+export function parseTypeProperties(source: string): string[] {
+  const names = new Set<string>();
+  function visitNode(node: ts.Node): void {
+    if (ts.isPropertySignature(node)) names.add(node.name.getText());
+    node.forEachChild(visitNode);
+  }
+  visitNode(ts.createSourceFile('types.ts', source, ts.ScriptTarget.Latest, true));
+  return [...names].sort();
 }
 
 /** Reads `declare class ... extends NativeModule` and the type whose name ends in `Events`. */
