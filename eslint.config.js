@@ -112,7 +112,10 @@ module.exports = defineConfig([
         { property: 'throwIfAborted', message: MISSING_IN_HERMES },
         { object: 'Object', property: 'groupBy', message: MISSING_IN_HERMES },
         { object: 'Map', property: 'groupBy', message: MISSING_IN_HERMES },
-        { object: 'Intl', property: 'Segmenter', message: MISSING_IN_HERMES },
+        { object: 'Array', property: 'fromAsync', message: MISSING_IN_HERMES },
+        ...['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+          (property) => ({ object: 'Intl', property, message: MISSING_IN_HERMES }),
+        ),
       ],
     },
   },

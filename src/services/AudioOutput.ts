@@ -13,7 +13,7 @@ export interface OutputStream {
 
 /** The stereo output at `SAMPLE_RATE`. It sums its streams. */
 export interface AudioOutput {
-  /** Starts the clock. */
+  /** Starts the clock. After a route change it can start again from 0. */
   resume(): Promise<void>;
   /** Stops the clock and releases the hardware. */
   suspend(): Promise<void>;
