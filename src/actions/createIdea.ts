@@ -3,6 +3,7 @@ import { createEmptyIdea } from '@/src/domain/idea';
 import { createUniqueName, formatIdeaName } from '@/src/domain/naming';
 import type { Runtime } from '@/src/state/runtime';
 
+import { loadIdeas } from './loadLibrary';
 import { tagIdeaWithPlace } from './placeTagging';
 import { setIdeaInMemory } from './updateIdea';
 
@@ -39,5 +40,5 @@ export function createDraftIdea(runtime: Runtime, bpm: number): string {
 /** Adds an idea whose media is in `stagedDirectory`. Throws, and adds nothing, if a write fails. */
 export function addStagedIdea(runtime: Runtime, idea: Idea, stagedDirectory: string): void {
   runtime.ideaRepository.addStagedIdea(idea, stagedDirectory);
-  setIdeaInMemory(runtime, idea);
+  loadIdeas(runtime, [idea.id]);
 }

@@ -1,3 +1,4 @@
+import { createRuntime } from '@/src/state/runtime';
 import { STORAGE_RESERVE_BYTES } from '@/src/storage/files';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { getMediaUri, storeSong } from '@/test/utilities/archives';
@@ -11,6 +12,7 @@ import {
 } from '@/test/utilities/transfers';
 
 import { createZipBackup } from './createZipBackup';
+import { loadLibrary } from './loadLibrary';
 
 // A part holds two of the test's ideas.
 jest.mock('@/src/archive/planBackup', () => ({
@@ -52,6 +54,16 @@ describe('createZipBackup', () => {
       services.shareSheet.sharedFiles[0].bytes,
     );
     expect(summary.results).toMatchObject([{ outcome: 'added' }]);
+  });
+
+  it('includes the ideas that are not loaded yet', async () => {
+    const services = createFakeServices();
+    for (let index = 0; index < 25; index++) storeIdea(services);
+    jest.useRealTimers();
+    const runtime = createRuntime(services);
+    void loadLibrary(runtime);
+
+    expect(await createZipBackup(runtime)).toMatchObject({ ideaCount: 25 });
   });
 
   it('names an idea that it leaves out', async () => {

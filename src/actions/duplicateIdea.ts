@@ -11,13 +11,6 @@ import { requireIdeaCapacity } from './entitlementGates';
 import { reportError, showNotice } from './notices';
 import { getIdea } from './updateIdea';
 
-function copyMissingAudioIds({ libraryStore }: Runtime, ideaId: string, copyId: string): void {
-  const { missingAudioFileIds } = libraryStore.getState();
-  const missingIds = missingAudioFileIds[ideaId];
-  if (!missingIds) return;
-  libraryStore.setState({ missingAudioFileIds: { ...missingAudioFileIds, [copyId]: missingIds } });
-}
-
 /** Adds an independent copy with the same date, which the feed lists just before the original. */
 export async function duplicateIdea(runtime: Runtime, ideaId: string): Promise<void> {
   if (!(await requireIdeaCapacity(runtime))) return;
@@ -33,7 +26,6 @@ export async function duplicateIdea(runtime: Runtime, ideaId: string): Promise<v
     const names = Object.values(runtime.libraryStore.getState().ideas).map((idea) => idea.name);
     const name = createUniqueName(original.name, names);
     addStagedIdea(runtime, { ...copyIdeaWithId(original, copyId), name }, stagedDirectory);
-    copyMissingAudioIds(runtime, ideaId, copyId);
     showNotice(runtime, `Saved as “${name}”`);
   } catch (error) {
     fileSystem.remove(stagedDirectory);

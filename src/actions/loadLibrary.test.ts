@@ -174,3 +174,16 @@ describe('loading', () => {
     );
   });
 });
+
+it('loads the ideas when a temporary file cannot be removed', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const services = createFakeServices();
+  const { id } = storeIdea(services);
+  jest.spyOn(services.fileSystem, 'remove').mockImplementation(() => {
+    throw new Error('EBUSY');
+  });
+
+  const { runtime } = await launchRuntime(services);
+
+  expect(Object.keys(runtime.libraryStore.getState().ideas)).toEqual([id]);
+});

@@ -1,5 +1,6 @@
 import { readBytes, readText, STORAGE_RESERVE_BYTES, writeText } from '@/src/storage/files';
 import { writeFolders } from '@/src/storage/folderFile';
+import { getIdeasDirectory } from '@/src/storage/paths';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import {
   COVER_BYTES,
@@ -11,7 +12,7 @@ import {
   rezipLikeWindows,
   storeSong,
 } from '@/test/utilities/archives';
-import { copyStorage } from '@/test/utilities/copyStorage';
+import { collectKillStates, copyStorage } from '@/test/utilities/copyStorage';
 import { createFreeTierServices } from '@/test/utilities/freeTier';
 import { readStoredIdeas } from '@/test/utilities/storedIdeas';
 import {
@@ -22,6 +23,7 @@ import {
   type Phone,
 } from '@/test/utilities/transfers';
 
+import { duplicateIdea } from './duplicateIdea';
 import { createFolder } from './folders';
 import { updateIdea } from './updateIdea';
 
@@ -95,6 +97,39 @@ describe('on a new phone', () => {
     await restoreBytes(phone);
 
     expect(readStoredIdeas(phone.services)[0].folderId).toBe(folderId);
+  });
+
+  it('brings back both an idea and its unchanged duplicate', async () => {
+    const oldPhone = await launchPhone(copySource());
+    await duplicateIdea(oldPhone.runtime, song.id);
+    const bytes = await createBackupBytes(oldPhone);
+
+    expect(await restoreBytes(await launchPhone(), bytes)).toEqual(['added', 'added', 'added']);
+  });
+
+  it('marks an idea whose audio file the backup lacks', async () => {
+    const services = copySource();
+    services.fileSystem.remove(getMediaUri(services, song, beatName));
+    const bytes = await createBackupBytes(await launchPhone(services));
+    const phone = await launchPhone();
+
+    await restoreBytes(phone, bytes);
+
+    expect(phone.runtime.libraryStore.getState().missingAudioFileIds).toEqual({
+      [song.id]: [song.audioFiles[2].id],
+    });
+  });
+
+  it('leaves all eight files of an idea or none after a kill at any write', async () => {
+    const phone = await launchPhone();
+    const killStates = collectKillStates(phone.services.fileSystem);
+
+    await restoreBytes(phone);
+
+    const fileCounts = killStates.map(
+      (state) => state.listFileUris(getIdeasDirectory(state)).length,
+    );
+    expect(new Set(fileCounts)).toEqual(new Set([0, 8, 16]));
   });
 
   it('ignores the free limit', async () => {

@@ -43,17 +43,18 @@ async function restoreItem(
 ): Promise<RestoreOutcome> {
   const { fileSystem } = runtime.services;
   const restorable = await item.loadIdea();
-  if (isInLibrary(runtime, restorable)) return 'skipped';
-
   const { id, folderId, deletedAt } = restorable.idea;
+  // The directory also exists for an idea that is unreadable, and so not in the store.
+  const isIdTaken = fileSystem.exists(getIdeaDirectory(fileSystem, id));
+  // Without the id check, a restored duplicate would stand for its original.
+  if (isIdTaken && isInLibrary(runtime, restorable)) return 'skipped';
+
   const idea = {
     ...restorable.idea,
     folderId: (folderId && folderIds.get(folderId)) ?? null,
     // Its time in Recently Deleted starts again. Otherwise it could expire at once.
     deletedAt: deletedAt && new Date().toISOString(),
   };
-  // The directory also exists for an idea that is unreadable, and so not in the store.
-  const isIdTaken = fileSystem.exists(getIdeaDirectory(fileSystem, id));
   await addTransferredIdea(runtime, isIdTaken ? createCopy(runtime, idea) : idea, (directory) =>
     restorable.stageFiles(directory, control),
   );
