@@ -10,6 +10,8 @@ import { pausePlayback } from './playback';
 import { queueRemoteDeletions } from './remoteDeletions';
 import { getIdea, updateIdea } from './updateIdea';
 
+const RESTORE_BLOCKED_AT_KEY = 'restore-blocked-at';
+
 function unloadPlayback(runtime: Runtime, ideaIds: readonly string[]): void {
   const { playbackStore } = runtime;
   const { ideaId } = playbackStore.getState();
@@ -61,12 +63,29 @@ export function deleteIdeasPermanently(runtime: Runtime, ideaIds: readonly strin
   queueRemoteDeletions(runtime, readableIdeas);
 }
 
-/** Nothing expires while the free limit keeps the user from restoring it. */
+/** Stores the current time if the free limit blocks restoring. Resolves to the stored time. */
+async function refreshRestoreBlockedAt(runtime: Runtime): Promise<string | null> {
+  const { keyValueStore } = runtime.services;
+  if (!(await canAddIdeas(runtime))) {
+    await keyValueStore.setItem(RESTORE_BLOCKED_AT_KEY, new Date().toISOString());
+  }
+  const restoreBlockedAt = await keyValueStore.getItem(RESTORE_BLOCKED_AT_KEY);
+  runtime.libraryStore.setState({ restoreBlockedAt });
+  return restoreBlockedAt;
+}
+
+/** Nothing expires while the free limit keeps the user from restoring it. Never rejects. */
 export async function deleteExpiredIdeas(runtime: Runtime): Promise<void> {
-  if (!(await canAddIdeas(runtime))) return;
-  const openIdeaId = runtime.editorStore.getState().ideaId;
-  const expiredIds = listDeletedIdeas(runtime.libraryStore.getState())
-    .filter(({ id, deletedAt }) => id !== openIdeaId && countRemainingDays(deletedAt) === 0)
-    .map((idea) => idea.id);
-  if (expiredIds.length > 0) deleteIdeasPermanently(runtime, expiredIds);
+  if (listDeletedIdeas(runtime.libraryStore.getState()).length === 0) return;
+  try {
+    const restoreBlockedAt = await refreshRestoreBlockedAt(runtime);
+    const openIdeaId = runtime.editorStore.getState().ideaId;
+    const expiredIds = listDeletedIdeas(runtime.libraryStore.getState())
+      .filter(({ deletedAt }) => countRemainingDays(deletedAt, restoreBlockedAt) === 0)
+      .map((idea) => idea.id)
+      .filter((id) => id !== openIdeaId);
+    if (expiredIds.length > 0) deleteIdeasPermanently(runtime, expiredIds);
+  } catch (error) {
+    console.warn('Deleting expired ideas failed', error);
+  }
 }

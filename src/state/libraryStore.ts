@@ -19,6 +19,8 @@ export type LibraryState = {
   unsavedIdeaIds: readonly string[];
   /** Ideas that got a take back at this launch. */
   recoveredIdeaIds: readonly string[];
+  /** The last launch at which the free limit blocked restoring from Recently Deleted. */
+  restoreBlockedAt: string | null;
   unreadableIdeas: Readonly<Record<string, UnreadableReason>>;
   /** By idea id. An idea whose files are all present has no entry. */
   missingAudioFileIds: Readonly<Record<string, readonly string[]>>;
@@ -33,6 +35,7 @@ export function createLibraryStore(): StoreApi<LibraryState> {
     draftIdeaId: null,
     unsavedIdeaIds: [],
     recoveredIdeaIds: [],
+    restoreBlockedAt: null,
     unreadableIdeas: {},
     missingAudioFileIds: {},
   }));

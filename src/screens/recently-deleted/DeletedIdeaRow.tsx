@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { restoreDeletedIdea } from '@/src/actions/deleteIdeas';
 import { AppPressable } from '@/src/components/AppPressable';
@@ -21,7 +22,8 @@ type Props = { idea: DeletedIdea; canExpire: boolean; onPress: () => void };
 export function DeletedIdeaRow({ idea, canExpire, onPress }: Props): ReactNode {
   const styles = useIdeaRowStyles();
   const runtime = useRuntime();
-  const dayCount = countRemainingDays(idea.deletedAt);
+  const restoreBlockedAt = useStore(runtime.libraryStore, (library) => library.restoreBlockedAt);
+  const dayCount = countRemainingDays(idea.deletedAt, restoreBlockedAt);
   const expiryText = dayCount > 0 ? `${formatCount(dayCount, 'day')} left` : 'Last chance';
   const facts = [canExpire ? expiryText : 'Kept for you', formatDuration(getIdeaDurationSec(idea))];
 
