@@ -33,6 +33,13 @@ it.each([
   ['a curly apostrophe by a straight one', createLyrics('Don’t stop'), "don't"],
   ['a tag in another letter case', { tags: ['Hook'] }, '#hOOk'],
   ['terms in different fields', { name: 'Night Drive', tags: ['hook'] }, 'night #hook'],
+  ['a name with a number sign', { name: 'Freestyle #2' }, 'freestyle #2'],
+  ['a name with a sharp key', { name: 'Loop in F#m' }, 'f#m'],
+  ['terms separated by commas', { tags: ['hook'], placeName: 'Berlin' }, 'berlin, #hook,'],
+  ['tags without a space between them', { tags: ['hook', 'rnb'] }, '#hook#rnb'],
+  ['lyrics by a quoted line', createLyrics('Every red light'), '“red light”'],
+  ['an acute accent by an apostrophe', createLyrics('Wie geht´s'), "geht's"],
+  ['an emoji with or without a variation selector', { name: '\u2764' }, '\u2764\ufe0f'],
   ['everything by a lone #', {}, ' # '],
 ])('finds %s', (_, fields, query) => {
   expect(matchesQuery(fields, query)).toBe(true);
@@ -41,6 +48,7 @@ it.each([
 it.each([
   ['a longer tag', { tags: ['hooks'] }, '#hook'],
   ['a name by a #tag', { name: 'My #hook' }, '#hook'],
+  ['a natural key by a sharp one', { name: 'F minor' }, 'F# minor'],
   ['an idea that lacks one term', { name: 'Night Drive' }, 'night train'],
   ['anything by a regular expression', {}, '.*'],
 ])('does not find %s', (_, fields, query) => {

@@ -12,19 +12,26 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ς: 'σ',
 };
 const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
-const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'‘’]/g;
+/** Includes the accents that people type for an apostrophe. */
+const QUOTES = /['‘’‚ʼ´`"“”„]/g;
+/** Combining accents, and the variation selector that only some keyboards add to an emoji. */
+const COMBINING_MARKS = /[\u0300-\u036f]|\ufe0f/g;
+/** A `#` within a word, as in "F#m", starts no tag. */
+const QUERY_TERMS = /#[^\s,#]+|[^\s,#][^\s,]*/g;
+const NUMBER_TERM = /^#\d+$/;
 
 type SearchIndexEntry = { text: string; tags: string[] };
 
 /** An idea is never mutated, so its entry stays valid for as long as it exists. */
 const searchIndex = new WeakMap<Idea, SearchIndexEntry>();
 
-/** Removes the differences that a search ignores: letter case, accents and apostrophes. */
+/** Removes the differences that a search ignores: letter case, accents and quotes. */
 export function foldText(text: string): string {
   return text
+    .replace(QUOTES, '')
     .normalize('NFKD')
     .toLowerCase()
-    .replace(ACCENTS_AND_APOSTROPHES, '')
+    .replace(COMBINING_MARKS, '')
     .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter]!);
 }
 
@@ -41,16 +48,16 @@ export function indexIdea(idea: Idea): SearchIndexEntry {
   return entry;
 }
 
+function matchesTerm({ text, tags }: SearchIndexEntry, term: string): boolean {
+  if (!term.startsWith('#')) return text.includes(term);
+  return tags.includes(term.slice(1)) || (NUMBER_TERM.test(term) && text.includes(term));
+}
+
 /**
  * Returns the ideas that match every term of `query`. `#hook` matches that tag exactly. Any other
- * term matches a part of the name, a tag, the place or the lyrics.
+ * term, also the number in "Freestyle #2", matches a part of the name, a tag, the place or the lyrics.
  */
 export function searchIdeas(ideas: readonly Idea[], query: string): Idea[] {
-  const terms = foldText(query).match(/#?[^\s#]+/g) ?? [];
-  return ideas.filter((idea) => {
-    const { text, tags } = indexIdea(idea);
-    return terms.every((term) =>
-      term.startsWith('#') ? tags.includes(term.slice(1)) : text.includes(term),
-    );
-  });
+  const terms = foldText(query).match(QUERY_TERMS) ?? [];
+  return ideas.filter((idea) => terms.every((term) => matchesTerm(indexIdea(idea), term)));
 }

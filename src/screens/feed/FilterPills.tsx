@@ -12,7 +12,7 @@ import { SCREEN_MARGIN } from '@/src/theme/metrics';
 
 import type { QueryProps } from './SearchField';
 
-const TRAILING_TAG = /#([^\s#]*)$/;
+const TRAILING_TAG = /(?<![^\s,])#([^\s,#]*)$/;
 
 type Props = QueryProps & { library: LibraryState };
 
