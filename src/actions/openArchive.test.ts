@@ -16,6 +16,8 @@ import {
 import { readStoredIdeas } from '@/test/utilities/storedIdeas';
 import { cancelAtProgress, launchPhone, openBytes } from '@/test/utilities/transfers';
 
+import { createFolder, selectFolder } from './folders';
+
 const sender = createFakeServices();
 const song = storeSong(sender);
 const beatName = song.audioFiles[2].localPath;
@@ -40,6 +42,20 @@ function flipAudioBit() {
   return bytes;
 }
 
+function saveManifestLikeNotepad() {
+  return editZip(pack, (files) => {
+    const text = JSON.stringify(JSON.parse(files['manifest.json'].toString()), null, 2);
+    files['manifest.json'] = Buffer.from(`\ufeff${text.replaceAll('\n', '\r\n')}`);
+  });
+}
+
+/** Sets a 16-bit field of the first entry in the central directory. */
+function setCentralField(fieldOffset: number, value: number) {
+  const bytes = Buffer.from(pack);
+  bytes.writeUInt16LE(value, bytes.indexOf('PK\x01\x02') + fieldOffset);
+  return bytes;
+}
+
 async function createZipBomb() {
   const files = await unzipFiles(pack);
   const paddedBeat = Buffer.concat([files[beatName]], 1_000_000);
@@ -55,6 +71,12 @@ describe('a valid pack', () => {
     ['renamed .wav', 'Song.wav', () => pack],
     ['zipped again on a Mac', 'Song.zip', () => rezipLikeMac(pack)],
     ['zipped again on Windows', 'Song.zip', () => rezipLikeWindows(pack)],
+    [
+      'with a root directory entry',
+      'Song.zip',
+      () => editZip(pack, (files) => (files['/'] = Buffer.alloc(0))),
+    ],
+    ['with a BOM and CRLF in its manifest', 'Song.zip', saveManifestLikeNotepad],
   ])('renders the same samples, %s', async (_title, name, createBytes) => {
     const phone = await launchPhone();
 
@@ -89,6 +111,16 @@ describe('a valid pack', () => {
     const uri = getMediaUri(phone.services, readStoredIdeas(phone.services)[0], fileName);
     const expectedBytes = readBytes(sender.fileSystem, getMediaUri(sender, song, fileName));
     expect(readBytes(phone.services.fileSystem, uri)).toEqual(expectedBytes);
+  });
+
+  it('goes into the selected folder', async () => {
+    const phone = await launchPhone();
+    const folderId = createFolder(phone.runtime, 'Features');
+    selectFolder(phone.runtime, folderId);
+
+    await openBytes(phone, pack);
+
+    expect(readStoredIdeas(phone.services)).toMatchObject([{ folderId }]);
   });
 
   it('ignores fields that a pack does not carry', async () => {
@@ -155,6 +187,16 @@ describe('an invalid pack', () => {
 
     expect(dialog).toMatchObject({ title: "This pack can't be opened" });
     expect(phone.services.fileSystem.listFileUris()).toEqual([]);
+  });
+
+  it.each([
+    ['a password', () => setCentralField(8, 1)],
+    ['unusual compression', () => setCentralField(10, 9)],
+    ['a pack or another zip inside', () => zipFiles({ 'Song.sixteens': Buffer.from(pack) })],
+  ])('names the cause if the zip has %s', async (expectedCause, createBytes) => {
+    const dialog = await openBytes(await launchPhone(), await createBytes());
+
+    expect(dialog.message).toContain(expectedCause);
   });
 
   it('asks for an update if its formatVersion is newer', async () => {

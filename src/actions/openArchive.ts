@@ -43,7 +43,8 @@ async function openPack(
     return null;
   }
 
-  const idea = assignUniqueName(runtime, createPackIdea(manifest.idea, true));
+  const folderId = runtime.libraryStore.getState().selectedFolderId;
+  const idea = assignUniqueName(runtime, { ...createPackIdea(manifest.idea, true), folderId });
   const options = {
     title: 'Opening pack',
     message: manifest.idea.name,

@@ -6,6 +6,9 @@ const INVALID_ARCHIVE_MESSAGES: Record<InvalidArchiveReason, string> = {
   damaged: 'The file is damaged or incomplete. Download it again, or ask for a new copy.',
   newerFormat: 'It was made with a newer version of the app.',
   unknownFormat: "This file isn't an idea pack or a backup from Sixteens.",
+  unsupportedZip:
+    'This zip has a password or unusual compression. Use the original file, or zip it again without them.',
+  nestedZip: 'This zip has a pack or another zip inside. Unzip it, then open that file.',
   overLimit: 'It holds more than Sixteens can open. Ask for a shorter version.',
 };
 

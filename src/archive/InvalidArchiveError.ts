@@ -1,4 +1,5 @@
-export type InvalidArchiveReason = 'damaged' | 'newerFormat' | 'unknownFormat' | 'overLimit';
+export type InvalidArchiveReason =
+  'damaged' | 'newerFormat' | 'unknownFormat' | 'unsupportedZip' | 'nestedZip' | 'overLimit';
 
 /** A pack, a backup, or one idea of a backup, that fails validation. */
 export class InvalidArchiveError extends Error {

@@ -74,6 +74,8 @@ export class ZipArchive {
     const entries = new Map<string, FileEntry>();
     try {
       for await (const entry of new ZipReader(new FileHandleReader(file)).getEntriesGenerator()) {
+        // Some zip writers list the root directory.
+        if (entry.filename === '/') continue;
         const path = normalizePath(entry.filename);
         if (entries.has(path)) throw new InvalidArchiveError(`path (${path}) occurs twice`);
         if (!entry.directory) entries.set(path, entry);
@@ -149,8 +151,12 @@ export class ZipArchive {
     if (entry.offset + entry.compressedSize > this.fileBytes) {
       throw new InvalidArchiveError(`${path} extends past the end of the zip`);
     }
+    if (entry.encrypted) throw new InvalidArchiveError(`${path} is encrypted`, 'unsupportedZip');
     if (!Object.values(COMPRESSION_METHODS).includes(entry.compressionMethod)) {
-      throw new InvalidArchiveError(`${path} has compressionMethod ${entry.compressionMethod}`);
+      throw new InvalidArchiveError(
+        `${path} has compressionMethod ${entry.compressionMethod}`,
+        'unsupportedZip',
+      );
     }
     return entry;
   }

@@ -10,9 +10,11 @@ import {
   type BackupManifest,
   type PackManifest,
 } from './manifests';
+import { PACK_EXTENSION } from './packFileType';
 import { ZipArchive } from './ZipArchive';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
+const ARCHIVE_SUFFIX = new RegExp(`\\.(zip|${PACK_EXTENSION})$`, 'i');
 
 /** A directory in a zip. `prefix` is empty, or ends with a slash. */
 export type ZipDirectory = { zip: ZipArchive; prefix: string };
@@ -24,12 +26,14 @@ export function hasZipSignature(file: FileHandle): boolean {
 
 /** Zipping an unzipped archive again puts its files in a directory. */
 function findRootPrefix(zip: ZipArchive): string {
-  const [path] = zip
-    .listPaths()
+  const paths = zip.listPaths();
+  const [path] = paths
     .filter((candidate) => candidate.split('/').at(-1) === ARCHIVE_MANIFEST_NAME)
     .sort((first, second) => first.length - second.length);
   if (path === undefined) {
-    throw new InvalidArchiveError(`the zip has no ${ARCHIVE_MANIFEST_NAME}`, 'unknownFormat');
+    const hasArchive = paths.some((candidate) => ARCHIVE_SUFFIX.test(candidate));
+    const reason = hasArchive ? 'nestedZip' : 'unknownFormat';
+    throw new InvalidArchiveError(`the zip has no ${ARCHIVE_MANIFEST_NAME}`, reason);
   }
   return path.slice(0, -ARCHIVE_MANIFEST_NAME.length);
 }
