@@ -4,7 +4,7 @@ import { createUuid } from '@/src/domain/ids';
 import type { Runtime } from '@/src/state/runtime';
 import { writeFolders } from '@/src/storage/folderFile';
 
-import { reportError } from './notices';
+import { reportError, showNotice } from './notices';
 import { getIdea, updateIdea } from './updateIdea';
 
 function saveFolders(runtime: Runtime, folders: readonly Folder[]): void {
@@ -53,9 +53,13 @@ export function moveIdeas(
   ideaIds: readonly string[],
   folderId: string | null,
 ): void {
-  for (const ideaId of ideaIds.filter((id) => getIdea(runtime, id).folderId !== folderId)) {
+  const movedIds = ideaIds.filter((id) => getIdea(runtime, id).folderId !== folderId);
+  if (movedIds.length === 0) return;
+  for (const ideaId of movedIds) {
     updateIdea(runtime, ideaId, (idea) => ({ ...idea, folderId }));
   }
+  const folder = runtime.libraryStore.getState().folders.find(({ id }) => id === folderId);
+  showNotice(runtime, folder ? `Moved to “${folder.name}”` : 'Removed from the folder');
 }
 
 /**

@@ -181,6 +181,15 @@ describe('Cloud Sync', () => {
     expect(screen.queryByText(/sync/i)).toBeNull();
   });
 
+  it("reads an idea's sync state to a screen reader", async () => {
+    const services = await api.createSyncingPhone();
+    api.interceptRequest = async () => SERVER_ERROR;
+
+    await openApp(services, '/');
+
+    expect(screen.getByLabelText(/^Night Drive, .*, Waiting to sync$/)).toBeOnTheScreen();
+  });
+
   it('shows the reason for a 403', async () => {
     const services = await api.createSyncingPhone();
     api.server.switches.isForbidden = true;

@@ -43,6 +43,12 @@ describe('search', () => {
     expect(listFeedNames()).toEqual(['Night Drive']);
   });
 
+  it('keeps the folder pills after a # within a word', async () => {
+    await renderLibrary();
+    await enterText('Search ideas', 'F#');
+    expect(screen.queryByLabelText('Mixtape, 1 idea')).toBeOnTheScreen();
+  });
+
   it('widens a search without results from a folder to all ideas', async () => {
     await renderLibrary();
     await pressControl('radio', 'Mixtape, 1 idea');
@@ -78,6 +84,13 @@ describe('folders', () => {
     await restartApp(services);
     await pressControl('radio', 'Ballads, 1 idea');
     expect(listFeedNames()).toEqual(['Slow Burn']);
+  });
+
+  it('confirms a move', async () => {
+    await renderLibrary();
+    await selectMenuItem('Slow Burn', 'Move to Folder');
+    await pressControl('radio', 'Mixtape');
+    expect(screen.getByText('Moved to “Mixtape”')).toBeOnTheScreen();
   });
 
   it('refuses the name of another folder', async () => {

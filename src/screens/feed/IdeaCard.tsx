@@ -8,10 +8,10 @@ import { IdeaCover } from '@/src/components/IdeaCover';
 import { PlayIdeaButton } from '@/src/components/library/PlayIdeaButton';
 import { TagSummary } from '@/src/components/library/TagSummary';
 import { getIdeaDurationSec } from '@/src/domain/idea';
-import { SyncBadge } from '@/src/screens/account/SyncBadge';
 import { DARK_COLORS } from '@/src/theme/colors';
 import { RADII } from '@/src/theme/metrics';
 
+import { BadgeLabel } from './BadgeLabel';
 import { COVER_CONTROL_COLOR, gridStyles } from './gridLayout';
 import {
   getItemPressableProps,
@@ -22,21 +22,23 @@ import {
 import { IdeaMenuButton } from './IdeaMenuButton';
 import { CardProgress } from './player/CardProgress';
 import { SelectionMark } from './SelectionMark';
+import { useSyncBadge } from './useSyncBadge';
 
 export const IdeaCard = memo(function IdeaCard(props: IdeaItemProps): ReactNode {
   const { idea, status, hasPlayhead, isSelected, onOpenMenu } = props;
-  const badge = status && STATUS_BADGES[status];
+  const statusBadge = status && STATUS_BADGES[status];
+  const syncBadge = useSyncBadge(idea);
 
   return (
     <View>
-      <AppPressable {...getItemPressableProps(props)} style={gridStyles.cell}>
+      <AppPressable {...getItemPressableProps(props, syncBadge)} style={gridStyles.cell}>
         <View>
           <IdeaCover idea={idea} style={gridStyles.cover} />
-          {badge && (
+          {statusBadge && (
             <View style={styles.badge}>
-              <Icon icon={badge.icon} size={14} color="onFill" />
+              <Icon icon={statusBadge.icon} size={14} color="onFill" />
               <AppText variant="micro" color="onFill" isCompact>
-                {badge.label}
+                {statusBadge.label}
               </AppText>
             </View>
           )}
@@ -48,7 +50,7 @@ export const IdeaCard = memo(function IdeaCard(props: IdeaItemProps): ReactNode 
         <AppText variant="caption" color="secondaryText">
           {listIdeaFacts(idea).join(' · ')}
         </AppText>
-        <SyncBadge idea={idea} />
+        {syncBadge && <BadgeLabel {...syncBadge} />}
         <TagSummary tags={idea.tags} style={styles.tags} />
       </AppPressable>
       {/* A screen reader cannot reach a button inside a button, so these are a layer above. */}

@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '@/src/components/AppPressable';
 import { AppText } from '@/src/components/AppText';
-import { Icon } from '@/src/components/Icon';
 import { IdeaCover } from '@/src/components/IdeaCover';
 import { THUMBNAIL_BAR_COUNT, useIdeaRowStyles } from '@/src/components/library/ideaRowStyles';
 import { PlayIdeaButton } from '@/src/components/library/PlayIdeaButton';
 import { TagSummary } from '@/src/components/library/TagSummary';
-import { SyncBadge } from '@/src/screens/account/SyncBadge';
 
+import { BadgeLabel } from './BadgeLabel';
 import {
   getItemPressableProps,
   listIdeaFacts,
@@ -19,17 +18,19 @@ import {
 import { IdeaMenuButton } from './IdeaMenuButton';
 import { RowPlayer } from './player/RowPlayer';
 import { SelectionMark } from './SelectionMark';
+import { useSyncBadge } from './useSyncBadge';
 
 export const IdeaRow = memo(function IdeaRow(props: IdeaItemProps): ReactNode {
   const { idea, status, hasPlayhead, isSelected, onPress, onOpenMenu } = props;
   const rowStyles = useIdeaRowStyles();
-  const badge = status && STATUS_BADGES[status];
+  const statusBadge = status && STATUS_BADGES[status];
+  const syncBadge = useSyncBadge(idea);
 
   return (
     <View style={rowStyles.container}>
       <View style={rowStyles.row}>
         <AppPressable
-          {...getItemPressableProps(props)}
+          {...getItemPressableProps(props, syncBadge)}
           accessibilityActions={[{ name: 'longpress', label: 'Options' }]}
           onAccessibilityAction={() => onOpenMenu(idea.id)}
           style={rowStyles.summary}
@@ -46,15 +47,8 @@ export const IdeaRow = memo(function IdeaRow(props: IdeaItemProps): ReactNode {
             <AppText variant="caption" color="secondaryText">
               {listIdeaFacts(idea).join(' · ')}
             </AppText>
-            <SyncBadge idea={idea} />
-            {badge && (
-              <View style={styles.line}>
-                <Icon icon={badge.icon} size={14} color={badge.color} />
-                <AppText variant="caption" color={badge.color}>
-                  {badge.label}
-                </AppText>
-              </View>
-            )}
+            {syncBadge && <BadgeLabel {...syncBadge} />}
+            {statusBadge && <BadgeLabel {...statusBadge} />}
           </View>
         </AppPressable>
         {hasPlayhead && <IdeaMenuButton idea={idea} onOpenMenu={onOpenMenu} />}

@@ -4,6 +4,7 @@ import { ICONS } from '@/src/components/icons';
 import { formatBpm, formatDuration, formatRelativeDate } from '@/src/domain/formatting';
 import { getIdeaDurationSec } from '@/src/domain/idea';
 
+import type { Badge } from './BadgeLabel';
 import type { IdeaStatus } from './feedEntries';
 
 /** The props of an idea's grid card and of its list row. */
@@ -18,10 +19,10 @@ export type IdeaItemProps = {
   onOpenMenu: (ideaId: string) => void;
 };
 
-export const STATUS_BADGES = {
+export const STATUS_BADGES: Record<IdeaStatus, Badge> = {
   missingAudio: { icon: ICONS.warning, label: 'Audio missing', color: 'warning' },
   recovered: { icon: ICONS.check, label: 'Recovered', color: 'accent' },
-} as const;
+};
 
 export function listIdeaFacts(idea: Idea): string[] {
   return [
@@ -32,19 +33,19 @@ export function listIdeaFacts(idea: Idea): string[] {
 }
 
 /** The item is a button that opens the idea, or a checkbox while the user is selecting. */
-export function getItemPressableProps({
-  idea,
-  status,
-  isSelected,
-  onPress,
-  onOpenMenu,
-}: IdeaItemProps): ButtonProps & { accessibilityLabel: string } {
-  const statusLabels = status === null ? [] : [STATUS_BADGES[status].label];
-  const tagLabels = idea.tags.map((tag) => `#${tag}`);
+export function getItemPressableProps(
+  { idea, status, isSelected, onPress, onOpenMenu }: IdeaItemProps,
+  syncBadge: Badge | null,
+): ButtonProps & { accessibilityLabel: string } {
+  const labels = [
+    idea.name,
+    status && STATUS_BADGES[status].label,
+    ...listIdeaFacts(idea),
+    syncBadge?.label,
+    ...idea.tags.map((tag) => `#${tag}`),
+  ];
   return {
-    accessibilityLabel: [idea.name, ...statusLabels, ...listIdeaFacts(idea), ...tagLabels].join(
-      ', ',
-    ),
+    accessibilityLabel: labels.filter(Boolean).join(', '),
     onPress: () => onPress(idea.id),
     ...(isSelected === null
       ? { onLongPress: () => onOpenMenu(idea.id) }
