@@ -1,6 +1,32 @@
 import { pickStalledFile, pickTextFile } from './beatFile';
 import { test } from './support/fixtures';
 
+/** Runs in the page. `yieldToEventLoop` then never resolves, so only the first page of ideas loads. */
+function stallLibraryLoading(): void {
+  const { setTimeout } = window;
+  const isResolver = (handler: TimerHandler): boolean => String(handler).includes('[native code]');
+  Object.assign(window, {
+    setTimeout: (handler: TimerHandler, delayMs?: number, ...parameters: unknown[]) =>
+      delayMs === 0 && isResolver(handler) ? 0 : setTimeout(handler, delayMs, ...parameters),
+  });
+}
+
+/** Runs in the page. The next search throws while the feed renders. */
+function breakSearch(): void {
+  console.error = () => {};
+  Reflect.deleteProperty(String.prototype, 'normalize');
+}
+
+test('loading', async ({ page, openScenario, captureState }) => {
+  await page.addInitScript(stallLibraryLoading);
+  await openScenario('large-library');
+  await page.getByLabel('Search ideas').fill('rooftop v9');
+  await page.getByRole('progressbar', { name: 'Loading ideas' }).waitFor();
+  await captureState('loading');
+  await page.getByRole('button', { name: 'Show as list' }).tap();
+  await captureState('loading-list');
+});
+
 test('empty', async ({ openScenario, captureState }) => {
   await openScenario('new-install');
   await captureState('empty');
@@ -52,4 +78,23 @@ test('import failed', async ({ page, openScenario, captureState }) => {
 test('unknown route', async ({ openScenario, captureState }) => {
   await openScenario('new-install', '/unknown');
   await captureState('unknown-route');
+});
+
+test('save failed', async ({ page, openScenario, captureState }) => {
+  await openScenario('demo');
+  await page.evaluate(() => window.preview.setAvailableBytes(0));
+  await page.getByRole('button', { name: 'Options for Night Drive' }).tap();
+  await page.getByRole('button', { name: 'Rename' }).tap();
+  await page.getByLabel('Idea name').fill('Day Drive');
+  await page.getByRole('button', { name: 'Save' }).tap();
+  await page.getByText("Changes aren't saved yet").waitFor();
+  await captureState('save-failed');
+});
+
+test('unexpected error', async ({ page, openScenario, captureState }) => {
+  await openScenario('demo');
+  await page.evaluate(breakSearch);
+  await page.getByLabel('Search ideas').fill('night');
+  await page.getByText('Something went wrong').waitFor();
+  await captureState('unexpected-error');
 });
