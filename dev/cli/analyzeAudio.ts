@@ -4,18 +4,30 @@ import type { AudioFile } from '@/common/arrangementSchemas';
 import { withNodeServices } from '@/dev/node/nodeServices';
 import { stageAudio } from '@/src/audio/import/stageAudio';
 import { measureLoudness, type Loudness } from '@/src/audio/loudness';
+import { toDecibels } from '@/src/domain/units';
 
 import { describeError, printJsonLine, resolveArgumentPath } from './cliIo';
 
 type Measurements = Pick<AudioFile, 'durationSec' | 'bpm' | 'firstBeatSec'> & Loudness;
 
-/** Measures the file as the app stores it: at 44.1 kHz, and scaled down to full scale. */
+function removeGain(levelDb: number | null, gain: number): number | null {
+  return levelDb === null ? null : levelDb - toDecibels(gain);
+}
+
+/** The levels are the file's own, also where the app stores it scaled down. */
 function measureAudioFile(filePath: string): Promise<Measurements> {
   return withNodeServices(async (services) => {
     const uri = pathToFileURL(resolveArgumentPath(filePath)).href;
-    const { directory, audioFile } = await stageAudio(services, { uri, name: filePath });
+    const { directory, audioFile, gain } = await stageAudio(services, { uri, name: filePath });
     const { durationSec, bpm, firstBeatSec } = audioFile;
-    return { durationSec, bpm, firstBeatSec, ...measureLoudness(services, directory, audioFile) };
+    const { loudnessLufs, truePeakDbtp } = measureLoudness(services, directory, audioFile);
+    return {
+      durationSec,
+      bpm,
+      firstBeatSec,
+      loudnessLufs: removeGain(loudnessLufs, gain),
+      truePeakDbtp: removeGain(truePeakDbtp, gain),
+    };
   });
 }
 

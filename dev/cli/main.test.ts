@@ -35,6 +35,17 @@ it('analyses relative paths in argument order, and continues after an error', ()
   ]);
 });
 
+it('reports the levels of a file above full scale, not those of its scaled copy', () => {
+  const loudTone = tone.map((sample) => 20 * sample);
+  const bytes = encodeWav([loudTone, loudTone], { isFloat: true });
+  fs.writeFileSync(path.join(workingDirectory, 'loud.wav'), bytes);
+
+  expect(JSON.parse(runCli('analyze-audio', 'loud.wav').stdout)).toMatchObject({
+    loudnessLufs: expect.closeTo(6.02, 1),
+    truePeakDbtp: expect.closeTo(6.02, 1),
+  });
+});
+
 // The Vorbis decoder does not load in Jest's sandbox, so this format is tested in a real process.
 it('decodes Ogg Vorbis to its exact duration', async () => {
   fs.writeFileSync(path.join(workingDirectory, 'tone.ogg'), await encodeOgg([tone]));

@@ -4,7 +4,7 @@ import { pathToFileURL } from 'node:url';
 
 import { z } from 'zod';
 
-import { clipSchema, laneSchema, type AudioFile } from '@/common/arrangementSchemas';
+import { clipSchema, laneSchema, type AudioFile, type Clip } from '@/common/arrangementSchemas';
 import { ideaSchema, type Idea } from '@/common/ideaSchema';
 import { importAudioFile, type ImportServices } from '@/src/audio/import/importAudioFile';
 import { clampFades } from '@/src/domain/clipRanges';
@@ -26,13 +26,36 @@ const laneInputSchema = laneSchema
 
 const ideaInputSchema = z.object({
   bpm: z.number().default(DEFAULT_BPM),
-  lanes: z.array(laneInputSchema),
+  lanes: z.array(laneInputSchema).default([]),
 });
 
-function parseValue<Output>(schema: z.ZodType<Output>, value: unknown, jsonPath: string): Output {
+function parseValue<Output>(schema: z.ZodType<Output>, value: unknown, subject: string): Output {
   const result = schema.safeParse(value);
-  if (!result.success) throw new Error(`${jsonPath} is invalid:\n${z.prettifyError(result.error)}`);
+  if (!result.success) throw new Error(`${subject} is invalid:\n${z.prettifyError(result.error)}`);
   return result.data;
+}
+
+/** Skips a byte order mark, and treats null fields as omitted. */
+function readJson(jsonPath: string): unknown {
+  const text = new TextDecoder().decode(readFileSync(jsonPath));
+  try {
+    return JSON.parse(text, (_key, value: unknown) => value ?? undefined);
+  } catch (cause) {
+    throw new Error(`${jsonPath} is not JSON`, { cause });
+  }
+}
+
+/** `outSec` and the fades are clamped, as they are on the Timeline. */
+function createValidClip(
+  { filePath, ...fields }: z.infer<typeof clipInputSchema>,
+  laneId: string,
+  { id, durationSec }: AudioFile,
+  location: string,
+): Clip {
+  const outSec = Math.min(fields.outSec ?? Infinity, durationSec);
+  const clip = createClip({ ...fields, outSec, laneId, audioFileId: id });
+  const subject = `${location} (${filePath}, durationSec ${durationSec})`;
+  return parseValue(clipSchema, outSec > clip.inSec ? clampFades(clip) : clip, subject);
 }
 
 /** Reads the IDEA_JSON of `render-idea`, and imports each of its files into `directory` once. */
@@ -41,32 +64,30 @@ export async function loadIdeaInput(
   jsonPath: string,
   directory: string,
 ): Promise<Idea> {
-  const input = parseValue(ideaInputSchema, JSON.parse(readFileSync(jsonPath, 'utf8')), jsonPath);
+  const input = parseValue(ideaInputSchema, readJson(jsonPath), jsonPath);
   const audioFilesByPath = new Map<string, AudioFile>();
-  const importFile = (filePath: string): Promise<AudioFile> => {
+  const importFile = async (filePath: string): Promise<AudioFile> => {
     const file = { uri: pathToFileURL(filePath).href, name: path.basename(filePath) };
-    return importAudioFile(services, file, directory).catch((error: Error) => {
+    const { audioFile } = await importAudioFile(services, file, directory).catch((error: Error) => {
       throw new Error(`${filePath}: ${error.message}`);
     });
+    return audioFile;
   };
 
   const fields = { name: 'Idea', bpm: input.bpm, createdAt: new Date() };
-  const idea: Idea = { ...createEmptyIdea({ ...fields, lyricsLanguage: 'en' }), lanes: [] };
-  for (const { clips, ...laneFields } of input.lanes) {
+  const emptyIdea = createEmptyIdea({ ...fields, lyricsLanguage: 'en' });
+  if (input.lanes.length === 0) return emptyIdea;
+
+  const idea: Idea = { ...emptyIdea, lanes: [] };
+  for (const [laneIndex, { clips, ...laneFields }] of input.lanes.entries()) {
     const lane = createLane(idea, laneFields);
     idea.lanes.push(lane);
-    for (const { filePath, ...clipFields } of clips) {
-      const absolutePath = path.resolve(path.dirname(jsonPath), filePath);
+    for (const [clipIndex, clip] of clips.entries()) {
+      const absolutePath = path.resolve(path.dirname(jsonPath), clip.filePath);
       const audioFile = audioFilesByPath.get(absolutePath) ?? (await importFile(absolutePath));
       audioFilesByPath.set(absolutePath, audioFile);
-      const outSec = Math.min(clipFields.outSec ?? Infinity, audioFile.durationSec);
-      const clip = createClip({
-        ...clipFields,
-        outSec,
-        laneId: lane.id,
-        audioFileId: audioFile.id,
-      });
-      idea.clips.push(clampFades(clip));
+      const location = `lanes[${laneIndex}].clips[${clipIndex}]`;
+      idea.clips.push(createValidClip(clip, lane.id, audioFile, location));
     }
   }
   return parseValue(ideaSchema, { ...idea, audioFiles: [...audioFilesByPath.values()] }, jsonPath);

@@ -87,19 +87,27 @@ export function readAiffHeader(file: FileHandle): PcmHeader {
   };
 }
 
+function decodeChannel(
+  view: DataView,
+  { channelCount, bytesPerSample, isLittleEndian }: PcmHeader,
+  readSample: SampleReader,
+  channelIndex: number,
+): Float32Array {
+  const samples = new Float32Array(Math.floor(view.byteLength / (channelCount * bytesPerSample)));
+  for (let frame = 0; frame < samples.length; frame++) {
+    const offset = (frame * channelCount + channelIndex) * bytesPerSample;
+    samples[frame] = readSample(view, offset, isLittleEndian);
+  }
+  return samples;
+}
+
 /** Returns null for a compressed encoding. */
 export function decodePcm(file: FileHandle, header: PcmHeader): DecodedAudio | null {
-  const { sampleRate, channelCount, bytesPerSample, isLittleEndian, readSample } = header;
+  const { sampleRate, channelCount, readSample } = header;
   if (!readSample) return null;
   const view = createDataView(file.read(header.dataOffset, file.getSize() - header.dataOffset));
-  const frameBytes = channelCount * bytesPerSample;
-  const channels = Array.from({ length: channelCount }, (_, channelIndex) => {
-    const samples = new Float32Array(Math.floor(view.byteLength / frameBytes));
-    for (let frame = 0; frame < samples.length; frame++) {
-      const offset = frame * frameBytes + channelIndex * bytesPerSample;
-      samples[frame] = readSample(view, offset, isLittleEndian);
-    }
-    return samples;
-  });
+  const channels = Array.from({ length: channelCount }, (_, channelIndex) =>
+    decodeChannel(view, header, readSample, channelIndex),
+  );
   return { sampleRate, channels };
 }

@@ -23,8 +23,14 @@ const SPEAKER_LAYOUTS: Record<number, StereoGains[]> = {
   8: [LEFT, RIGHT, CENTRE, LFE, ...SURROUND_PAIR, ...SURROUND_PAIR],
 };
 
-/** Mixes more than two channels to stereo. Returns mono and stereo as they are. */
-export function downmixChannels(audioDsp: AudioDsp, channels: Float32Array[]): Float32Array[] {
+/** Returns a range of frames. More than two channels are mixed to stereo. */
+export function downmixRange(
+  audioDsp: AudioDsp,
+  sourceChannels: Float32Array[],
+  startFrame: number,
+  endFrame: number,
+): Float32Array[] {
+  const channels = sourceChannels.map((samples) => samples.subarray(startFrame, endFrame));
   if (channels.length <= 2) return channels;
   const layout = SPEAKER_LAYOUTS[channels.length] ?? channels.map(() => CENTRE);
   const leftGains = layout.map(([left]) => left);

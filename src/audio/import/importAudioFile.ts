@@ -6,9 +6,13 @@ import type { Services } from '@/src/services/Services';
 import { AudioFileWriter } from '@/src/storage/AudioFileWriter';
 
 import { decodeAudioFile } from './decodeAudioFile';
-import { downmixChannels } from './downmix';
+import { downmixRange } from './downmix';
+import { measureImportGain } from './importGain';
 
 export type ImportServices = Pick<Services, 'audioDecoder' | 'audioDsp' | 'fileSystem'>;
+
+/** `gain` is the linear gain from the source to the stored audio. */
+export type ImportedAudio = { audioFile: AudioFile; gain: number };
 
 const PEAK_STEP_END = 0.1;
 
@@ -21,31 +25,25 @@ export async function importAudioFile(
   file: PickedFile,
   directory: string,
   control: TaskControl = {},
-): Promise<AudioFile> {
+): Promise<ImportedAudio> {
   const { audioDsp } = services;
-  const { channels, sampleRate } = await decodeAudioFile(services, file.uri);
+  const audio = await decodeAudioFile(services, file.uri);
+  const { channels, sampleRate } = audio;
   const frameCount = channels[0]!.length;
-  const getBlock = (startFrame: number, endFrame: number): Float32Array[] => {
-    const block = channels.map((samples) => samples.subarray(startFrame, endFrame));
-    return downmixChannels(audioDsp, block);
-  };
-
-  let peak = 0;
-  await forEachBlock(frameCount, createStepControl(control, 0, PEAK_STEP_END), (start, end) => {
-    peak = Math.max(peak, ...getBlock(start, end).map((samples) => audioDsp.measurePeak(samples)));
-  });
+  const peakControl = createStepControl(control, 0, PEAK_STEP_END);
+  const gain = await measureImportGain(audioDsp, audio, peakControl);
 
   const writer = new AudioFileWriter(
     services,
     directory,
     { id: createLocalId(), channels: Math.min(channels.length, 2), source: 'import' },
-    1 / Math.max(1, peak),
+    gain,
   );
   try {
     await forEachBlock(frameCount, createStepControl(control, PEAK_STEP_END, 1), (start, end) =>
-      writer.appendSamples(getBlock(start, end), sampleRate),
+      writer.appendSamples(downmixRange(audioDsp, channels, start, end), sampleRate),
     );
-    return { ...writer.finalize(), originalName: file.name };
+    return { audioFile: { ...writer.finalize(), originalName: file.name }, gain };
   } finally {
     writer.close();
   }

@@ -68,6 +68,15 @@ describe('WAV', () => {
     expect(measurePeak(channels[1])).toBeCloseTo(1 / 8, 3);
   });
 
+  it('does not clip the peaks between the samples of a file that it resamples', async () => {
+    // 12 kHz at a phase of 45 degrees peaks 3 dB above its samples.
+    const samples = new Float32Array(24_000).map((_, frame) => (frame % 4 < 2 ? 0.99 : -0.99));
+
+    const { channels } = await stageBytes(encodeWav([samples], { sampleRate: 48_000 }));
+
+    expect(measurePeak(channels[0]) / measureRms(channels[0])).toBeCloseTo(Math.SQRT2, 1);
+  });
+
   it.each([
     ['front right', 1, [0, 0.5]],
     ['centre', 2, [0.354, 0.354]],

@@ -1,4 +1,3 @@
-import type { AudioFile } from '@/common/arrangementSchemas';
 import { createStepControl, type TaskControl } from '@/src/domain/blockTask';
 import { createLocalId } from '@/src/domain/ids';
 import type { SoundRange } from '@/src/services/BeatAnalyzer';
@@ -7,12 +6,11 @@ import { joinUri } from '@/src/services/FileSystem';
 import { getStagingDirectory } from '@/src/storage/paths';
 
 import { detectTempo } from '../tempo/detectTempo';
-import { importAudioFile, type ImportServices } from './importAudioFile';
+import { importAudioFile, type ImportedAudio, type ImportServices } from './importAudioFile';
 
 /** Imported audio in a staging directory, before it belongs to an idea. */
-export type StagedAudio = {
+export type StagedAudio = ImportedAudio & {
   directory: string;
-  audioFile: AudioFile;
   /** Null for audio without a steady beat. */
   detectedBpm: number | null;
   soundRange: SoundRange;
@@ -30,14 +28,20 @@ export async function stageAudio(
   const conversionControl = createStepControl(control, 0, CONVERSION_STEP_END);
   const tempoControl = createStepControl(control, CONVERSION_STEP_END, 1);
   try {
-    const audioFile = await importAudioFile(services, file, directory, conversionControl);
+    const { audioFile, gain } = await importAudioFile(services, file, directory, conversionControl);
     const { soundRange, ...tempo } = await detectTempo(
       services,
       directory,
       audioFile,
       tempoControl,
     );
-    return { directory, audioFile: { ...audioFile, ...tempo }, detectedBpm: tempo.bpm, soundRange };
+    return {
+      directory,
+      audioFile: { ...audioFile, ...tempo },
+      gain,
+      detectedBpm: tempo.bpm,
+      soundRange,
+    };
   } catch (error) {
     services.fileSystem.remove(directory);
     throw error;
