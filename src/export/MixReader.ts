@@ -1,12 +1,11 @@
 import type { FrameRange } from '@/src/audio/playbackPath';
+import { EDGE_FADE_FRAMES } from '@/src/audio/render/regions';
 import type { FileHandle } from '@/src/services/FileSystem';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 import { BYTES_PER_SAMPLE, countStoredFrames, getFrameByteOffset } from '@/src/storage/wavFormat';
 
 const CHANNEL_COUNT = 2;
 const FRAME_BYTES = CHANNEL_COUNT * BYTES_PER_SAMPLE;
-/** 2 ms, as at every other cut into audio. */
-const FADE_FRAMES = 88;
 const FADE_STEP_FRAMES = 2;
 
 /** Reads an exported mix. A `range` of it fades at both edges, and is silent past the mix's end. */
@@ -41,12 +40,12 @@ export class MixReader {
   private fadeEdges(pcm: Uint8Array, startFrame: number): void {
     const { audioDsp } = this.services;
     const getOffset = (frame: number): number => Math.max(0, frame - startFrame) * FRAME_BYTES;
-    for (let distance = 0; distance < FADE_FRAMES; distance += FADE_STEP_FRAMES) {
+    for (let distance = 0; distance < EDGE_FADE_FRAMES; distance += FADE_STEP_FRAMES) {
       for (const stepFrame of [distance, this.frameCount - distance - FADE_STEP_FRAMES]) {
         const step = pcm.subarray(getOffset(stepFrame), getOffset(stepFrame + FADE_STEP_FRAMES));
         if (step.length === 0) continue;
         const channels = audioDsp.decodePcm(step, CHANNEL_COUNT);
-        step.set(audioDsp.encodePcm(channels, distance / FADE_FRAMES));
+        step.set(audioDsp.encodePcm(channels, distance / EDGE_FADE_FRAMES));
       }
     }
   }

@@ -3,10 +3,11 @@ import { joinUri } from '@/src/services/FileSystem';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 
 import { AAC_CEILING_DBTP, exportMix } from './audio/exportMix';
-import { exportStems } from './audio/exportStems';
+import { createStemsIdea, estimateStemsBytes, exportStems } from './audio/exportStems';
+import { checkFreeSpace } from './audio/outputFiles';
 import { encodeMedia, type EncoderServices } from './encodeMedia';
 import type { ExportRequest } from './ExportRequest';
-import { writeZip } from './zip/writeZip';
+import { checkZipLimits, writeZip } from './zip/writeZip';
 
 const RENDER_STEP_END = 0.5;
 
@@ -37,6 +38,11 @@ export async function writeStemsZip(
   request: ExportRequest,
   control: TaskControl,
 ): Promise<void> {
+  // Rendering can take minutes, so the limits of the zip are checked before it.
+  const stemsBytes = estimateStemsBytes(request.idea);
+  checkZipLimits(stemsBytes, createStemsIdea(request.idea).lanes.length);
+  checkFreeSpace(services.fileSystem, 2 * stemsBytes);
+
   const renderControl = createStepControl(control, 0, RENDER_STEP_END);
   const zipControl = createStepControl(control, RENDER_STEP_END, 1);
   const stemsRequest = { ...request, outputDirectory: request.workDirectory };

@@ -9,7 +9,7 @@ import { getStampedLines, hasLyrics } from '@/src/lyrics/lines';
 import { writeText } from '@/src/storage/files';
 
 import { exportMix } from './audio/exportMix';
-import { createStemsIdea } from './audio/exportStems';
+import { createStemsIdea, estimateStemsBytes } from './audio/exportStems';
 import { getWavByteCount, writeAllOrNone } from './audio/outputFiles';
 import { writeAacMix, writeStemsZip } from './audioWriters';
 import { getEncodedByteCount } from './encodeMedia';
@@ -25,10 +25,8 @@ const MIX_FIELDS = {
 };
 
 function getStemsSummary(idea: Idea): string {
-  const stemsIdea = createStemsIdea(idea);
-  const fileCount = stemsIdea.lanes.length;
-  const byteCount = fileCount * getWavByteCount(getMixEndFrame(stemsIdea));
-  return `${formatCount(fileCount, 'WAV file')} · ${formatByteCount(byteCount)}`;
+  const fileCount = createStemsIdea(idea).lanes.length;
+  return `${formatCount(fileCount, 'WAV file')} · ${formatByteCount(estimateStemsBytes(idea))}`;
 }
 
 function createVideoFormat(videoShape: VideoShape, title: string, summary: string): ExportFormat {

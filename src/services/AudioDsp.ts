@@ -12,18 +12,24 @@ export interface Resampler {
 
 export type LimiterSettings = {
   inputGain: number;
-  /** A linear peak, or Infinity for no limit. */
+  /** A linear peak. */
   ceiling: number;
   /** Whether `ceiling` also applies to the peaks between samples. */
   isTruePeak: boolean;
+  releaseMs: number;
+  /** Whether samples are clipped to `ceiling` before the limiter, which is louder and distorts. */
+  hasClipper: boolean;
 };
 
+/** The shortest release that does not distort a bass of 43 Hz. */
+export const CLEAN_RELEASE_MS = 50;
 export const LIMITER_LOOKAHEAD_FRAMES = 256;
 
 /** Output frame n is input frame n. It is available `LIMITER_LOOKAHEAD_FRAMES` of input later. */
 export interface Limiter {
   /** Returns the number of frames that can be read. */
   write(block: StereoBlock): number;
+  /** The next call overwrites the result. */
   read(frameCount: number): StereoBlock;
   dispose(): void;
 }
@@ -44,7 +50,8 @@ export interface Hasher {
 
 /**
  * Every per-sample loop of the app. PCM is interleaved, signed, 24-bit and little-endian.
- * Arguments can be views of larger buffers, and returned arrays belong to the caller.
+ * Arguments can be views of larger buffers, and the arrays that these methods return belong to the
+ * caller.
  */
 export interface AudioDsp {
   /** Returns the largest finite absolute sample value. */
@@ -53,8 +60,11 @@ export interface AudioDsp {
   mixChannels(channels: Float32Array[], gains: number[]): Float32Array;
   /** With equal rates, the output equals the input. */
   createResampler(sourceRate: number, targetRate: number): Resampler;
-  /** Scales one or two channels by `gain`. Clamps to full scale; non-finite samples become 0. */
-  encodePcm(channels: Float32Array[], gain: number): Uint8Array;
+  /**
+   * Scales one or two channels by `gain`, into `output` or a new array. Clamps to full scale;
+   * non-finite samples become 0.
+   */
+  encodePcm(channels: Float32Array[], gain: number, output?: Uint8Array): Uint8Array;
   decodePcm(pcm: Uint8Array, channelCount: number): Float32Array[];
   /**
    * Returns `round(255 * sqrt(peak))` for each run of `samplesPerPeak` interleaved samples. The

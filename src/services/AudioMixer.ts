@@ -55,7 +55,7 @@ export type MixedBlock = StereoBlock & { lanePeaks: Float32Array; masterPeak: nu
 
 /** Sums lanes through their presets, and ramps each gain or preset that differs from the last. */
 export interface Mixer {
-  /** `frameCount` is a multiple of `QUANTUM_FRAMES`. */
+  /** `frameCount` is a multiple of `QUANTUM_FRAMES`. The next call overwrites the result. */
   mixBlock(frameCount: number, lanes: LaneBlock[], masterGain: number): MixedBlock;
   dispose(): void;
 }

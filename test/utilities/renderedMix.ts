@@ -2,6 +2,7 @@ import type { Clip, Lane } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
 import { createNodeAudioDsp } from '@/dev/dsp/nodeAudioDsp';
 import { MemoryFileSystem } from '@/dev/files/MemoryFileSystem';
+import { IdeaMixer } from '@/src/audio/render/IdeaMixer';
 import { MixRenderer, type RenderOptions } from '@/src/audio/render/MixRenderer';
 import { toFrames } from '@/src/domain/units';
 import { getIdeaDirectory } from '@/src/storage/paths';
@@ -17,11 +18,12 @@ export function createMixFixture(description: IdeaDescription) {
 
 export type MixFixture = ReturnType<typeof createMixFixture>;
 
-type MixOptions = Partial<RenderOptions> & { blockFrames?: number };
+type MixOptions = Partial<RenderOptions> & { blockFrames?: number; hasLimiter?: boolean };
 
 export function createRenderer({ services, idea, directory }: MixFixture, options?: MixOptions) {
   const path = { startFrame: 0, loop: null };
-  return new MixRenderer(services, { directory, path, getIdea: () => idea, ...options });
+  const Renderer = options?.hasLimiter === false ? IdeaMixer : MixRenderer;
+  return new Renderer(services, { directory, path, getIdea: () => idea, ...options });
 }
 
 export function renderMix(fixture: MixFixture, durationSec: number, options: MixOptions = {}) {

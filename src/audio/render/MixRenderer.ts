@@ -1,61 +1,46 @@
-import { presetSchema } from '@/common/arrangementSchemas';
-import type { Idea } from '@/common/ideaSchema';
 import { toLinearGain } from '@/src/domain/units';
-import { LIMITER_LOOKAHEAD_FRAMES, type Limiter } from '@/src/services/AudioDsp';
-import { QUANTUM_FRAMES, type Mixer } from '@/src/services/AudioMixer';
-import type { StereoBlock } from '@/src/services/AudioOutput';
+import {
+  CLEAN_RELEASE_MS,
+  LIMITER_LOOKAHEAD_FRAMES,
+  type Limiter,
+  type LimiterSettings,
+} from '@/src/services/AudioDsp';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 
-import type { PlaybackPath } from '../playbackPath';
-import { LanePlanner } from './LanePlanner';
-import { PRESET_SETTINGS } from './presets';
-import { SegmentReader } from './SegmentReader';
+import {
+  IdeaMixer,
+  roundUpToQuanta,
+  type MixPeaks,
+  type RenderedBlock,
+  type RenderOptions,
+} from './IdeaMixer';
 
-const SAFETY_CEILING_DB = -1;
+export type { MixPeaks, RenderOptions };
 
-export type RenderOptions = {
-  directory: string;
-  path: PlaybackPath;
-  /** Read for each block. Whatever changed is ramped. */
-  getIdea(): Idea;
-  /** The safety limiter's ceiling in dBFS. Infinity turns the limiter off. */
-  ceilingDb?: number;
+const SAFETY_LIMITER: LimiterSettings = {
+  inputGain: 1,
+  ceiling: toLinearGain(-1),
+  isTruePeak: false,
+  releaseMs: CLEAN_RELEASE_MS,
+  hasClipper: false,
 };
 
-/** Linear peaks before the safety limiter, so they can exceed 1. */
-export type MixPeaks = {
-  /** By lane id, after preset, fader and pan. */
-  lanePeaks: Map<string, number>;
-  masterPeak: number;
-};
-
-export type RenderedBlock = StereoBlock & MixPeaks;
-
-/** Turns an idea into stereo blocks. The samples do not depend on the sizes of the blocks. */
+/** The mix after the safety limiter. The samples do not depend on the sizes of the blocks. */
 export class MixRenderer {
-  private readonly planner: LanePlanner;
-  private readonly reader: SegmentReader;
-  private readonly mixer: Mixer;
+  private readonly mixer: IdeaMixer;
   private readonly limiter: Limiter;
   /** Frames that are mixed but not returned yet. Mixing ahead hides the limiter's look-ahead. */
   private bufferedFrames = 0;
   private peaks: MixPeaks = { lanePeaks: new Map(), masterPeak: 0 };
 
-  constructor(
-    { audioDsp, fileSystem }: AudioStorageServices,
-    private readonly options: RenderOptions,
-  ) {
-    this.planner = new LanePlanner(options.path);
-    this.reader = new SegmentReader(fileSystem, options.directory);
-    this.mixer = audioDsp.createMixer(presetSchema.options.map((name) => PRESET_SETTINGS[name]));
-    const ceiling = toLinearGain(options.ceilingDb ?? SAFETY_CEILING_DB);
-    this.limiter = audioDsp.createLimiter({ inputGain: 1, ceiling, isTruePeak: false });
+  constructor(services: AudioStorageServices, options: RenderOptions) {
+    this.mixer = new IdeaMixer(services, options);
+    this.limiter = services.audioDsp.createLimiter(SAFETY_LIMITER);
   }
 
   renderBlock(frameCount: number): RenderedBlock {
     const missingFrames = frameCount + LIMITER_LOOKAHEAD_FRAMES - this.bufferedFrames;
-    if (missingFrames > 0)
-      this.mixFrames(Math.ceil(missingFrames / QUANTUM_FRAMES) * QUANTUM_FRAMES);
+    if (missingFrames > 0) this.mixFrames(roundUpToQuanta(missingFrames));
     this.bufferedFrames -= frameCount;
     return { ...this.limiter.read(frameCount), ...this.peaks };
   }
@@ -63,21 +48,12 @@ export class MixRenderer {
   dispose(): void {
     this.mixer.dispose();
     this.limiter.dispose();
-    this.reader.dispose();
   }
 
   private mixFrames(frameCount: number): void {
-    const idea = this.options.getIdea();
-    const lanes = this.planner.planBlock(idea, frameCount).map((plan) => ({
-      ...plan,
-      segments: plan.regions.map((region) => this.reader.readSegment(region)),
-    }));
-    const block = this.mixer.mixBlock(frameCount, lanes, toLinearGain(idea.masterGainDb));
-    this.limiter.write(block);
+    const { left, right, ...peaks } = this.mixer.renderBlock(frameCount);
+    this.limiter.write({ left, right });
     this.bufferedFrames += frameCount;
-    this.peaks = {
-      lanePeaks: new Map(idea.lanes.map((lane, index) => [lane.id, block.lanePeaks[index]!])),
-      masterPeak: block.masterPeak,
-    };
+    this.peaks = peaks;
   }
 }

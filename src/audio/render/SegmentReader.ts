@@ -1,10 +1,12 @@
 import type { AudioFile } from '@/common/arrangementSchemas';
 import { MAX_LANE_COUNT } from '@/common/limits';
-import type { Segment } from '@/src/services/AudioMixer';
+import { ScratchBuffer } from '@/src/domain/ScratchBuffer';
+import type { LaneBlock, Segment } from '@/src/services/AudioMixer';
 import type { FileHandle, FileSystem } from '@/src/services/FileSystem';
 import { getAudioUri } from '@/src/storage/paths';
 import { BYTES_PER_SAMPLE, getFrameByteOffset } from '@/src/storage/wavFormat';
 
+import type { LanePlan } from './LanePlanner';
 import type { Region } from './regions';
 
 /** Enough for every lane to change its file within one block. */
@@ -14,29 +16,40 @@ const MAX_OPEN_FILE_COUNT = 2 * MAX_LANE_COUNT;
 export class SegmentReader {
   /** By audio file id, from least to most recently used. A missing file is null. */
   private readonly files = new Map<string, FileHandle | null>();
+  private readonly scratch = new ScratchBuffer();
 
   constructor(
     private readonly fileSystem: FileSystem,
     private readonly directory: string,
   ) {}
 
+  /** The next call overwrites the PCM of the result. */
+  readLanes(plans: LanePlan[]): LaneBlock[] {
+    this.scratch.reset();
+    return plans.map((plan) => ({
+      ...plan,
+      segments: plan.regions.map((region) => this.readSegment(region)),
+    }));
+  }
+
+  dispose(): void {
+    for (const audioFileId of [...this.files.keys()]) this.closeFile(audioFileId);
+  }
+
   /** Frames that a missing or truncated file lacks are left out, so they play as silence. */
-  readSegment(region: Region): Segment {
+  private readSegment(region: Region): Segment {
     const { audioFile, sourceFrame, isReversed, gain, fades } = region;
     const channelCount = audioFile.channels;
     const frameBytes = channelCount * BYTES_PER_SAMPLE;
     const frameCount = region.endFrame - region.startFrame;
     const firstFrame = isReversed ? sourceFrame - frameCount : sourceFrame;
     const offset = getFrameByteOffset(firstFrame, channelCount);
-    const pcm = this.getFile(audioFile)?.read(offset, frameCount * frameBytes) ?? new Uint8Array(0);
+    const scratch = this.scratch.allocateBytes(frameCount * frameBytes);
+    const pcm = this.getFile(audioFile)?.read(offset, scratch.length, scratch) ?? new Uint8Array(0);
     const startFrame = isReversed
       ? region.endFrame - Math.floor(pcm.length / frameBytes)
       : region.startFrame;
     return { pcm, channelCount, startFrame, isReversed, gain, fades };
-  }
-
-  dispose(): void {
-    for (const audioFileId of [...this.files.keys()]) this.closeFile(audioFileId);
   }
 
   private getFile(audioFile: AudioFile): FileHandle | null {

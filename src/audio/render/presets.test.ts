@@ -9,7 +9,7 @@ const IMPULSE = new Float32Array(4410).fill(0.1, 1000, 1001);
 
 function renderPreset(preset: Preset, samples: Float32Array, durationSec: number, gainDb = 0) {
   const fixture = createMixFixture({ lanes: [{ preset, clips: [{ samples, gainDb }] }] });
-  const mix = renderMix(fixture, durationSec, { ceilingDb: Infinity });
+  const mix = renderMix(fixture, durationSec, { hasLimiter: false });
   const meter = fixture.services.audioDsp.createLoudnessMeter();
   meter.write(mix);
   return { ...mix, lufs: meter.finish() };

@@ -1,4 +1,5 @@
 import { createLocalId } from '@/src/domain/ids';
+import { ScratchBuffer } from '@/src/domain/ScratchBuffer';
 import type { StereoBlock } from '@/src/services/AudioOutput';
 import { joinUri, type FileHandle, type FileSystem } from '@/src/services/FileSystem';
 import { getStagingDirectory } from '@/src/storage/paths';
@@ -12,6 +13,7 @@ export const SPOOL_BYTES_PER_FRAME = SAMPLE_BYTES * CHANNEL_NAMES.length;
 export class MixSpool {
   private readonly directory: string;
   private readonly files: Record<keyof StereoBlock, FileHandle>;
+  private readonly scratch = new ScratchBuffer();
 
   constructor(private readonly fileSystem: FileSystem) {
     this.directory = joinUri(getStagingDirectory(fileSystem), createLocalId());
@@ -30,10 +32,13 @@ export class MixSpool {
     }
   }
 
+  /** The next call overwrites the result. */
   readBlock(startFrame: number, endFrame: number): StereoBlock {
+    this.scratch.reset();
     const frameCount = endFrame - startFrame;
     const readChannel = (file: FileHandle): Float32Array => {
-      const bytes = file.read(startFrame * SAMPLE_BYTES, frameCount * SAMPLE_BYTES);
+      const scratch = this.scratch.allocateBytes(frameCount * SAMPLE_BYTES);
+      const bytes = file.read(startFrame * SAMPLE_BYTES, scratch.length, scratch);
       return new Float32Array(bytes.buffer, bytes.byteOffset, frameCount);
     };
     return { left: readChannel(this.files.left), right: readChannel(this.files.right) };

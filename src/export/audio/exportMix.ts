@@ -8,7 +8,7 @@ import { getWavByteCount, writeAllOrNone, writeWavFile } from './outputFiles';
 import { renderRange, type MixSource } from './renderRange';
 import { writeMasteredMix } from './writeMasteredMix';
 
-export const WAV_CEILING_DBTP = -1;
+const WAV_CEILING_DBTP = -1;
 /** AAC encoding raises true peaks, so its input is limited lower. */
 export const AAC_CEILING_DBTP = -2.5;
 
@@ -39,7 +39,7 @@ export async function exportMix(
     if (mastered) {
       return writeMasteredMix(services, { ...request, ceilingDbtp }, getFrameCount, control);
     }
-    const range = { startFrame: 0, endFrame };
+    const range = { startFrame: 0, endFrame, hasLimiter: true };
     return writeWavFile(services, outputUri, endFrame, (appendBlock) =>
       renderRange(services, request, range, control, (block) => appendBlock(block, 1)),
     );

@@ -61,11 +61,21 @@ describe('exportStems', () => {
     expect(quiet.left[0]).toBeCloseTo(0.09886, 4);
   });
 
+  it('reports progress that rises to 1 when it rewrites stems that clip', async () => {
+    const fixture = createMixFixture({ lanes: [{ clips }, { gainDb: 6, clips }] });
+    const values: number[] = [];
+
+    await exportAndReadStems(fixture, { onProgress: (value: number) => values.push(value) });
+
+    expect(values).toEqual([...values].sort((a, b) => a - b));
+    expect(values.at(-1)).toBe(1);
+  });
+
   it('removes the finished stems when it is aborted', async () => {
     const fixture = createMixFixture({ lanes: [{ clips }, { clips }] });
     const { fileSystem } = fixture.services;
     const controller = new AbortController();
-    const onProgress = (progress: number) => progress > 0.5 && controller.abort();
+    const onProgress = (progress: number) => progress > 0.3 && controller.abort();
 
     const result = exportAndReadStems(fixture, { signal: controller.signal, onProgress });
 

@@ -1,8 +1,10 @@
 import type { Lane } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
+import { getMixEndFrame } from '@/src/audio/render/mixEnd';
 import { createStepControl, type TaskControl } from '@/src/domain/blockTask';
 import { sanitizeFileName } from '@/src/domain/fileNames';
 import { toLinearGain } from '@/src/domain/units';
+import { yieldToEventLoop } from '@/src/domain/yieldToEventLoop';
 import { joinUri } from '@/src/services/FileSystem';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 
@@ -12,7 +14,8 @@ import { renderRange, type MixSource } from './renderRange';
 
 /** The peak of the loudest stem, where it would otherwise clip. */
 const LOWERED_PEAK_DB = -0.1;
-const PEAK_STEP_END = 0.25;
+/** The rest of the progress is for a second pass, which only stems that would clip need. */
+const FIRST_PASS_END = 0.8;
 
 export type Stem = { lane: Lane; fileName: string; uri: string };
 
@@ -20,6 +23,40 @@ export type Stem = { lane: Lane; fileName: string; uri: string };
 export function createStemsIdea(idea: Idea): Idea {
   const lanes = idea.lanes.filter((lane) => !lane.muted).map((lane) => ({ ...lane, solo: false }));
   return { ...idea, lanes, masterGainDb: 0 };
+}
+
+/** The size of all stems, with a typical reverb tail. */
+export function estimateStemsBytes(idea: Idea): number {
+  const stemsIdea = createStemsIdea(idea);
+  return stemsIdea.lanes.length * getWavByteCount(getMixEndFrame(stemsIdea));
+}
+
+/** Returns the highest peak of the stems before `gain`. */
+async function writeStems(
+  services: AudioStorageServices,
+  { idea, directory }: MixSource,
+  { stems, frameCount, gain }: { stems: Stem[]; frameCount: number; gain: number },
+  control: TaskControl,
+): Promise<number> {
+  const range = { startFrame: 0, endFrame: frameCount };
+  let peak = 0;
+  for (const [index, { lane, uri }] of stems.entries()) {
+    const source = { idea: { ...idea, lanes: [lane] }, directory };
+    const stemControl = createStepControl(
+      control,
+      index / stems.length,
+      (index + 1) / stems.length,
+    );
+    await writeWavFile(services, uri, frameCount, (appendBlock) =>
+      renderRange(services, source, range, stemControl, (block) => {
+        peak = Math.max(peak, block.masterPeak);
+        appendBlock(block, gain);
+      }),
+    );
+    // A short stem ends before `renderRange` yields.
+    await yieldToEventLoop();
+  }
+  return peak;
 }
 
 /**
@@ -38,30 +75,19 @@ export async function exportStems(
     return { lane, fileName, uri: joinUri(request.outputDirectory, fileName) };
   });
   const getFrameCount = await measureMixLength(services, source, control.signal);
-  const range = { startFrame: 0, endFrame: getFrameCount(0), ceilingDb: Infinity };
+  const frameCount = getFrameCount(0);
   const uris = stems.map((stem) => stem.uri);
-  const requiredBytes = stems.length * getWavByteCount(range.endFrame);
+  const requiredBytes = stems.length * getWavByteCount(frameCount);
 
   await writeAllOrNone(services.fileSystem, uris, requiredBytes, async () => {
-    let peak = 0;
-    const peakControl = createStepControl(control, 0, PEAK_STEP_END);
-    await renderRange(services, source, range, peakControl, (block) => {
-      peak = Math.max(peak, ...block.lanePeaks.values());
-    });
-    const gain = peak > 1 ? toLinearGain(LOWERED_PEAK_DB) / peak : 1;
-
-    const writeControl = createStepControl(control, PEAK_STEP_END, 1);
-    for (const [index, { lane, uri }] of stems.entries()) {
-      const laneSource = { ...source, idea: { ...source.idea, lanes: [lane] } };
-      const laneControl = createStepControl(
-        writeControl,
-        index / stems.length,
-        (index + 1) / stems.length,
-      );
-      await writeWavFile(services, uri, range.endFrame, (appendBlock) =>
-        renderRange(services, laneSource, range, laneControl, (block) => appendBlock(block, gain)),
-      );
+    const firstControl = createStepControl(control, 0, FIRST_PASS_END);
+    const peak = await writeStems(services, source, { stems, frameCount, gain: 1 }, firstControl);
+    if (peak > 1) {
+      const gain = toLinearGain(LOWERED_PEAK_DB) / peak;
+      const secondControl = createStepControl(control, FIRST_PASS_END, 1);
+      await writeStems(services, source, { stems, frameCount, gain }, secondControl);
     }
+    control.onProgress?.(1);
   });
   return stems;
 }

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { searchMasteringGain } from './masteringGain';
+import { searchMasteringSettings } from './masteringGain';
 
 it('reaches -14 LUFS where limiting leaves the loudness flat over a range of gains', async () => {
   const deficits = fc.double({ min: 0.2, max: 5, noNaN: true });
@@ -11,7 +11,7 @@ it('reaches -14 LUFS where limiting leaves the loudness flat over a range of gai
       const mixLufs = -14 - deficitLu;
       let outputLufs = mixLufs;
 
-      await searchMasteringGain(mixLufs, async (gainDb) => {
+      await searchMasteringSettings(mixLufs, async ({ gainDb }) => {
         outputLufs = mixLufs + slope * Math.max(0, gainDb - flatRangeDb);
         return outputLufs;
       });

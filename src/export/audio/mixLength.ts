@@ -2,9 +2,10 @@ import { getMixEndFrame, getTailFrames } from '@/src/audio/render/mixEnd';
 import { toLinearGain } from '@/src/domain/units';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 
-import { EXPORT_BLOCK_FRAMES, renderRange, type MixSource } from './renderRange';
+import { renderRange, type MixSource } from './renderRange';
 
 const TAIL_THRESHOLD_DB = -70;
+const TAIL_BLOCK_FRAMES = 4096;
 /** The tail of the loudest possible lane is under the threshold after this much decay. */
 const MAX_DECAY_DB = 100;
 
@@ -26,7 +27,7 @@ export async function measureMixLength(
   const range = {
     startFrame: Math.max(0, endFrame - 2 * tailFrames),
     endFrame,
-    ceilingDb: Infinity,
+    blockFrames: TAIL_BLOCK_FRAMES,
   };
 
   const blocks: { startFrame: number; peak: number }[] = [];
@@ -39,7 +40,7 @@ export async function measureMixLength(
     // The export ends with one whole block that is under the threshold.
     const endFrames = blocks
       .filter((block) => block.peak >= threshold)
-      .map((block) => block.startFrame + 2 * EXPORT_BLOCK_FRAMES);
+      .map((block) => block.startFrame + 2 * TAIL_BLOCK_FRAMES);
     return Math.max(getMixEndFrame(idea, 0), ...endFrames);
   };
 }

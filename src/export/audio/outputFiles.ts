@@ -1,8 +1,14 @@
+import { ScratchBuffer } from '@/src/domain/ScratchBuffer';
 import type { StereoBlock } from '@/src/services/AudioOutput';
 import type { FileSystem } from '@/src/services/FileSystem';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 import { hasFreeSpace } from '@/src/storage/files';
-import { createWavHeader, getFrameByteOffset, WAV_HEADER_BYTES } from '@/src/storage/wavFormat';
+import {
+  BYTES_PER_SAMPLE,
+  createWavHeader,
+  getFrameByteOffset,
+  WAV_HEADER_BYTES,
+} from '@/src/storage/wavFormat';
 
 const CHANNEL_COUNT = 2;
 
@@ -17,6 +23,10 @@ export function getWavByteCount(frameCount: number): number {
   return getFrameByteOffset(frameCount, CHANNEL_COUNT);
 }
 
+export function checkFreeSpace(fileSystem: FileSystem, requiredBytes: number): void {
+  if (!hasFreeSpace(fileSystem, requiredBytes)) throw new InsufficientStorageError(requiredBytes);
+}
+
 /** Runs `writeFiles` if `requiredBytes` are free, and removes `uris` if it rejects. */
 export async function writeAllOrNone(
   fileSystem: FileSystem,
@@ -24,7 +34,7 @@ export async function writeAllOrNone(
   requiredBytes: number,
   writeFiles: () => Promise<void>,
 ): Promise<void> {
-  if (!hasFreeSpace(fileSystem, requiredBytes)) throw new InsufficientStorageError(requiredBytes);
+  checkFreeSpace(fileSystem, requiredBytes);
   try {
     await writeFiles();
   } catch (error) {
@@ -44,12 +54,14 @@ export async function writeWavFile<Result>(
   writeBlocks: (appendBlock: BlockWriter) => Promise<Result>,
 ): Promise<Result> {
   const file = fileSystem.createFile(uri);
+  const scratch = new ScratchBuffer();
   let offset = WAV_HEADER_BYTES;
   try {
     file.write(0, createWavHeader(frameCount, CHANNEL_COUNT));
     return await writeBlocks(({ left, right }, gain) => {
-      const pcm = audioDsp.encodePcm([left, right], gain);
-      file.write(offset, pcm);
+      scratch.reset();
+      const pcm = scratch.allocateBytes(left.length * CHANNEL_COUNT * BYTES_PER_SAMPLE);
+      file.write(offset, audioDsp.encodePcm([left, right], gain, pcm));
       offset += pcm.length;
     });
   } finally {

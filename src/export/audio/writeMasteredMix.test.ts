@@ -10,9 +10,13 @@ import {
 } from '@/test/utilities/signals';
 
 const beat = synthesizeBeat({ bpm: 140, rootNote: 45 }, 'trap');
-const getRandom = createRandom(1);
-/** Short bursts of white noise, whose peaks between samples are far above their loudness. */
-const bursts = sampleSignal((timeSec) => (getRandom() - 0.5) * Math.exp(-30 * (timeSec % 0.5)), 4);
+
+/** Two bursts of white noise a second, whose true peaks are far above their loudness. */
+function createBursts(decayMs: number) {
+  const getRandom = createRandom(1);
+  const getEnvelope = (timeSec: number) => Math.exp((-1000 * (timeSec % 0.5)) / decayMs);
+  return sampleSignal((timeSec) => (getRandom() - 0.5) * getEnvelope(timeSec), 4);
+}
 
 function masterSamples(samples: Float32Array, gainDb = 0, ceilingDbtp?: number) {
   const fixture = createMixFixture({ lanes: [{ clips: [{ samples, gainDb }] }] });
@@ -23,7 +27,9 @@ describe('mastering', () => {
   it.each([
     ['a quiet beat', beat, -20],
     ['an overloaded beat', beat, 24],
-    ['audio that needs heavy limiting', bursts, 0],
+    ['audio that needs heavy limiting', createBursts(33), 0],
+    ['audio that needs a short release', createBursts(16), 0],
+    ['audio that needs the clipper', createBursts(7), 0],
   ])('brings %s to -14 LUFS under -1 dBTP', async (_, samples, gainDb) => {
     const { loudnessLufs, truePeakDbtp } = await masterSamples(samples, gainDb);
 
@@ -32,7 +38,7 @@ describe('mastering', () => {
   });
 
   it('keeps to a lower ceilingDbtp', async () => {
-    expect((await masterSamples(bursts, 0, -2)).truePeakDbtp).toBeLessThanOrEqual(-2);
+    expect((await masterSamples(createBursts(33), 0, -2)).truePeakDbtp).toBeLessThanOrEqual(-2);
   });
 
   it('boosts a whisper by at most 30 dB', async () => {

@@ -3,17 +3,19 @@ import { toLinearGain } from '@/src/domain/units';
 import { LIMITER_LOOKAHEAD_FRAMES, type AudioDsp } from '@/src/services/AudioDsp';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 
-import { MAX_MASTERING_GAIN_DB, searchMasteringGain } from './masteringGain';
+import {
+  MAX_MASTERING_GAIN_DB,
+  searchMasteringSettings,
+  type MasteringSettings,
+} from './masteringGain';
 import type { MixLengthGetter } from './mixLength';
 import { MixSpool } from './MixSpool';
 import { writeWavFile, type BlockWriter } from './outputFiles';
 import { renderRange, type MixSource } from './renderRange';
 
-/** True-peak meters differ in their filters, and a changing gain adds peaks of its own. */
-const CEILING_MARGIN_DB = 0.2;
 const MIX_STEP_END = 0.7;
 
-type PassSettings = { gainDb: number; ceilingDbtp: number; frameCount: number };
+type PassSettings = MasteringSettings & { ceilingDbtp: number; frameCount: number };
 
 /** The number of passes is not known beforehand, so each takes half of the remaining progress. */
 function createPassControl(control: TaskControl, passIndex: number): TaskControl {
@@ -25,15 +27,17 @@ function createPassControl(control: TaskControl, passIndex: number): TaskControl
 async function writeLimitedMix(
   audioDsp: AudioDsp,
   spool: MixSpool,
-  { gainDb, ceilingDbtp, frameCount }: PassSettings,
+  { gainDb, releaseMs, hasClipper, marginDb, ceilingDbtp, frameCount }: PassSettings,
   control: TaskControl,
   appendBlock: BlockWriter,
 ): Promise<number> {
   const meter = audioDsp.createLoudnessMeter();
   const limiter = audioDsp.createLimiter({
     inputGain: toLinearGain(gainDb),
-    ceiling: toLinearGain(ceilingDbtp - CEILING_MARGIN_DB),
+    ceiling: toLinearGain(ceilingDbtp - marginDb),
     isTruePeak: true,
+    releaseMs,
+    hasClipper,
   });
   try {
     const aheadFrames = LIMITER_LOOKAHEAD_FRAMES;
@@ -63,16 +67,17 @@ export async function writeMasteredMix(
   const spool = new MixSpool(fileSystem);
   const meter = audioDsp.createLoudnessMeter();
   try {
-    const range = { startFrame: 0, endFrame, ceilingDb: Infinity };
+    const range = { startFrame: 0, endFrame };
     const mixControl = createStepControl(control, 0, MIX_STEP_END);
     await renderRange(services, source, range, mixControl, (block, startFrame) => {
       meter.write(block);
       spool.writeBlock(block, startFrame);
     });
 
-    await searchMasteringGain(meter.finish(), (gainDb, passIndex) => {
-      const settings = { gainDb, ceilingDbtp, frameCount: getFrameCount(gainDb) };
-      const passControl = createPassControl(control, passIndex);
+    let passCount = 0;
+    await searchMasteringSettings(meter.finish(), (candidate) => {
+      const settings = { ...candidate, ceilingDbtp, frameCount: getFrameCount(candidate.gainDb) };
+      const passControl = createPassControl(control, passCount++);
       return writeWavFile(services, outputUri, settings.frameCount, (appendBlock) =>
         writeLimitedMix(audioDsp, spool, settings, passControl, appendBlock),
       );

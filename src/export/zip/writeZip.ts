@@ -31,6 +31,12 @@ export class ZipLimitError extends RangeError {
   }
 }
 
+export function checkZipLimits(byteCount: number, entryCount: number): void {
+  if (byteCount > MAX_ZIP_BYTES || entryCount > MAX_ZIP_ENTRY_COUNT) {
+    throw new ZipLimitError(byteCount, entryCount);
+  }
+}
+
 /** Returns an upper bound for the size of a zip of `entries`. */
 export function getZipByteCount(fileSystem: FileSystem, entries: ZipEntry[]): number {
   return entries
@@ -110,9 +116,7 @@ export async function writeZip(
   { signal, onProgress }: TaskControl = {},
 ): Promise<void> {
   const byteCount = getZipByteCount(fileSystem, entries);
-  if (byteCount > MAX_ZIP_BYTES || entries.length > MAX_ZIP_ENTRY_COUNT) {
-    throw new ZipLimitError(byteCount, entries.length);
-  }
+  checkZipLimits(byteCount, entries.length);
 
   let chunkCount = 0;
   async function handleChunk(writtenBytes: number): Promise<void> {
