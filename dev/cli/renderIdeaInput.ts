@@ -7,11 +7,11 @@ import { z } from 'zod';
 import { clipSchema, laneSchema, type AudioFile, type Clip } from '@/common/arrangementSchemas';
 import { ideaSchema, type Idea } from '@/common/ideaSchema';
 import { importAudioFile, type ImportServices } from '@/src/audio/import/importAudioFile';
-import { clampFades } from '@/src/domain/clipRanges';
-import { createClip } from '@/src/domain/clips';
+import { clampFades } from '@/src/domain/arrangement/clipRanges';
+import { createClip } from '@/src/domain/arrangement/clips';
+import { createLane } from '@/src/domain/arrangement/lanes';
 import { createEmptyIdea } from '@/src/domain/idea';
-import { createLane } from '@/src/domain/lanes';
-import { DEFAULT_BPM } from '@/src/domain/tempo';
+import { DEFAULT_BPM } from '@/src/domain/timing/tempo';
 
 const clipInputSchema = z
   .object(clipSchema.shape)

@@ -1,5 +1,5 @@
 import { MAX_LANE_COUNT } from '@/common/limits';
-import { getClipDurationSec } from '@/src/domain/clips';
+import { getClipDurationSec } from '@/src/domain/arrangement/clips';
 import { createLocalId } from '@/src/domain/ids';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 import { IdeaRepository } from '@/src/storage/IdeaRepository';

@@ -1,7 +1,7 @@
 import { MAX_LOOP_COUNT } from '@/common/limits';
 import { synthesizeVoice } from '@/dev/music/voice';
-import { createClip } from '@/src/domain/clips';
-import { createLane } from '@/src/domain/lanes';
+import { createClip } from '@/src/domain/arrangement/clips';
+import { createLane } from '@/src/domain/arrangement/lanes';
 import { toFrames } from '@/src/domain/units';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 import { IdeaRepository } from '@/src/storage/IdeaRepository';

@@ -1,21 +1,24 @@
+import { startInterruptionHandling } from '@/src/actions/audio/audioInterruptions';
+import { refreshMicrophonePermission } from '@/src/actions/audio/deviceStatus';
+import { startMediaControls } from '@/src/actions/audio/mediaControls';
+import {
+  refreshEntitlementInBackground,
+  startBilling,
+} from '@/src/actions/billing/refreshEntitlement';
+import { startSyncProofSubmission } from '@/src/actions/billing/submitSyncProof';
+import { refreshCloudState, startCloudTasks } from '@/src/actions/cloud/cloudLifecycle';
+import { deleteExpiredIdeas } from '@/src/actions/library/deleteIdeas';
+import { loadLibrary } from '@/src/actions/library/loadLibrary';
+import { retryFailedSaves } from '@/src/actions/library/updateIdea';
+import { refreshBubble, startBubble } from '@/src/actions/recording/bubble';
+import { recoverTakes } from '@/src/actions/recording/recoverTakes';
+import { queueIncomingFile } from '@/src/actions/transfer/incomingFiles';
 import { removeOldExports } from '@/src/export/exportFiles';
 import type { Unsubscribe } from '@/src/services/AudioSession';
 import type { Runtime } from '@/src/state/runtime';
 import { getStagingDirectory } from '@/src/storage/paths';
 
-import { startInterruptionHandling } from './audioInterruptions';
-import { refreshBubble, startBubble } from './bubble';
-import { refreshCloudState, startCloudTasks } from './cloudLifecycle';
-import { deleteExpiredIdeas } from './deleteIdeas';
-import { refreshMicrophonePermission } from './deviceStatus';
-import { queueIncomingFile } from './incomingFiles';
-import { loadLibrary } from './loadLibrary';
-import { startMediaControls } from './mediaControls';
 import { reportError } from './notices';
-import { recoverTakes } from './recoverTakes';
-import { refreshEntitlementInBackground, startBilling } from './refreshEntitlement';
-import { startSyncProofSubmission } from './submitSyncProof';
-import { retryFailedSaves } from './updateIdea';
 
 /** A file that cannot be removed must not keep the library from loading. */
 function removeTemporaryFiles({ services: { fileSystem } }: Runtime): void {

@@ -1,5 +1,5 @@
 import type { Folder, Idea } from '@/common/ideaSchema';
-import type { TaskControl } from '@/src/domain/blockTask';
+import type { TaskControl } from '@/src/domain/tasks/blockTask';
 
 export type RestorableIdea = {
   idea: Idea;

@@ -2,8 +2,8 @@
 import { configure, Reader, ZipReader, type FileEntry } from '@zip.js/zip.js/index-native.js';
 import { Inflate } from 'pako';
 
-import type { TaskControl } from '@/src/domain/blockTask';
-import { yieldToEventLoop } from '@/src/domain/yieldToEventLoop';
+import type { TaskControl } from '@/src/domain/tasks/blockTask';
+import { yieldToEventLoop } from '@/src/domain/tasks/yieldToEventLoop';
 import { MAX_ZIP_ENTRY_COUNT } from '@/src/export/zip/writeZip';
 import type { AudioDsp } from '@/src/services/AudioDsp';
 import type { FileHandle } from '@/src/services/FileSystem';

@@ -1,5 +1,5 @@
-import type { TaskControl } from '@/src/domain/blockTask';
-import { forEachWeighted } from '@/src/domain/weightedSteps';
+import type { TaskControl } from '@/src/domain/tasks/blockTask';
+import { forEachWeighted } from '@/src/domain/tasks/weightedSteps';
 import { writeAllOrNone } from '@/src/export/audio/outputFiles';
 import { joinUri, type FileSystem } from '@/src/services/FileSystem';
 

@@ -1,5 +1,5 @@
 import { ideaSchema, type Idea } from '@/common/ideaSchema';
-import { copyIdeaWithId } from '@/src/domain/ideaCopy';
+import { copyIdeaWithId } from '@/src/domain/library/ideaCopy';
 
 /** The suffix that `createUniqueName` gave a copy from an earlier restore. */
 const COPY_SUFFIX = / \(\d+\)$/;

@@ -1,6 +1,6 @@
 import type { Idea } from '@/common/ideaSchema';
 import { createEmptyIdea } from '@/src/domain/idea';
-import { copyIdeaWithId } from '@/src/domain/ideaCopy';
+import { copyIdeaWithId } from '@/src/domain/library/ideaCopy';
 
 /**
  * Returns a new idea with the parts of `idea` that a pack carries. The extras are the note and the

@@ -1,6 +1,6 @@
 import type { Folder, Idea } from '@/common/ideaSchema';
 import { FORMAT_VERSION } from '@/common/manifest';
-import { copyIdeaWithId } from '@/src/domain/ideaCopy';
+import { copyIdeaWithId } from '@/src/domain/library/ideaCopy';
 import { getZipByteCount, type ZipEntry } from '@/src/export/zip/writeZip';
 import { joinUri, type FileSystem } from '@/src/services/FileSystem';
 import { getIdeaDirectory } from '@/src/storage/paths';

@@ -1,6 +1,6 @@
 import type { Idea } from '@/common/ideaSchema';
 import { FORMAT_VERSION } from '@/common/manifest';
-import type { TaskControl } from '@/src/domain/blockTask';
+import type { TaskControl } from '@/src/domain/tasks/blockTask';
 import { writeZip } from '@/src/export/zip/writeZip';
 import { joinUri, type FileSystem } from '@/src/services/FileSystem';
 

@@ -1,4 +1,4 @@
-import { copyIdeaWithId } from '@/src/domain/ideaCopy';
+import { copyIdeaWithId } from '@/src/domain/library/ideaCopy';
 import type { FileSystem } from '@/src/services/FileSystem';
 
 import { extractMedia } from './extractMedia';

@@ -1,4 +1,9 @@
-import { getBeatDurationSec, getBeatFrame, getBeatsPerBar, type Meter } from '@/src/domain/tempo';
+import {
+  getBeatDurationSec,
+  getBeatFrame,
+  getBeatsPerBar,
+  type Meter,
+} from '@/src/domain/timing/tempo';
 import { clampValue, toFrames, toSeconds } from '@/src/domain/units';
 
 import type { TimelineSpan } from './playbackPath';

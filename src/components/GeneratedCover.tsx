@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import type { Idea } from '@/common/ideaSchema';
-import { computeIdeaWaveform } from '@/src/domain/ideaWaveform';
+import { computeIdeaWaveform } from '@/src/domain/waveforms/ideaWaveform';
 import { COVER_GRADIENTS } from '@/src/theme/colors';
 import { RADII } from '@/src/theme/metrics';
 import { useTheme } from '@/src/theme/useTheme';

@@ -2,7 +2,7 @@ import { Fragment, useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { BEAT_COLOUR, LANE_COLOURS } from '@/src/domain/lanes';
+import { BEAT_COLOUR, LANE_COLOURS } from '@/src/domain/arrangement/lanes';
 import { SIZES } from '@/src/theme/metrics';
 
 import { buildWaveformPath } from './waveformPath';

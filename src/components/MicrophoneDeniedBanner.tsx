@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { openAppSettings } from '@/src/actions/deviceStatus';
+import { openAppSettings } from '@/src/actions/audio/deviceStatus';
 import { useRuntime } from '@/src/hooks/useRuntime';
 
 import { Banner, type BannerProps } from './Banner';

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { normalizePeaks } from '@/src/domain/ideaWaveform';
+import { normalizePeaks } from '@/src/domain/waveforms/ideaWaveform';
 import { SIZES } from '@/src/theme/metrics';
 
 import { buildWaveformPath, resamplePeaks } from './waveformPath';

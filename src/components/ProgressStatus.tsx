@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { formatPercent } from '@/src/domain/formatting';
+import { formatPercent } from '@/src/domain/text/formatting';
 import { useTheme } from '@/src/theme/useTheme';
 
 import { AppText } from './AppText';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { retryFailedSaves } from '@/src/actions/updateIdea';
+import { retryFailedSaves } from '@/src/actions/library/updateIdea';
 import { useRuntime } from '@/src/hooks/useRuntime';
 
 import { Banner, type BannerProps } from './Banner';

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { formatDecibels } from '@/src/domain/formatting';
+import { formatDecibels } from '@/src/domain/text/formatting';
 import { RuntimeContext } from '@/src/hooks/useRuntime';
 import { createRuntime } from '@/src/state/runtime';
 import { createFakeServices } from '@/test/fakes/createFakeServices';

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { addTap, getTappedBpm, TAP_TIMEOUT_MS } from '@/src/domain/tapTempo';
+import { addTap, getTappedBpm, TAP_TIMEOUT_MS } from '@/src/domain/timing/tapTempo';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { RADII } from '@/src/theme/metrics';
 import { createThemedStyles } from '@/src/theme/useTheme';

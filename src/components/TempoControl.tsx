@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MAX_BPM, MIN_BPM } from '@/common/limits';
-import { formatBpmValue } from '@/src/domain/formatting';
-import { clampBpm, parseBpm } from '@/src/domain/tempo';
+import { formatBpmValue } from '@/src/domain/text/formatting';
+import { clampBpm, parseBpm } from '@/src/domain/timing/tempo';
 import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
 import { createThemedStyles } from '@/src/theme/useTheme';
 

@@ -1,9 +1,9 @@
 import type { AudioFile } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
+import { getClipEndSec } from '@/src/domain/arrangement/clips';
+import { createLane } from '@/src/domain/arrangement/lanes';
 
-import { getClipEndSec } from './clips';
 import { createUuid } from './ids';
-import { createLane } from './lanes';
 
 type NewIdeaFields = Pick<Idea, 'name' | 'bpm' | 'lyricsLanguage'> & { createdAt: Date };
 

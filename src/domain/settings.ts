@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import { lyricsLanguageSchema } from '@/common/lyricsSchemas';
-
-import { vocalTimingSchema } from './vocalTiming';
+import { vocalTimingSchema } from '@/src/domain/timing/vocalTiming';
 
 /** A missing or invalid field gets its default, so stored settings always load. */
 export const settingsSchema = z.object({

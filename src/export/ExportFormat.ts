@@ -1,7 +1,7 @@
 import type { AndroidSymbol, SFSymbol } from 'expo-symbols';
 
 import type { Idea } from '@/common/ideaSchema';
-import type { TaskControl } from '@/src/domain/blockTask';
+import type { TaskControl } from '@/src/domain/tasks/blockTask';
 import type { Services } from '@/src/services/Services';
 import type { FileType } from '@/src/services/ShareSheet';
 

@@ -1,4 +1,4 @@
-import { createStepControl, type TaskControl } from '@/src/domain/blockTask';
+import { createStepControl, type TaskControl } from '@/src/domain/tasks/blockTask';
 import { joinUri } from '@/src/services/FileSystem';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 

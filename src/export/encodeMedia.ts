@@ -1,11 +1,11 @@
 import { SAMPLE_RATE } from '@/common/limits';
 import type { FrameRange } from '@/src/audio/playbackPath';
-import type { TaskControl } from '@/src/domain/blockTask';
+import type { TaskControl } from '@/src/domain/tasks/blockTask';
 import type { DrawList, VideoTrackSettings } from '@/src/services/MediaEncoder';
 import type { Services } from '@/src/services/Services';
 
-import { MixReader } from './MixReader';
 import { writeAllOrNone } from './audio/outputFiles';
+import { MixReader } from './MixReader';
 
 const AAC_BIT_RATE = 192_000;
 /** Half a second, which is a whole number of video frames. */

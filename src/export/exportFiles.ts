@@ -1,6 +1,6 @@
 import type { Idea } from '@/common/ideaSchema';
-import { sanitizeFileName } from '@/src/domain/fileNames';
-import { formatBpmValue } from '@/src/domain/formatting';
+import { sanitizeFileName } from '@/src/domain/text/fileNames';
+import { formatBpmValue } from '@/src/domain/text/formatting';
 import { joinUri, type FileSystem } from '@/src/services/FileSystem';
 
 function getExportsDirectory(fileSystem: FileSystem): string {

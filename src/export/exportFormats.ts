@@ -3,7 +3,7 @@ import type { Idea } from '@/common/ideaSchema';
 import { PACK_EXTENSION, PACK_FILE_TYPE } from '@/src/archive/packFileType';
 import { estimatePackBytes, writePack } from '@/src/archive/writePack';
 import { getMixEndFrame } from '@/src/audio/render/mixEnd';
-import { formatByteCount, formatCount } from '@/src/domain/quantities';
+import { formatByteCount, formatCount } from '@/src/domain/text/quantities';
 import { formatLyricsLrc, formatLyricsText } from '@/src/lyrics/formatLyrics';
 import { getStampedLines, hasLyrics } from '@/src/lyrics/lines';
 import { writeText } from '@/src/storage/files';

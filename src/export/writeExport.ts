@@ -1,5 +1,5 @@
 import type { ExportJob } from '@/common/exportJobSchema';
-import type { TaskControl } from '@/src/domain/blockTask';
+import type { TaskControl } from '@/src/domain/tasks/blockTask';
 import { joinUri } from '@/src/services/FileSystem';
 import type { Services } from '@/src/services/Services';
 import { getFileSize } from '@/src/storage/files';

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
-import { pausePlayback } from '@/src/actions/playback';
+import { pausePlayback } from '@/src/actions/audio/playback';
 
 import { useRuntime } from './useRuntime';
 

@@ -1,5 +1,5 @@
 import type { Idea } from '@/common/ideaSchema';
-import { formatTimecode } from '@/src/domain/formatting';
+import { formatTimecode } from '@/src/domain/text/formatting';
 
 import { getStampedLines, hasText } from './lines';
 import { getSectionBlocks, type Lyrics } from './sectionBlocks';

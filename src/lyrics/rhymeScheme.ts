@@ -2,7 +2,7 @@ import type { LyricLine, LyricsLanguage } from '@/common/lyricsSchemas';
 import { getLastWord, getMainWords } from '@/common/rhymes/getLastWord';
 import { getRhymeKeys } from '@/common/rhymes/getRhymeKeys';
 import { getVowels } from '@/common/rhymes/phonemes';
-import { LANE_COLOURS } from '@/src/domain/lanes';
+import { LANE_COLOURS } from '@/src/domain/arrangement/lanes';
 
 /** Distances in lines. Rhymes that share only their vowels are heard over a shorter one. */
 const MAX_PERFECT_DISTANCE = 4;

@@ -1,4 +1,4 @@
-import { getBarDurationSec } from '@/src/domain/tempo';
+import { getBarDurationSec } from '@/src/domain/timing/tempo';
 import { toFrames, toSeconds } from '@/src/domain/units';
 import type { InputBuffer } from '@/src/services/Microphone';
 import type { Services } from '@/src/services/Services';

@@ -1,7 +1,7 @@
-import { getOpenIdea } from '@/src/actions/editIdea';
-import { addLane, updateLane } from '@/src/actions/editLanes';
-import { startRecording } from '@/src/actions/startRecording';
-import { findClip } from '@/src/domain/clipEdits';
+import { getOpenIdea } from '@/src/actions/editor/editIdea';
+import { addLane, updateLane } from '@/src/actions/editor/editLanes';
+import { startRecording } from '@/src/actions/recording/startRecording';
+import { findClip } from '@/src/domain/arrangement/clipEdits';
 import { toFrames } from '@/src/domain/units';
 import { advanceAudio } from '@/test/utilities/advanceAudio';
 import { launchWithOpenIdea } from '@/test/utilities/launchRuntime';

@@ -1,7 +1,7 @@
 import type { Idea } from '@/common/ideaSchema';
-import { clearLaneRange } from '@/src/domain/clipRanges';
-import { repeatShortBeat } from '@/src/domain/repeatBeat';
-import { isTakeUsed } from '@/src/domain/takes';
+import { clearLaneRange } from '@/src/domain/arrangement/clipRanges';
+import { repeatShortBeat } from '@/src/domain/arrangement/repeatBeat';
+import { isTakeUsed } from '@/src/domain/arrangement/takes';
 
 import type { RecordingPlan } from './takeJournal';
 

@@ -1,8 +1,8 @@
 import type { Clip } from '@/common/arrangementSchemas';
-import { createClip } from '@/src/domain/clips';
-import { findLaneGainDb } from '@/src/domain/takeGain';
-import { getTakeEndSec } from '@/src/domain/takes';
-import { getBarDurationSec } from '@/src/domain/tempo';
+import { createClip } from '@/src/domain/arrangement/clips';
+import { findLaneGainDb } from '@/src/domain/arrangement/takeGain';
+import { getTakeEndSec } from '@/src/domain/arrangement/takes';
+import { getBarDurationSec } from '@/src/domain/timing/tempo';
 import { clampValue } from '@/src/domain/units';
 
 import type { TakeRecorder } from './TakeRecorder';

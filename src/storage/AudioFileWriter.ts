@@ -1,7 +1,7 @@
 import type { AudioFile } from '@/common/arrangementSchemas';
 import { SAMPLE_RATE } from '@/common/limits';
-import { createOverviewPeaks } from '@/src/domain/peaks';
 import { toSeconds } from '@/src/domain/units';
+import { createOverviewPeaks } from '@/src/domain/waveforms/peaks';
 import type { Resampler } from '@/src/services/AudioDsp';
 import { joinUri, type FileHandle } from '@/src/services/FileSystem';
 import type { Services } from '@/src/services/Services';

@@ -1,4 +1,4 @@
-import { FRAMES_PER_PEAK } from '@/src/domain/peaks';
+import { FRAMES_PER_PEAK } from '@/src/domain/waveforms/peaks';
 import type { AudioDsp } from '@/src/services/AudioDsp';
 
 import { BYTES_PER_SAMPLE } from './wavFormat';

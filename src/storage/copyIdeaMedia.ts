@@ -1,5 +1,5 @@
 import type { Idea } from '@/common/ideaSchema';
-import { yieldToEventLoop } from '@/src/domain/yieldToEventLoop';
+import { yieldToEventLoop } from '@/src/domain/tasks/yieldToEventLoop';
 import { joinUri, type FileSystem } from '@/src/services/FileSystem';
 
 import { getFileSize, hasFreeSpace, withFile } from './files';

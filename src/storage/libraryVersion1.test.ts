@@ -1,4 +1,4 @@
-import { startPlayback } from '@/src/actions/playback';
+import { startPlayback } from '@/src/actions/audio/playback';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { launchRuntime } from '@/test/utilities/launchRuntime';
 import { loadFixture } from '@/test/utilities/loadFixture';

@@ -1,5 +1,5 @@
 import type { AudioFile } from '@/common/arrangementSchemas';
-import { FRAMES_PER_PEAK } from '@/src/domain/peaks';
+import { FRAMES_PER_PEAK } from '@/src/domain/waveforms/peaks';
 
 import type { AudioStorageServices } from './AudioFileWriter';
 import { getFileSize, hasFreeSpace, readBytes, withFile, writeBytes } from './files';

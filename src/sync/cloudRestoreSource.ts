@@ -3,8 +3,8 @@ import { parseRemoteKey, type FileDigest } from '@/common/api/media';
 import { parseVersionedJson } from '@/common/manifest';
 import { InvalidArchiveError } from '@/src/archive/InvalidArchiveError';
 import type { RestoreItem } from '@/src/archive/RestoreSource';
-import type { TaskControl } from '@/src/domain/blockTask';
-import { forEachWeighted } from '@/src/domain/weightedSteps';
+import type { TaskControl } from '@/src/domain/tasks/blockTask';
+import { forEachWeighted } from '@/src/domain/tasks/weightedSteps';
 import { writeAllOrNone } from '@/src/export/audio/outputFiles';
 import { joinUri } from '@/src/services/FileSystem';
 

@@ -1,5 +1,5 @@
 import { createRemoteKey, type FileDigest } from '@/common/api/media';
-import { forEachBlock } from '@/src/domain/blockTask';
+import { forEachBlock } from '@/src/domain/tasks/blockTask';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 import { withFile } from '@/src/storage/files';
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Path } from 'react-native-svg';
 
-import { getClipRange } from '@/src/domain/clipRanges';
+import { getClipRange } from '@/src/domain/arrangement/clipRanges';
 import { toFrames } from '@/src/domain/units';
 
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';

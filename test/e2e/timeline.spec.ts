@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getClipEndSec } from '@/src/domain/clips';
+import { getClipEndSec } from '@/src/domain/arrangement/clips';
 import { encodeWav } from '@/test/utilities/encodedAudio';
 import { createSineSignal, sampleSignal } from '@/test/utilities/signals';
 import { readStoredIdeas } from '@/test/utilities/storedIdeas';

@@ -124,7 +124,7 @@ it('creates an idea with uuid and nanoid that zod accepts', () => {
 });
 
 it('formats a date with date-fns', () => {
-  const { formatRelativeDate } = runtime.requireModule('/src/domain/formatting.ts');
+  const { formatRelativeDate } = runtime.requireModule('/src/domain/text/formatting.ts');
 
   expect(formatRelativeDate(new Date(2026, 0, 3), new Date(2026, 5, 1))).toBe('3 Jan');
 });

@@ -3,7 +3,7 @@ import { NIL as NIL_UUID } from 'uuid';
 
 import type { Idea } from '@/common/ideaSchema';
 import { writePack } from '@/src/archive/writePack';
-import { copyIdeaWithId } from '@/src/domain/ideaCopy';
+import { copyIdeaWithId } from '@/src/domain/library/ideaCopy';
 import { joinUri } from '@/src/services/FileSystem';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 import { readBytes, writeBytes } from '@/src/storage/files';

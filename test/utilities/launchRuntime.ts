@@ -1,5 +1,5 @@
 import { startApp } from '@/src/actions/appLifecycle';
-import { openIdea } from '@/src/actions/openIdea';
+import { openIdea } from '@/src/actions/editor/openIdea';
 import { createRuntime } from '@/src/state/runtime';
 
 import { createFakeServices } from '../fakes/createFakeServices';

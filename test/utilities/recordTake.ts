@@ -1,6 +1,6 @@
 import { SAMPLE_RATE } from '@/common/limits';
-import { startRecording } from '@/src/actions/startRecording';
-import { stopRecording } from '@/src/actions/stopRecording';
+import { startRecording } from '@/src/actions/recording/startRecording';
+import { stopRecording } from '@/src/actions/recording/stopRecording';
 import type { CountInBars } from '@/src/domain/settings';
 import type { Runtime } from '@/src/state/runtime';
 

@@ -1,10 +1,10 @@
 import type { AudioFile, Clip, Lane } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
 import { SAMPLE_RATE } from '@/common/limits';
-import { createClip } from '@/src/domain/clips';
+import { createClip } from '@/src/domain/arrangement/clips';
+import { createLane } from '@/src/domain/arrangement/lanes';
 import { createEmptyIdea } from '@/src/domain/idea';
 import { createLocalId } from '@/src/domain/ids';
-import { createLane } from '@/src/domain/lanes';
 import type { Services } from '@/src/services/Services';
 import { AudioFileWriter, type AudioStorageServices } from '@/src/storage/AudioFileWriter';
 import { readBytes } from '@/src/storage/files';

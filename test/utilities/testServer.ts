@@ -5,9 +5,9 @@ import { act } from '@testing-library/react-native';
 
 import type { Collection, RemoteIdea } from '@/common/api/ideas';
 import { startMemoryServer, type MemoryServer } from '@/dev/server/in-memory/startMemoryServer';
-import { requestSignInCode, signIn } from '@/src/actions/account';
-import { loadLibrary } from '@/src/actions/loadLibrary';
-import { setSyncEnabled } from '@/src/actions/syncStates';
+import { requestSignInCode, signIn } from '@/src/actions/cloud/account';
+import { setSyncEnabled } from '@/src/actions/cloud/syncStates';
+import { loadLibrary } from '@/src/actions/library/loadLibrary';
 import { createHttpClient } from '@/src/device/httpClient';
 import type { HttpRequest, HttpResponse } from '@/src/services/HttpClient';
 import { createRuntime, type Runtime } from '@/src/state/runtime';

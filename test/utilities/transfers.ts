@@ -1,5 +1,5 @@
-import { createZipBackup } from '@/src/actions/createZipBackup';
-import { pickAndOpenFile } from '@/src/actions/openFile';
+import { createZipBackup } from '@/src/actions/transfer/createZipBackup';
+import { pickAndOpenFile } from '@/src/actions/transfer/openFile';
 import type { Answer } from '@/src/state/transferStore';
 
 import { createFakeServices } from '../fakes/createFakeServices';

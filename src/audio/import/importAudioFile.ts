@@ -1,6 +1,6 @@
 import type { AudioFile } from '@/common/arrangementSchemas';
-import { createStepControl, forEachBlock, type TaskControl } from '@/src/domain/blockTask';
 import { createLocalId } from '@/src/domain/ids';
+import { createStepControl, forEachBlock, type TaskControl } from '@/src/domain/tasks/blockTask';
 import type { PickedFile } from '@/src/services/FilePicker';
 import type { Services } from '@/src/services/Services';
 import { AudioFileWriter } from '@/src/storage/AudioFileWriter';

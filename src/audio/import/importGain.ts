@@ -1,5 +1,5 @@
 import { SAMPLE_RATE } from '@/common/limits';
-import { createStepControl, forEachBlock, type TaskControl } from '@/src/domain/blockTask';
+import { createStepControl, forEachBlock, type TaskControl } from '@/src/domain/tasks/blockTask';
 import type { DecodedAudio } from '@/src/services/AudioDecoder';
 import type { AudioDsp } from '@/src/services/AudioDsp';
 

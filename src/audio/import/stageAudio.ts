@@ -1,5 +1,5 @@
-import { createStepControl, type TaskControl } from '@/src/domain/blockTask';
 import { createLocalId } from '@/src/domain/ids';
+import { createStepControl, type TaskControl } from '@/src/domain/tasks/blockTask';
 import type { SoundRange } from '@/src/services/BeatAnalyzer';
 import type { PickedFile } from '@/src/services/FilePicker';
 import { joinUri } from '@/src/services/FileSystem';

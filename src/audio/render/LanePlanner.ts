@@ -1,6 +1,6 @@
 import { presetSchema, type Lane } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
-import { isLaneAudible } from '@/src/domain/lanes';
+import { isLaneAudible } from '@/src/domain/arrangement/lanes';
 import { toLinearGain } from '@/src/domain/units';
 import { QUANTUM_FRAMES, type LaneBlock } from '@/src/services/AudioMixer';
 

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import type { Clip } from '@/common/arrangementSchemas';
-import { sliceClip } from '@/src/domain/clipRanges';
+import { sliceClip } from '@/src/domain/arrangement/clipRanges';
 import { readBytes, writeBytes } from '@/src/storage/files';
 import { getAudioUri } from '@/src/storage/paths';
 import {

@@ -1,6 +1,6 @@
 import type { AudioFile } from '@/common/arrangementSchemas';
 import { MAX_LANE_COUNT } from '@/common/limits';
-import { ScratchBuffer } from '@/src/domain/ScratchBuffer';
+import { ScratchBuffer } from '@/src/domain/tasks/ScratchBuffer';
 import type { LaneBlock, Segment } from '@/src/services/AudioMixer';
 import type { FileHandle, FileSystem } from '@/src/services/FileSystem';
 import { getAudioUri } from '@/src/storage/paths';

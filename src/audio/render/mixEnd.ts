@@ -1,6 +1,6 @@
 import type { Lane } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
-import { isLaneAudible } from '@/src/domain/lanes';
+import { isLaneAudible } from '@/src/domain/arrangement/lanes';
 import { toFrames } from '@/src/domain/units';
 
 import { PRESET_SETTINGS } from './presets';

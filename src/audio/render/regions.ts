@@ -1,5 +1,5 @@
 import type { AudioFile, Clip } from '@/common/arrangementSchemas';
-import { getClipFrames } from '@/src/domain/clips';
+import { getClipFrames } from '@/src/domain/arrangement/clips';
 import { toFrames, toLinearGain } from '@/src/domain/units';
 import type { Fade } from '@/src/services/AudioMixer';
 

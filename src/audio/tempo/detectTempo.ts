@@ -1,5 +1,5 @@
 import type { AudioFile } from '@/common/arrangementSchemas';
-import { forEachBlock, type TaskControl } from '@/src/domain/blockTask';
+import { forEachBlock, type TaskControl } from '@/src/domain/tasks/blockTask';
 import { toFrames } from '@/src/domain/units';
 import type { BeatAnalysis, SoundRange } from '@/src/services/BeatAnalyzer';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';

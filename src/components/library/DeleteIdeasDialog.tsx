@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import type { Idea } from '@/common/ideaSchema';
-import { deleteIdeas } from '@/src/actions/deleteIdeas';
-import { RETENTION_DAYS } from '@/src/domain/retention';
+import { deleteIdeas } from '@/src/actions/library/deleteIdeas';
+import { RETENTION_DAYS } from '@/src/domain/library/retention';
 import { useRuntime } from '@/src/hooks/useRuntime';
 
 import { ConfirmDialog } from '../ConfirmDialog';

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import type { Folder } from '@/common/ideaSchema';
-import { findFolderByName, MAX_FOLDER_NAME_LENGTH } from '@/src/domain/folders';
+import { findFolderByName, MAX_FOLDER_NAME_LENGTH } from '@/src/domain/library/folders';
 import { useRuntime } from '@/src/hooks/useRuntime';
 
 import { PromptDialog } from '../PromptDialog';

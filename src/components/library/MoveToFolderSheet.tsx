@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Idea } from '@/common/ideaSchema';
-import { createFolder, moveIdeas } from '@/src/actions/folders';
-import { formatCount } from '@/src/domain/quantities';
+import { createFolder, moveIdeas } from '@/src/actions/library/folders';
+import { formatCount } from '@/src/domain/text/quantities';
 import { useRuntime } from '@/src/hooks/useRuntime';
 
 import { RadioRow } from '../RadioRow';

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import type { Idea } from '@/common/ideaSchema';
-import { pausePlayback, startPlayback } from '@/src/actions/playback';
+import { pausePlayback, startPlayback } from '@/src/actions/audio/playback';
 import { useRuntime } from '@/src/hooks/useRuntime';
 
 import { ICONS } from '../icons';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Idea } from '@/common/ideaSchema';
-import { renameIdea } from '@/src/actions/ideaDetails';
+import { renameIdea } from '@/src/actions/library/ideaDetails';
 import { useRuntime } from '@/src/hooks/useRuntime';
 
 import { PromptDialog } from '../PromptDialog';

@@ -1,5 +1,5 @@
 import { createLocalId } from '@/src/domain/ids';
-import { ScratchBuffer } from '@/src/domain/ScratchBuffer';
+import { ScratchBuffer } from '@/src/domain/tasks/ScratchBuffer';
 import type { StereoBlock } from '@/src/services/AudioOutput';
 import { joinUri, type FileHandle, type FileSystem } from '@/src/services/FileSystem';
 import { getStagingDirectory } from '@/src/storage/paths';

@@ -1,4 +1,4 @@
-import type { TaskControl } from '@/src/domain/blockTask';
+import type { TaskControl } from '@/src/domain/tasks/blockTask';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 
 import { MAX_MASTERING_GAIN_DB } from './masteringGain';

@@ -1,10 +1,10 @@
 import type { Lane } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
 import { getMixEndFrame } from '@/src/audio/render/mixEnd';
-import { createStepControl, type TaskControl } from '@/src/domain/blockTask';
-import { sanitizeFileName } from '@/src/domain/fileNames';
+import { createStepControl, type TaskControl } from '@/src/domain/tasks/blockTask';
+import { yieldToEventLoop } from '@/src/domain/tasks/yieldToEventLoop';
+import { sanitizeFileName } from '@/src/domain/text/fileNames';
 import { toLinearGain } from '@/src/domain/units';
-import { yieldToEventLoop } from '@/src/domain/yieldToEventLoop';
 import { joinUri } from '@/src/services/FileSystem';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 

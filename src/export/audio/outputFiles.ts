@@ -1,4 +1,4 @@
-import { ScratchBuffer } from '@/src/domain/ScratchBuffer';
+import { ScratchBuffer } from '@/src/domain/tasks/ScratchBuffer';
 import type { StereoBlock } from '@/src/services/AudioOutput';
 import type { FileSystem } from '@/src/services/FileSystem';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';

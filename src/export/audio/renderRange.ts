@@ -2,7 +2,7 @@ import type { Idea } from '@/common/ideaSchema';
 import type { FrameRange } from '@/src/audio/playbackPath';
 import { IdeaMixer, type RenderedBlock } from '@/src/audio/render/IdeaMixer';
 import { MixRenderer } from '@/src/audio/render/MixRenderer';
-import { forEachBlock, type TaskControl } from '@/src/domain/blockTask';
+import { forEachBlock, type TaskControl } from '@/src/domain/tasks/blockTask';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 
 /** Larger blocks save little JavaScript, and the PCM of 16 lanes leaves the processor's cache. */

@@ -1,4 +1,4 @@
-import { createStepControl, forEachBlock, type TaskControl } from '@/src/domain/blockTask';
+import { createStepControl, forEachBlock, type TaskControl } from '@/src/domain/tasks/blockTask';
 import { toLinearGain } from '@/src/domain/units';
 import { LIMITER_LOOKAHEAD_FRAMES, type AudioDsp } from '@/src/services/AudioDsp';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';

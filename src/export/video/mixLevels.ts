@@ -1,7 +1,7 @@
+import { isLaneAudible } from '@/src/domain/arrangement/lanes';
 import { getIdeaDurationSec } from '@/src/domain/idea';
-import { computeIdeaWaveform } from '@/src/domain/ideaWaveform';
-import { isLaneAudible } from '@/src/domain/lanes';
-import { createOverviewPeaks } from '@/src/domain/peaks';
+import { computeIdeaWaveform } from '@/src/domain/waveforms/ideaWaveform';
+import { createOverviewPeaks } from '@/src/domain/waveforms/peaks';
 import type { MixSource } from '@/src/export/audio/renderRange';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 import { loadPeaks } from '@/src/storage/loadPeaks';

@@ -1,7 +1,7 @@
 import type { Idea } from '@/common/ideaSchema';
 import { getMixEndFrame } from '@/src/audio/render/mixEnd';
-import { getBarDurationSec, getBeatDurationSec } from '@/src/domain/tempo';
-import type { TimeRange } from '@/src/domain/timeRanges';
+import { getBarDurationSec, getBeatDurationSec } from '@/src/domain/timing/tempo';
+import type { TimeRange } from '@/src/domain/timing/timeRanges';
 import { toSeconds } from '@/src/domain/units';
 import { getStampedLines } from '@/src/lyrics/lines';
 import type { Bounds } from '@/src/services/MediaEncoder';

@@ -1,4 +1,4 @@
-import { createStepControl, type TaskControl } from '@/src/domain/blockTask';
+import { createStepControl, type TaskControl } from '@/src/domain/tasks/blockTask';
 import { toFrames } from '@/src/domain/units';
 import { writeEncoderInput } from '@/src/export/audioWriters';
 import { encodeMedia, type EncodeRequest, type EncoderServices } from '@/src/export/encodeMedia';

@@ -2,8 +2,8 @@ import './bufferPolyfill';
 
 import JSZip from 'jszip';
 
-import type { TaskControl } from '@/src/domain/blockTask';
-import { yieldToEventLoop } from '@/src/domain/yieldToEventLoop';
+import type { TaskControl } from '@/src/domain/tasks/blockTask';
+import { yieldToEventLoop } from '@/src/domain/tasks/yieldToEventLoop';
 import { writeAllOrNone } from '@/src/export/audio/outputFiles';
 import type { FileHandle, FileSystem } from '@/src/services/FileSystem';
 import type { FileType } from '@/src/services/ShareSheet';

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { setSyncEnabled } from '@/src/actions/syncStates';
+import { setSyncEnabled } from '@/src/actions/cloud/syncStates';
 import { Row } from '@/src/components/Row';
 import { RowGroup } from '@/src/components/RowGroup';
 import { SwitchRow } from '@/src/components/SwitchRow';
-import { formatCount } from '@/src/domain/quantities';
+import { formatCount } from '@/src/domain/text/quantities';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import type { LibraryState } from '@/src/state/libraryStore';
 import { listFailedIdeas, listQueuedIdeas } from '@/src/state/syncStore';

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES, codeSchema } from '@/common/api/auth';
-import { requestSignInCode, signIn } from '@/src/actions/account';
+import { requestSignInCode, signIn } from '@/src/actions/cloud/account';
 import { showNotice } from '@/src/actions/notices';
 import { PrimaryButton } from '@/src/components/PrimaryButton';
 import { TextButton } from '@/src/components/TextButton';

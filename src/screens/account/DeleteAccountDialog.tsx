@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { DELETION_CONFIRMATION } from '@/common/api/account';
-import { deleteAccount } from '@/src/actions/account';
+import { deleteAccount } from '@/src/actions/cloud/account';
 import { showNotice } from '@/src/actions/notices';
 import { Dialog } from '@/src/components/Dialog';
 import { useRuntime } from '@/src/hooks/useRuntime';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { emailSchema } from '@/common/api/auth';
-import { requestSignInCode } from '@/src/actions/account';
+import { requestSignInCode } from '@/src/actions/cloud/account';
 import { PrimaryButton } from '@/src/components/PrimaryButton';
 import { useRuntime } from '@/src/hooks/useRuntime';
 

@@ -6,7 +6,7 @@ import type { AccountResponse } from '@/common/api/account';
 import { AppText } from '@/src/components/AppText';
 import { Card } from '@/src/components/Card';
 import { ProgressBar } from '@/src/components/ProgressBar';
-import { formatByteCount } from '@/src/domain/quantities';
+import { formatByteCount } from '@/src/domain/text/quantities';
 import { SCREEN_MARGIN } from '@/src/theme/metrics';
 import { createThemedStyles } from '@/src/theme/useTheme';
 

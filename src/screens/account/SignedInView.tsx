@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import type { AccountResponse } from '@/common/api/account';
-import { signOut } from '@/src/actions/account';
+import { signOut } from '@/src/actions/cloud/account';
 import { ConfirmDialog } from '@/src/components/ConfirmDialog';
 import { ICONS } from '@/src/components/icons';
 import { Row } from '@/src/components/Row';

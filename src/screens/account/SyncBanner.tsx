@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { dismissExpiredSession } from '@/src/actions/session';
-import { retryFailedUploads, setSyncEnabled } from '@/src/actions/syncStates';
+import { dismissExpiredSession } from '@/src/actions/cloud/session';
+import { retryFailedUploads, setSyncEnabled } from '@/src/actions/cloud/syncStates';
 import { Banner, type BannerProps } from '@/src/components/Banner';
-import { formatCount } from '@/src/domain/quantities';
+import { formatCount } from '@/src/domain/text/quantities';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { useStoreWhileFocused } from '@/src/hooks/useStoreWhileFocused';
 import { listFailedIdeas } from '@/src/state/syncStore';

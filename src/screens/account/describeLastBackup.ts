@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 
-import { formatRelativeDate } from '@/src/domain/formatting';
+import { formatRelativeDate } from '@/src/domain/text/formatting';
 
 export function describeLastBackup(lastBackupAt: string | null): string {
   if (lastBackupAt === null) return 'No backup from this phone yet';

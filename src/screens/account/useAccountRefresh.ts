@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
-import { refreshAccount } from '@/src/actions/account';
+import { refreshAccount } from '@/src/actions/cloud/account';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { listQueuedIdeas } from '@/src/state/syncStore';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import type { CloudBackupResult } from '@/src/actions/cloudBackup';
+import type { CloudBackupResult } from '@/src/actions/cloud/cloudBackup';
 import { Banner } from '@/src/components/Banner';
-import { formatNameList } from '@/src/domain/nameList';
-import { formatCount } from '@/src/domain/quantities';
+import { formatNameList } from '@/src/domain/text/nameList';
+import { formatCount } from '@/src/domain/text/quantities';
 
 type Props = { result: CloudBackupResult };
 

@@ -7,8 +7,8 @@ import {
   createCloudBackup,
   restoreCloudBackup,
   type CloudBackupResult,
-} from '@/src/actions/cloudBackup';
-import { listBackupIdeas } from '@/src/actions/createZipBackup';
+} from '@/src/actions/cloud/cloudBackup';
+import { listBackupIdeas } from '@/src/actions/transfer/createZipBackup';
 import { Row } from '@/src/components/Row';
 import { RowGroup } from '@/src/components/RowGroup';
 import { useExclusiveAction } from '@/src/hooks/useExclusiveAction';

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { listBackupIdeas } from '@/src/actions/createZipBackup';
+import { listBackupIdeas } from '@/src/actions/transfer/createZipBackup';
 import { countAudioBytes } from '@/src/archive/mediaFiles';
 import { AppText } from '@/src/components/AppText';
 import { Banner } from '@/src/components/Banner';
 import { Card } from '@/src/components/Card';
 import { Icon } from '@/src/components/Icon';
 import { IdeaCover } from '@/src/components/IdeaCover';
-import { formatByteCount, formatCount } from '@/src/domain/quantities';
+import { formatByteCount, formatCount } from '@/src/domain/text/quantities';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { listActiveIdeas, type LibraryState } from '@/src/state/libraryStore';
 import { RADII } from '@/src/theme/metrics';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { shareBackupPart, type ZipBackupResult } from '@/src/actions/createZipBackup';
+import { shareBackupPart, type ZipBackupResult } from '@/src/actions/transfer/createZipBackup';
 import { Banner } from '@/src/components/Banner';
-import { formatNameList } from '@/src/domain/nameList';
-import { formatByteCount, formatCount } from '@/src/domain/quantities';
+import { formatNameList } from '@/src/domain/text/nameList';
+import { formatByteCount, formatCount } from '@/src/domain/text/quantities';
 import { useRuntime } from '@/src/hooks/useRuntime';
 
 type Props = { result: ZipBackupResult };

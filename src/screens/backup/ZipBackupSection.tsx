@@ -8,8 +8,8 @@ import {
   createZipBackup,
   listBackupIdeas,
   type ZipBackupResult,
-} from '@/src/actions/createZipBackup';
-import { pickAndOpenFile } from '@/src/actions/openFile';
+} from '@/src/actions/transfer/createZipBackup';
+import { pickAndOpenFile } from '@/src/actions/transfer/openFile';
 import { AppText } from '@/src/components/AppText';
 import { ICONS } from '@/src/components/icons';
 import { Row } from '@/src/components/Row';

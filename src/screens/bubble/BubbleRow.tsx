@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { disableBubble, enableBubble } from '@/src/actions/bubble';
+import { disableBubble, enableBubble } from '@/src/actions/recording/bubble';
 import { Banner } from '@/src/components/Banner';
 import { ConfirmDialog } from '@/src/components/ConfirmDialog';
 import { MicrophoneDeniedBanner } from '@/src/components/MicrophoneDeniedBanner';

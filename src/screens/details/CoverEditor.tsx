@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import type { Idea } from '@/common/ideaSchema';
-import { chooseCoverPhoto, removeCoverPhoto } from '@/src/actions/coverPhoto';
-import { openAppSettings } from '@/src/actions/deviceStatus';
+import { openAppSettings } from '@/src/actions/audio/deviceStatus';
+import { chooseCoverPhoto, removeCoverPhoto } from '@/src/actions/library/coverPhoto';
 import { ActionMenu, type ActionMenuItem } from '@/src/components/ActionMenu';
 import { AppPressable } from '@/src/components/AppPressable';
 import { Banner } from '@/src/components/Banner';

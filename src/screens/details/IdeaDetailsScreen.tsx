@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { duplicateIdea } from '@/src/actions/duplicateIdea';
+import { duplicateIdea } from '@/src/actions/library/duplicateIdea';
 import { Icon } from '@/src/components/Icon';
 import { ICONS } from '@/src/components/icons';
 import { DeleteIdeasDialog } from '@/src/components/library/DeleteIdeasDialog';
@@ -17,7 +17,7 @@ import { RowGroup } from '@/src/components/RowGroup';
 import { SaveFailedBanner } from '@/src/components/SaveFailedBanner';
 import { Screen } from '@/src/components/Screen';
 import { ScreenHeader } from '@/src/components/ScreenHeader';
-import { formatBpm } from '@/src/domain/formatting';
+import { formatBpm } from '@/src/domain/text/formatting';
 import { useExclusiveAction } from '@/src/hooks/useExclusiveAction';
 import { useGoBack } from '@/src/hooks/useGoBack';
 import { useRuntime } from '@/src/hooks/useRuntime';

@@ -8,9 +8,9 @@ import { AppPressable } from '@/src/components/AppPressable';
 import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
 import { LIBRARY_ICONS } from '@/src/components/library/libraryIcons';
-import { formatDuration } from '@/src/domain/formatting';
 import { getIdeaDurationSec } from '@/src/domain/idea';
-import { formatCount } from '@/src/domain/quantities';
+import { formatDuration } from '@/src/domain/text/formatting';
+import { formatCount } from '@/src/domain/text/quantities';
 import { SIZES } from '@/src/theme/metrics';
 
 import { CoverEditor } from './CoverEditor';

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
 import type { Idea } from '@/common/ideaSchema';
-import { setIdeaTempo } from '@/src/actions/ideaDetails';
+import { setIdeaTempo } from '@/src/actions/library/ideaDetails';
 import { Sheet } from '@/src/components/Sheet';
 import { TempoControl } from '@/src/components/TempoControl';
-import { formatBpmValue } from '@/src/domain/formatting';
-import { parseBpm } from '@/src/domain/tempo';
+import { formatBpmValue } from '@/src/domain/text/formatting';
+import { parseBpm } from '@/src/domain/timing/tempo';
 import { useRuntime } from '@/src/hooks/useRuntime';
 
 type Props = { idea: Idea; onClose: () => void };

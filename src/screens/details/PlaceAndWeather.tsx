@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Idea } from '@/common/ideaSchema';
-import { removePlaceAndWeather } from '@/src/actions/ideaDetails';
+import { removePlaceAndWeather } from '@/src/actions/library/ideaDetails';
 import { ConfirmDialog } from '@/src/components/ConfirmDialog';
 import type { IconSource } from '@/src/components/Icon';
 import { ICONS } from '@/src/components/icons';

@@ -2,13 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Idea } from '@/common/ideaSchema';
-import { addTags, removeTag } from '@/src/actions/ideaDetails';
+import { addTags, removeTag } from '@/src/actions/library/ideaDetails';
 import { AppText } from '@/src/components/AppText';
 import { Pill } from '@/src/components/Pill';
 import { Sheet } from '@/src/components/Sheet';
 import { TextButton } from '@/src/components/TextButton';
 import { TextField } from '@/src/components/TextField';
-import { COMMON_TAGS, listUsedTags, parseTags, suggestTags } from '@/src/domain/tags';
+import { COMMON_TAGS, listUsedTags, parseTags, suggestTags } from '@/src/domain/library/tags';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { listActiveIdeas } from '@/src/state/libraryStore';
 

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { dismissRecordingProblem } from '@/src/actions/stopRecording';
+import { dismissRecordingProblem } from '@/src/actions/recording/stopRecording';
 import { Banner } from '@/src/components/Banner';
 import { MicrophoneDeniedBanner } from '@/src/components/MicrophoneDeniedBanner';
 import { SaveFailedBanner } from '@/src/components/SaveFailedBanner';

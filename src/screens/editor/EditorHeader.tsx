@@ -5,7 +5,7 @@ import { ActionMenu } from '@/src/components/ActionMenu';
 import { ICONS } from '@/src/components/icons';
 import { RoundButton } from '@/src/components/RoundButton';
 import { ScreenHeader } from '@/src/components/ScreenHeader';
-import { formatBpm } from '@/src/domain/formatting';
+import { formatBpm } from '@/src/domain/text/formatting';
 import { useExclusiveAction } from '@/src/hooks/useExclusiveAction';
 import { useGoBack } from '@/src/hooks/useGoBack';
 

@@ -4,7 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { closeIdea, openIdea } from '@/src/actions/openIdea';
+import { closeIdea, openIdea } from '@/src/actions/editor/openIdea';
 import { ImportDialog } from '@/src/components/ImportDialog';
 import { Screen } from '@/src/components/Screen';
 import { useRuntime } from '@/src/hooks/useRuntime';

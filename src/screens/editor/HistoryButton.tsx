@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { redoEdit, undoEdit } from '@/src/actions/editIdea';
+import { redoEdit, undoEdit } from '@/src/actions/editor/editIdea';
 import { RoundButton } from '@/src/components/RoundButton';
 import { useRuntime } from '@/src/hooks/useRuntime';
 

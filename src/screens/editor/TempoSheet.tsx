@@ -2,14 +2,14 @@ import { useId, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { editIdea } from '@/src/actions/editIdea';
-import { setCountInBars } from '@/src/actions/openIdea';
+import { editIdea } from '@/src/actions/editor/editIdea';
+import { setCountInBars } from '@/src/actions/editor/openIdea';
 import { AppText } from '@/src/components/AppText';
 import { CountInSelector } from '@/src/components/CountInSelector';
 import { Sheet } from '@/src/components/Sheet';
 import { TempoControl } from '@/src/components/TempoControl';
-import { formatBpmValue } from '@/src/domain/formatting';
-import { parseBpm } from '@/src/domain/tempo';
+import { formatBpmValue } from '@/src/domain/text/formatting';
+import { parseBpm } from '@/src/domain/timing/tempo';
 import { useRuntime } from '@/src/hooks/useRuntime';
 
 import { useOpenIdea } from './useOpenIdea';

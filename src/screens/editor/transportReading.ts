@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/shallow';
 
 import { SAMPLE_RATE } from '@/common/limits';
-import { getActiveLoopFrames, getPlayheadSec } from '@/src/actions/playback';
+import { getActiveLoopFrames, getPlayheadSec } from '@/src/actions/audio/playback';
 import { getTimelineFrame, type PlaybackPath } from '@/src/audio/playbackPath';
 import { toFrames, toSeconds } from '@/src/domain/units';
 import type { Unsubscribe } from '@/src/services/AudioSession';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { shareExport } from '@/src/actions/exportIdea';
+import { shareExport } from '@/src/actions/transfer/exportIdea';
 import { Banner } from '@/src/components/Banner';
 import { ICONS } from '@/src/components/icons';
 import { PrimaryButton } from '@/src/components/PrimaryButton';
-import { formatByteCount } from '@/src/domain/quantities';
+import { formatByteCount } from '@/src/domain/text/quantities';
 import { EXPORT_FORMATS, type ExportKind } from '@/src/export/exportFormats';
 import { useExclusiveAction } from '@/src/hooks/useExclusiveAction';
 import { useRuntime } from '@/src/hooks/useRuntime';

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import type { Idea } from '@/common/ideaSchema';
-import { authorizeExport } from '@/src/actions/entitlementGates';
-import { discardExport, startExport } from '@/src/actions/exportIdea';
+import { authorizeExport } from '@/src/actions/billing/entitlementGates';
+import { discardExport, startExport } from '@/src/actions/transfer/exportIdea';
 import { findRequiredFeature } from '@/src/domain/entitlement';
 import { EXPORT_FORMATS, EXPORT_KINDS, type ExportKind } from '@/src/export/exportFormats';
 import { DEFAULT_EXPORT_OPTIONS, type ExportOptions } from '@/src/export/ExportRequest';

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { cancelExport } from '@/src/actions/exportIdea';
+import { cancelExport } from '@/src/actions/transfer/exportIdea';
 import { AppText } from '@/src/components/AppText';
 import { ProgressBar } from '@/src/components/ProgressBar';
 import { TextButton } from '@/src/components/TextButton';
-import { formatPercent } from '@/src/domain/formatting';
+import { formatPercent } from '@/src/domain/text/formatting';
 import { useRuntime } from '@/src/hooks/useRuntime';
 
 type Props = { title: string };

@@ -4,8 +4,8 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Idea } from '@/common/ideaSchema';
-import { discardExport, interruptVideoExport } from '@/src/actions/exportIdea';
-import { pausePlayback } from '@/src/actions/playback';
+import { pausePlayback } from '@/src/actions/audio/playback';
+import { discardExport, interruptVideoExport } from '@/src/actions/transfer/exportIdea';
 import { EmptyState } from '@/src/components/EmptyState';
 import { ICONS } from '@/src/components/icons';
 import { RoundButton } from '@/src/components/RoundButton';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import type { Idea } from '@/common/ideaSchema';
-import { copyLyrics } from '@/src/actions/copyLyrics';
-import { requirePro } from '@/src/actions/entitlementGates';
+import { requirePro } from '@/src/actions/billing/entitlementGates';
+import { copyLyrics } from '@/src/actions/lyrics/copyLyrics';
 import { ProBadge } from '@/src/components/ProBadge';
 import { Row } from '@/src/components/Row';
 import { SwitchRow } from '@/src/components/SwitchRow';

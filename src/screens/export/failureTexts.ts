@@ -1,5 +1,5 @@
 import type { BannerProps } from '@/src/components/Banner';
-import { formatByteCount } from '@/src/domain/quantities';
+import { formatByteCount } from '@/src/domain/text/quantities';
 import type { ExportFailure } from '@/src/state/exportStore';
 import { STORAGE_RESERVE_BYTES } from '@/src/storage/files';
 

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { selectFolder } from '@/src/actions/folders';
+import { selectFolder } from '@/src/actions/library/folders';
 import { EmptyState } from '@/src/components/EmptyState';
 import { LanesIllustration } from '@/src/components/LanesIllustration';
 import { LIBRARY_ICONS } from '@/src/components/library/libraryIcons';

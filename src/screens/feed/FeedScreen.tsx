@@ -4,13 +4,13 @@ import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
-import { requireIdeaCapacity } from '@/src/actions/entitlementGates';
-import { pickAndOpenFile } from '@/src/actions/openFile';
-import { pausePlayback } from '@/src/actions/playback';
-import { recordNewIdea } from '@/src/actions/recordNewIdea';
+import { pausePlayback } from '@/src/actions/audio/playback';
+import { requireIdeaCapacity } from '@/src/actions/billing/entitlementGates';
+import { recordNewIdea } from '@/src/actions/recording/recordNewIdea';
+import { pickAndOpenFile } from '@/src/actions/transfer/openFile';
 import { ImportDialog } from '@/src/components/ImportDialog';
 import { Screen } from '@/src/components/Screen';
-import { DEFAULT_BPM } from '@/src/domain/tempo';
+import { DEFAULT_BPM } from '@/src/domain/timing/tempo';
 import { useExclusiveAction } from '@/src/hooks/useExclusiveAction';
 import { usePauseOnBlur } from '@/src/hooks/usePauseOnBlur';
 import { useRuntime } from '@/src/hooks/useRuntime';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { selectFolder } from '@/src/actions/folders';
+import { selectFolder } from '@/src/actions/library/folders';
 import { Pill } from '@/src/components/Pill';
-import { summarizeFolders } from '@/src/domain/folders';
-import { formatCount } from '@/src/domain/quantities';
-import { listUsedTags, suggestTags } from '@/src/domain/tags';
+import { summarizeFolders } from '@/src/domain/library/folders';
+import { listUsedTags, suggestTags } from '@/src/domain/library/tags';
+import { formatCount } from '@/src/domain/text/quantities';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { listActiveIdeas, type LibraryState } from '@/src/state/libraryStore';
 import { SCREEN_MARGIN } from '@/src/theme/metrics';

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Idea } from '@/common/ideaSchema';
-import { duplicateIdea } from '@/src/actions/duplicateIdea';
+import { duplicateIdea } from '@/src/actions/library/duplicateIdea';
 import { ICONS } from '@/src/components/icons';
 import { DeleteIdeasDialog } from '@/src/components/library/DeleteIdeasDialog';
 import { LIBRARY_ICONS } from '@/src/components/library/libraryIcons';

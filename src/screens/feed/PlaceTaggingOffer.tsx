@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { disablePlaceTagging, enablePlaceTagging } from '@/src/actions/placeTagging';
+import { disablePlaceTagging, enablePlaceTagging } from '@/src/actions/library/placeTagging';
 import { Banner } from '@/src/components/Banner';
 import { LIBRARY_ICONS } from '@/src/components/library/libraryIcons';
 import { useExclusiveAction } from '@/src/hooks/useExclusiveAction';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { dismissRecoveredTakes } from '@/src/actions/recoverTakes';
+import { dismissRecoveredTakes } from '@/src/actions/recording/recoverTakes';
 import { Banner } from '@/src/components/Banner';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import type { LibraryState } from '@/src/state/libraryStore';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { deleteIdeasPermanently } from '@/src/actions/deleteIdeas';
+import { deleteIdeasPermanently } from '@/src/actions/library/deleteIdeas';
 import { AppText } from '@/src/components/AppText';
 import { ConfirmDialog } from '@/src/components/ConfirmDialog';
 import { Icon } from '@/src/components/Icon';

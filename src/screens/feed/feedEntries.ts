@@ -1,5 +1,5 @@
 import type { Idea } from '@/common/ideaSchema';
-import { searchIdeas } from '@/src/domain/search';
+import { searchIdeas } from '@/src/domain/library/search';
 import {
   listActiveIdeas,
   type LibraryState,

@@ -1,8 +1,8 @@
 import type { Idea } from '@/common/ideaSchema';
 import type { ButtonProps } from '@/src/components/AppPressable';
 import { ICONS } from '@/src/components/icons';
-import { formatBpm, formatDuration, formatRelativeDate } from '@/src/domain/formatting';
 import { getIdeaDurationSec } from '@/src/domain/idea';
+import { formatBpm, formatDuration, formatRelativeDate } from '@/src/domain/text/formatting';
 
 import type { Badge } from './BadgeLabel';
 import type { IdeaStatus } from './feedEntries';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { deleteFolder, renameFolder } from '@/src/actions/folders';
+import { deleteFolder, renameFolder } from '@/src/actions/library/folders';
 import { ActionMenu } from '@/src/components/ActionMenu';
 import { ConfirmDialog } from '@/src/components/ConfirmDialog';
 import { ICONS } from '@/src/components/icons';
@@ -9,7 +9,7 @@ import { FolderNameDialog } from '@/src/components/library/FolderNameDialog';
 import { LIBRARY_ICONS } from '@/src/components/library/libraryIcons';
 import { RoundButton } from '@/src/components/RoundButton';
 import { Row } from '@/src/components/Row';
-import type { FolderSummary } from '@/src/domain/folders';
+import type { FolderSummary } from '@/src/domain/library/folders';
 import { useRuntime } from '@/src/hooks/useRuntime';
 
 type Props = { folder: FolderSummary; onOpen: () => void };

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { createFolder, selectFolder } from '@/src/actions/folders';
+import { createFolder, selectFolder } from '@/src/actions/library/folders';
 import { EmptyState } from '@/src/components/EmptyState';
 import { ICONS } from '@/src/components/icons';
 import { LargeTitleScreen } from '@/src/components/LargeTitleScreen';
@@ -11,7 +11,7 @@ import { LIBRARY_ICONS } from '@/src/components/library/libraryIcons';
 import { RoundButton } from '@/src/components/RoundButton';
 import { Row } from '@/src/components/Row';
 import { RowGroup } from '@/src/components/RowGroup';
-import { summarizeFolders } from '@/src/domain/folders';
+import { summarizeFolders } from '@/src/domain/library/folders';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { listActiveIdeas, listDeletedIdeas } from '@/src/state/libraryStore';
 

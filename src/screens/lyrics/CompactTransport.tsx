@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { stopRecording } from '@/src/actions/stopRecording';
+import { stopRecording } from '@/src/actions/recording/stopRecording';
 import { ICONS } from '@/src/components/icons';
 import { RoundButton } from '@/src/components/RoundButton';
 import { useRuntime } from '@/src/hooks/useRuntime';

@@ -8,8 +8,12 @@ import {
   type TextStyle,
 } from 'react-native';
 
-import { getLineText, joinWithPreviousLine, setLineText } from '@/src/actions/editLyrics';
-import { clearCaretRequest, handleLineBlur, handleLineFocus } from '@/src/actions/lyricsCursor';
+import { getLineText, joinWithPreviousLine, setLineText } from '@/src/actions/lyrics/editLyrics';
+import {
+  clearCaretRequest,
+  handleLineBlur,
+  handleLineFocus,
+} from '@/src/actions/lyrics/lyricsCursor';
 import { AppText } from '@/src/components/AppText';
 import { TextField } from '@/src/components/TextField';
 import { useRuntime } from '@/src/hooks/useRuntime';

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import type { LyricsLanguage } from '@/common/lyricsSchemas';
 import { countSyllables } from '@/common/rhymes/countSyllables';
-import { seekToLine, selectLine } from '@/src/actions/lyricsCursor';
+import { seekToLine, selectLine } from '@/src/actions/lyrics/lyricsCursor';
 import { AppPressable } from '@/src/components/AppPressable';
 import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
-import { formatDuration } from '@/src/domain/formatting';
+import { formatDuration } from '@/src/domain/text/formatting';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { RADII, SIZES } from '@/src/theme/metrics';
 import { createThemedStyles } from '@/src/theme/useTheme';

@@ -2,7 +2,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { addLine, addSection } from '@/src/actions/editLyrics';
+import { addLine, addSection } from '@/src/actions/lyrics/editLyrics';
 import { EmptyState } from '@/src/components/EmptyState';
 import { ICONS } from '@/src/components/icons';
 import { TextButton } from '@/src/components/TextButton';

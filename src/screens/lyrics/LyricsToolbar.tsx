@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { clearCurrentStamp, selectCurrentLine } from '@/src/actions/editLyrics';
+import { clearCurrentStamp, selectCurrentLine } from '@/src/actions/lyrics/editLyrics';
 import { RoundButton } from '@/src/components/RoundButton';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { getCurrentLine } from '@/src/lyrics/lines';

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { sectionKindSchema, type SectionKind } from '@/common/lyricsSchemas';
-import { addSection } from '@/src/actions/editLyrics';
+import { addSection } from '@/src/actions/lyrics/editLyrics';
 import { Row } from '@/src/components/Row';
 import { Sheet } from '@/src/components/Sheet';
 import { useRuntime } from '@/src/hooks/useRuntime';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import { setNoteBody } from '@/src/actions/editLyrics';
+import { setNoteBody } from '@/src/actions/lyrics/editLyrics';
 import { AppPressable } from '@/src/components/AppPressable';
 import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { setRhymeLanguage, type RhymeResult } from '@/src/actions/lookUpRhymes';
+import { setRhymeLanguage, type RhymeResult } from '@/src/actions/lyrics/lookUpRhymes';
 import { AppPressable } from '@/src/components/AppPressable';
 import { AppText } from '@/src/components/AppText';
 import { useRuntime } from '@/src/hooks/useRuntime';

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { appendWord } from '@/src/actions/editLyrics';
+import { appendWord } from '@/src/actions/lyrics/editLyrics';
 import { AppText } from '@/src/components/AppText';
 import { Pill } from '@/src/components/Pill';
 import { useRuntime } from '@/src/hooks/useRuntime';

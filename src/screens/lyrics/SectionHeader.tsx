@@ -6,7 +6,7 @@ import { AppPressable } from '@/src/components/AppPressable';
 import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
 import { ICONS } from '@/src/components/icons';
-import { LANE_COLOURS } from '@/src/domain/lanes';
+import { LANE_COLOURS } from '@/src/domain/arrangement/lanes';
 import { SCREEN_MARGIN, SIZES } from '@/src/theme/metrics';
 
 const KIND_COLOURS: Record<SectionKind, string> = {

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { editIdea, type IdeaEdit } from '@/src/actions/editIdea';
-import { addLine } from '@/src/actions/editLyrics';
+import { editIdea, type IdeaEdit } from '@/src/actions/editor/editIdea';
+import { addLine } from '@/src/actions/lyrics/editLyrics';
 import { ICONS } from '@/src/components/icons';
 import { Row } from '@/src/components/Row';
 import { Sheet } from '@/src/components/Sheet';

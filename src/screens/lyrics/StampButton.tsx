@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { stampCurrentLine } from '@/src/actions/editLyrics';
-import { formatDuration } from '@/src/domain/formatting';
+import { stampCurrentLine } from '@/src/actions/lyrics/editLyrics';
+import { formatDuration } from '@/src/domain/text/formatting';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { usePlayhead } from '@/src/screens/editor/usePlayhead';
 

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import type { LyricsLanguage } from '@/common/lyricsSchemas';
-import { lookUpRhymes, type RhymeResult } from '@/src/actions/lookUpRhymes';
+import { lookUpRhymes, type RhymeResult } from '@/src/actions/lyrics/lookUpRhymes';
 import { useRuntime } from '@/src/hooks/useRuntime';
 
 /** A word that is still being typed is not looked up. */

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Lane } from '@/common/arrangementSchemas';
-import { updateLane } from '@/src/actions/editLanes';
+import { updateLane } from '@/src/actions/editor/editLanes';
 import { AppPressable } from '@/src/components/AppPressable';
 import { AppText } from '@/src/components/AppText';
 import { useRuntime } from '@/src/hooks/useRuntime';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { previewMasterGain } from '@/src/actions/editMix';
+import { previewMasterGain } from '@/src/actions/editor/editMix';
 import { AppText } from '@/src/components/AppText';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';

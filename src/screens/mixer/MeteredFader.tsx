@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { formatDecibels } from '@/src/domain/formatting';
+import { formatDecibels } from '@/src/domain/text/formatting';
 
 import { toFaderDb, toFaderPosition, UNITY_POSITION } from './faderScale';
 import { MixerSlider } from './MixerSlider';

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { commitGesture } from '@/src/actions/editIdea';
+import { commitGesture } from '@/src/actions/editor/editIdea';
 import { AppText } from '@/src/components/AppText';
 import { Slider } from '@/src/components/Slider';
 import { useRuntime } from '@/src/hooks/useRuntime';

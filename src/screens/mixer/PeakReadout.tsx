@@ -2,7 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
-import { formatDecibels } from '@/src/domain/formatting';
+import { formatDecibels } from '@/src/domain/text/formatting';
 import { toDecibels } from '@/src/domain/units';
 
 import { useMixPeakPolling } from './useMixPeakPolling';

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { auditionImport } from '@/src/actions/auditionImport';
+import { auditionImport } from '@/src/actions/transfer/auditionImport';
 import { ICONS } from '@/src/components/icons';
 import { RoundButton } from '@/src/components/RoundButton';
 import { useRuntime } from '@/src/hooks/useRuntime';

@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 
 import { PeakBars } from '@/src/components/PeakBars';
-import { createOverviewPeaks } from '@/src/domain/peaks';
+import { createOverviewPeaks } from '@/src/domain/waveforms/peaks';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import type { StagedAudio } from '@/src/state/importStore';
 import { loadPeaks } from '@/src/storage/loadPeaks';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Row } from '@/src/components/Row';
 import type { Tier } from '@/src/domain/entitlement';
-import { formatCount } from '@/src/domain/quantities';
+import { formatCount } from '@/src/domain/text/quantities';
 import { useTier, useTrialDaysLeft } from '@/src/hooks/useEntitlement';
 
 /** The Settings row that shows the tier and opens the Paywall. */

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Entitlement } from '@/common/accountSchemas';
-import { openSubscriptionSettings } from '@/src/actions/purchases';
-import { refreshEntitlementInBackground } from '@/src/actions/refreshEntitlement';
-import { setSyncEnabled } from '@/src/actions/syncStates';
+import { openSubscriptionSettings } from '@/src/actions/billing/purchases';
+import { refreshEntitlementInBackground } from '@/src/actions/billing/refreshEntitlement';
+import { setSyncEnabled } from '@/src/actions/cloud/syncStates';
 import { AppText } from '@/src/components/AppText';
 import { PrimaryButton } from '@/src/components/PrimaryButton';
 import { useRuntime } from '@/src/hooks/useRuntime';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { AppPressable } from '@/src/components/AppPressable';
 import { AppText } from '@/src/components/AppText';
 import { ProBadge } from '@/src/components/ProBadge';
-import { formatCount } from '@/src/domain/quantities';
+import { formatCount } from '@/src/domain/text/quantities';
 import { useRemainingIdeaCount, useTier, useTrialDaysLeft } from '@/src/hooks/useEntitlement';
 import { RADII, SIZES } from '@/src/theme/metrics';
 import { createThemedStyles } from '@/src/theme/useTheme';

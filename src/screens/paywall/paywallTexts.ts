@@ -1,9 +1,9 @@
 import { Platform } from 'react-native';
 
-import type { StoreOutcome } from '@/src/actions/purchases';
+import type { StoreOutcome } from '@/src/actions/billing/purchases';
 import type { BannerProps } from '@/src/components/Banner';
 import { FREE_IDEA_LIMIT, type ProFeature, type Tier } from '@/src/domain/entitlement';
-import { formatCount } from '@/src/domain/quantities';
+import { formatCount } from '@/src/domain/text/quantities';
 
 export const STORE_NAME = Platform.OS === 'android' ? 'Google Play' : 'the App Store';
 export const SUCCESS_ICON = { ios: 'checkmark.circle', android: 'check_circle' } as const;

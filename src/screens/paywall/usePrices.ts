@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { loadPrices } from '@/src/actions/purchases';
+import { loadPrices } from '@/src/actions/billing/purchases';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import type { Prices } from '@/src/services/Billing';
 

@@ -6,7 +6,7 @@ import {
   restorePurchases,
   subscribeToSync,
   type StoreOutcome,
-} from '@/src/actions/purchases';
+} from '@/src/actions/billing/purchases';
 import { useExclusiveAction } from '@/src/hooks/useExclusiveAction';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import type { Product } from '@/src/services/Billing';

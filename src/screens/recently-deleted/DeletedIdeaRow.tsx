@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { restoreDeletedIdea } from '@/src/actions/deleteIdeas';
+import { restoreDeletedIdea } from '@/src/actions/library/deleteIdeas';
 import { AppPressable } from '@/src/components/AppPressable';
 import { AppText } from '@/src/components/AppText';
 import { IdeaCover } from '@/src/components/IdeaCover';
@@ -10,10 +10,10 @@ import { THUMBNAIL_BAR_COUNT, useIdeaRowStyles } from '@/src/components/library/
 import { LIBRARY_ICONS } from '@/src/components/library/libraryIcons';
 import { PlayIdeaButton } from '@/src/components/library/PlayIdeaButton';
 import { RoundButton } from '@/src/components/RoundButton';
-import { formatDuration } from '@/src/domain/formatting';
 import { getIdeaDurationSec } from '@/src/domain/idea';
-import { formatCount } from '@/src/domain/quantities';
-import { countRemainingDays } from '@/src/domain/retention';
+import { countRemainingDays } from '@/src/domain/library/retention';
+import { formatDuration } from '@/src/domain/text/formatting';
+import { formatCount } from '@/src/domain/text/quantities';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import type { DeletedIdea } from '@/src/state/libraryStore';
 

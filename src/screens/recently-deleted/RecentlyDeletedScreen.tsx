@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Idea } from '@/common/ideaSchema';
-import { deleteIdeasPermanently, restoreDeletedIdea } from '@/src/actions/deleteIdeas';
+import { deleteIdeasPermanently, restoreDeletedIdea } from '@/src/actions/library/deleteIdeas';
 import { ActionMenu } from '@/src/components/ActionMenu';
 import { AppText } from '@/src/components/AppText';
 import { BackButton } from '@/src/components/BackButton';
@@ -15,7 +15,7 @@ import { LIBRARY_ICONS } from '@/src/components/library/libraryIcons';
 import { Screen } from '@/src/components/Screen';
 import { ScreenHeader } from '@/src/components/ScreenHeader';
 import { TextButton } from '@/src/components/TextButton';
-import { RETENTION_DAYS } from '@/src/domain/retention';
+import { RETENTION_DAYS } from '@/src/domain/library/retention';
 import { useRemainingIdeaCount } from '@/src/hooks/useEntitlement';
 import { usePauseOnBlur } from '@/src/hooks/usePauseOnBlur';
 import { useRuntime } from '@/src/hooks/useRuntime';

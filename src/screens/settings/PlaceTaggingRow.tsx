@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { openAppSettings } from '@/src/actions/deviceStatus';
-import { disablePlaceTagging, enablePlaceTagging } from '@/src/actions/placeTagging';
+import { openAppSettings } from '@/src/actions/audio/deviceStatus';
+import { disablePlaceTagging, enablePlaceTagging } from '@/src/actions/library/placeTagging';
 import { ConfirmDialog } from '@/src/components/ConfirmDialog';
 import { LIBRARY_ICONS } from '@/src/components/library/libraryIcons';
 import { SwitchRow } from '@/src/components/SwitchRow';

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { countAudioBytes } from '@/src/archive/mediaFiles';
 import { Row } from '@/src/components/Row';
-import { formatByteCount } from '@/src/domain/quantities';
+import { formatByteCount } from '@/src/domain/text/quantities';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import type { LibraryState } from '@/src/state/libraryStore';
 

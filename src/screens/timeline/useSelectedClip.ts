@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import type { Clip } from '@/common/arrangementSchemas';
-import { findClip } from '@/src/domain/clipEdits';
+import { findClip } from '@/src/domain/arrangement/clipEdits';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';
 

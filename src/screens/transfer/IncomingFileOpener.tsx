@@ -2,7 +2,7 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { openNextIncomingFile } from '@/src/actions/incomingFiles';
+import { openNextIncomingFile } from '@/src/actions/transfer/incomingFiles';
 import { useRuntime } from '@/src/hooks/useRuntime';
 
 /**

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { closeTransferDialog } from '@/src/actions/runTransfer';
+import { closeTransferDialog } from '@/src/actions/transfer/runTransfer';
 import { Dialog } from '@/src/components/Dialog';
 import { ProgressStatus } from '@/src/components/ProgressStatus';
 import { TextButton } from '@/src/components/TextButton';

@@ -1,7 +1,7 @@
 import type { IconSource } from '@/src/components/Icon';
 import { ICONS } from '@/src/components/icons';
-import { formatNameList } from '@/src/domain/nameList';
-import { formatCount } from '@/src/domain/quantities';
+import { formatNameList } from '@/src/domain/text/nameList';
+import { formatCount } from '@/src/domain/text/quantities';
 import type { RestoreOutcome, RestoreSummary } from '@/src/state/transferStore';
 import type { ColorName } from '@/src/theme/colors';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { calibrateRoute, resetCalibration } from '@/src/actions/calibration';
+import { calibrateRoute, resetCalibration } from '@/src/actions/recording/calibration';
 import { Card } from '@/src/components/Card';
 import { PrimaryButton } from '@/src/components/PrimaryButton';
 import { useRuntime } from '@/src/hooks/useRuntime';

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { pausePlayback } from '@/src/actions/playback';
-import { dismissCalibrationOffer } from '@/src/actions/vocalTiming';
+import { pausePlayback } from '@/src/actions/audio/playback';
+import { dismissCalibrationOffer } from '@/src/actions/recording/vocalTiming';
 import { Banner, type BannerProps } from '@/src/components/Banner';
 import { ICONS } from '@/src/components/icons';
 import { useRuntime } from '@/src/hooks/useRuntime';

@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { updateVocalTiming } from '@/src/actions/vocalTiming';
+import { updateVocalTiming } from '@/src/actions/recording/vocalTiming';
 import { AppText } from '@/src/components/AppText';
 import { Card } from '@/src/components/Card';
 import { ICONS } from '@/src/components/icons';
 import { RoundButton } from '@/src/components/RoundButton';
 import { Slider } from '@/src/components/Slider';
-import { MAX_OFFSET_MS } from '@/src/domain/vocalTiming';
+import { MAX_OFFSET_MS } from '@/src/domain/timing/vocalTiming';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { SCREEN_MARGIN } from '@/src/theme/metrics';
 

@@ -2,9 +2,9 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { resetCalibration } from '@/src/actions/calibration';
-import { refreshRoute } from '@/src/actions/deviceStatus';
-import { updateVocalTiming } from '@/src/actions/vocalTiming';
+import { refreshRoute } from '@/src/actions/audio/deviceStatus';
+import { resetCalibration } from '@/src/actions/recording/calibration';
+import { updateVocalTiming } from '@/src/actions/recording/vocalTiming';
 import { AppText } from '@/src/components/AppText';
 import { ConfirmDialog } from '@/src/components/ConfirmDialog';
 import { LargeTitleScreen } from '@/src/components/LargeTitleScreen';

@@ -1,4 +1,4 @@
-import type { RouteLatency } from '@/src/domain/vocalTiming';
+import type { RouteLatency } from '@/src/domain/timing/vocalTiming';
 import type { AudioRoute } from '@/src/services/AudioSession';
 import type { CalibrationFailure } from '@/src/state/calibrationStore';
 

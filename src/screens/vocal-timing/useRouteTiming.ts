@@ -1,6 +1,10 @@
 import { useStore } from 'zustand';
 
-import { getRouteLatency, getVocalTiming, type RouteLatency } from '@/src/domain/vocalTiming';
+import {
+  getRouteLatency,
+  getVocalTiming,
+  type RouteLatency,
+} from '@/src/domain/timing/vocalTiming';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import type { AudioRoute } from '@/src/services/AudioSession';
 

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Take } from '@/common/arrangementSchemas';
-import { pausePlayback } from '@/src/actions/playback';
-import { deleteTake, restoreTake } from '@/src/actions/takes';
+import { pausePlayback } from '@/src/actions/audio/playback';
+import { deleteTake, restoreTake } from '@/src/actions/editor/takes';
 import { ConfirmDialog } from '@/src/components/ConfirmDialog';
 import { EmptyState } from '@/src/components/EmptyState';
 import { Sheet } from '@/src/components/Sheet';

@@ -5,14 +5,14 @@ import { useStore } from 'zustand';
 
 import type { Take } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
-import { auditionTake, pausePlayback } from '@/src/actions/playback';
+import { auditionTake, pausePlayback } from '@/src/actions/audio/playback';
 import { AppText } from '@/src/components/AppText';
 import { ICONS } from '@/src/components/icons';
 import { Pill } from '@/src/components/Pill';
 import { RoundButton } from '@/src/components/RoundButton';
-import { formatDuration, formatRelativeDate } from '@/src/domain/formatting';
+import { getTakeEndSec, isTakeUsed } from '@/src/domain/arrangement/takes';
 import { getAudioFile } from '@/src/domain/idea';
-import { getTakeEndSec, isTakeUsed } from '@/src/domain/takes';
+import { formatDuration, formatRelativeDate } from '@/src/domain/text/formatting';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { SIZES } from '@/src/theme/metrics';
 import { createThemedStyles, useTheme } from '@/src/theme/useTheme';

@@ -1,6 +1,6 @@
 import type { Take } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
-import { createTakeClip, findAlternativeTakes } from '@/src/domain/takes';
+import { createTakeClip, findAlternativeTakes } from '@/src/domain/arrangement/takes';
 
 /** "Hook, take 2", numbered among the takes of the same part as in the Takes tool. */
 export function getTakeName(idea: Idea, take: Take): string {

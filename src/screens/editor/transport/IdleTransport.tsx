@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { toggleLoop, togglePunchIn } from '@/src/actions/editLoopRegion';
-import { clearClipSelection } from '@/src/actions/editorSelection';
-import { seekTo } from '@/src/actions/playback';
-import { startRecording } from '@/src/actions/startRecording';
+import { seekTo } from '@/src/actions/audio/playback';
+import { toggleLoop, togglePunchIn } from '@/src/actions/editor/editLoopRegion';
+import { clearClipSelection } from '@/src/actions/editor/editorSelection';
+import { startRecording } from '@/src/actions/recording/startRecording';
 import { ICONS } from '@/src/components/icons';
 import { RecordDisc } from '@/src/components/RecordDisc';
 import { RoundButton } from '@/src/components/RoundButton';

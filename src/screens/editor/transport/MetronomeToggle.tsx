@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import { toggleMetronome } from '@/src/actions/playback';
-import { getBeatDurationSec, getBeatsPerBar } from '@/src/domain/tempo';
+import { toggleMetronome } from '@/src/actions/audio/playback';
+import { getBeatDurationSec, getBeatsPerBar } from '@/src/domain/timing/tempo';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { SIZES } from '@/src/theme/metrics';
 import { createThemedStyles } from '@/src/theme/useTheme';

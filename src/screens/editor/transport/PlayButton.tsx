@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { pausePlayback, startPlayback } from '@/src/actions/playback';
+import { pausePlayback, startPlayback } from '@/src/actions/audio/playback';
 import { ICONS } from '@/src/components/icons';
 import { RoundButton } from '@/src/components/RoundButton';
 import { useRuntime } from '@/src/hooks/useRuntime';

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { stopRecording } from '@/src/actions/stopRecording';
+import { stopRecording } from '@/src/actions/recording/stopRecording';
 import { RecordDisc } from '@/src/components/RecordDisc';
 import { useRuntime } from '@/src/hooks/useRuntime';
 

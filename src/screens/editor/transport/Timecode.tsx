@@ -4,10 +4,10 @@ import Animated, { useAnimatedProps, useAnimatedReaction } from 'react-native-re
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 
-import { getPlayheadSec, seekTo } from '@/src/actions/playback';
-import { formatTimecode } from '@/src/domain/formatting';
-import { snapPosition } from '@/src/domain/grid';
-import { getBeatDurationSec } from '@/src/domain/tempo';
+import { getPlayheadSec, seekTo } from '@/src/actions/audio/playback';
+import { formatTimecode } from '@/src/domain/text/formatting';
+import { snapPosition } from '@/src/domain/timing/grid';
+import { getBeatDurationSec } from '@/src/domain/timing/tempo';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { TYPOGRAPHY } from '@/src/theme/typography';
 import { createThemedStyles } from '@/src/theme/useTheme';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { toggleSnap } from '@/src/actions/editorSelection';
+import { toggleSnap } from '@/src/actions/editor/editorSelection';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { READABLE_WIDTH } from '@/src/theme/metrics';
 import { createThemedStyles } from '@/src/theme/useTheme';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Idea } from '@/common/ideaSchema';
 import { IdeaCover } from '@/src/components/IdeaCover';
-import { formatBpm } from '@/src/domain/formatting';
+import { formatBpm } from '@/src/domain/text/formatting';
 import { COVER_CORNER_RADIUS } from '@/src/export/video/buildDrawList';
 import type { Still } from '@/src/export/video/videoScene';
 import { VIDEO_COLORS } from '@/src/theme/videoColors';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Idea } from '@/common/ideaSchema';
-import { requirePro } from '@/src/actions/entitlementGates';
+import { requirePro } from '@/src/actions/billing/entitlementGates';
 import { Sheet } from '@/src/components/Sheet';
 import { TextButton } from '@/src/components/TextButton';
 import type { VideoScene } from '@/src/export/video/videoScene';

@@ -5,13 +5,13 @@ import Animated, { useAnimatedProps, useAnimatedStyle } from 'react-native-reani
 import { useStore } from 'zustand';
 
 import type { Idea } from '@/common/ideaSchema';
-import { getPlayheadSec, seekTo } from '@/src/actions/playback';
+import { getPlayheadSec, seekTo } from '@/src/actions/audio/playback';
 import { ICONS } from '@/src/components/icons';
 import { LIBRARY_ICONS } from '@/src/components/library/libraryIcons';
 import { PlayIdeaButton } from '@/src/components/library/PlayIdeaButton';
 import { RoundButton } from '@/src/components/RoundButton';
-import { formatDuration } from '@/src/domain/formatting';
 import { getIdeaDurationSec } from '@/src/domain/idea';
+import { formatDuration } from '@/src/domain/text/formatting';
 import { useEntranceProgress } from '@/src/hooks/useEntranceProgress';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { createAdjustableProps } from '@/src/screens/editor/adjustableProps';

@@ -9,7 +9,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Idea } from '@/common/ideaSchema';
-import { seekTo } from '@/src/actions/playback';
+import { seekTo } from '@/src/actions/audio/playback';
 import { PeakBars } from '@/src/components/PeakBars';
 import { getIdeaDurationSec } from '@/src/domain/idea';
 import { clampValue } from '@/src/domain/units';

@@ -1,8 +1,8 @@
 import type { Idea } from '@/common/ideaSchema';
+import { isLaneAudible } from '@/src/domain/arrangement/lanes';
 import { getIdeaDurationSec } from '@/src/domain/idea';
-import { computeIdeaWaveform } from '@/src/domain/ideaWaveform';
-import { isLaneAudible } from '@/src/domain/lanes';
-import { createOverviewPeaks } from '@/src/domain/peaks';
+import { computeIdeaWaveform } from '@/src/domain/waveforms/ideaWaveform';
+import { createOverviewPeaks } from '@/src/domain/waveforms/peaks';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 import { loadPeaks } from '@/src/storage/loadPeaks';
 import { getIdeaDirectory } from '@/src/storage/paths';

@@ -2,9 +2,9 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
-import { formatDuration } from '@/src/domain/formatting';
-import { getGridLines } from '@/src/domain/grid';
-import type { Meter } from '@/src/domain/tempo';
+import { formatDuration } from '@/src/domain/text/formatting';
+import { getGridLines } from '@/src/domain/timing/grid';
+import type { Meter } from '@/src/domain/timing/tempo';
 import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';
 import { applyOpacity } from '@/src/theme/colors';
 import { createThemedStyles } from '@/src/theme/useTheme';

@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/src/components/AppText';
-import { getBeatDurationSec } from '@/src/domain/tempo';
+import { getBeatDurationSec } from '@/src/domain/timing/tempo';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';
 import { usePlayhead } from '@/src/screens/editor/usePlayhead';

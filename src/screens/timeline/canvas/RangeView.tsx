@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
-import type { TimeRange } from '@/src/domain/timeRanges';
+import type { TimeRange } from '@/src/domain/timing/timeRanges';
 
 import { getScreenBounds, useViewport } from './viewport';
 

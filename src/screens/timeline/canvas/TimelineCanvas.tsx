@@ -5,8 +5,8 @@ import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { getGridStepSec } from '@/src/domain/grid';
 import { getIdeaDurationSec } from '@/src/domain/idea';
+import { getGridStepSec } from '@/src/domain/timing/grid';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { useIsRecorderBusy } from '@/src/screens/editor/useIsRecorderBusy';
 import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';

@@ -1,7 +1,7 @@
 import type { ViewProps } from 'react-native';
 
-import { formatTimecode } from '@/src/domain/formatting';
-import { snapPosition } from '@/src/domain/grid';
+import { formatTimecode } from '@/src/domain/text/formatting';
+import { snapPosition } from '@/src/domain/timing/grid';
 import { createAdjustableProps } from '@/src/screens/editor/adjustableProps';
 
 /** One screen reader step while snap is off. */

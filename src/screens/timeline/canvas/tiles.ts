@@ -1,4 +1,4 @@
-import type { TimeRange } from '@/src/domain/timeRanges';
+import type { TimeRange } from '@/src/domain/timing/timeRanges';
 
 /**
  * The grid and the waveforms are drawn in tiles of this width, counted from 0:00. Only the tiles

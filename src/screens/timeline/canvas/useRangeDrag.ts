@@ -3,8 +3,8 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useFrameCallback, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { seekTo } from '@/src/actions/playback';
-import { isSameRange, type RangeEdge, type TimeRange } from '@/src/domain/timeRanges';
+import { seekTo } from '@/src/actions/audio/playback';
+import { isSameRange, type RangeEdge, type TimeRange } from '@/src/domain/timing/timeRanges';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { usePlayhead } from '@/src/screens/editor/usePlayhead';
 import { SIZES } from '@/src/theme/metrics';

@@ -3,8 +3,8 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { cancelAnimation, withDecay } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { endScrub, startScrub } from '@/src/actions/scrub';
-import { snapPosition } from '@/src/domain/grid';
+import { endScrub, startScrub } from '@/src/actions/audio/scrub';
+import { snapPosition } from '@/src/domain/timing/grid';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { usePlayhead } from '@/src/screens/editor/usePlayhead';
 

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useAnimatedReaction, type DerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { getPlayheadSec } from '@/src/actions/playback';
+import { getPlayheadSec } from '@/src/actions/audio/playback';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';
 

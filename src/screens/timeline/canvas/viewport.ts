@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import type { DerivedValue, SharedValue } from 'react-native-reanimated';
 
-import type { TimeRange } from '@/src/domain/timeRanges';
+import type { TimeRange } from '@/src/domain/timing/timeRanges';
 import { clampValue } from '@/src/domain/units';
 
 export const DEFAULT_POINTS_PER_SECOND = 48;

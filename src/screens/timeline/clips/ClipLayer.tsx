@@ -4,10 +4,10 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
-import { getClipRange } from '@/src/domain/clipRanges';
-import { getUntrimmedClip } from '@/src/domain/clipTrim';
+import { getClipRange } from '@/src/domain/arrangement/clipRanges';
+import { getUntrimmedClip } from '@/src/domain/arrangement/clipTrim';
+import { isLaneAudible } from '@/src/domain/arrangement/lanes';
 import { getAudioFile } from '@/src/domain/idea';
-import { isLaneAudible } from '@/src/domain/lanes';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { createBackingMixGetter } from '@/src/recording/backingMix';
 import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';

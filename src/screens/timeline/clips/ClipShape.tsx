@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import type { Clip } from '@/common/arrangementSchemas';
-import { getClipRange } from '@/src/domain/clipRanges';
-import { getClipPeriodSec } from '@/src/domain/clips';
+import { getClipRange } from '@/src/domain/arrangement/clipRanges';
+import { getClipPeriodSec } from '@/src/domain/arrangement/clips';
 import { useTheme } from '@/src/theme/useTheme';
 
 import { CLIP_RADIUS } from '../canvas/canvasMetrics';

@@ -2,13 +2,13 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { AudioFile, Clip, Lane } from '@/common/arrangementSchemas';
-import { moveClipToLane, updateClip } from '@/src/actions/editClips';
-import { selectClip } from '@/src/actions/editorSelection';
+import { moveClipToLane, updateClip } from '@/src/actions/editor/editClips';
+import { selectClip } from '@/src/actions/editor/editorSelection';
 import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
 import { ICONS } from '@/src/components/icons';
-import { formatTimecode } from '@/src/domain/formatting';
-import { getSnapOriginSec, snapStart } from '@/src/domain/grid';
+import { formatTimecode } from '@/src/domain/text/formatting';
+import { getSnapOriginSec, snapStart } from '@/src/domain/timing/grid';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { createAdjustableProps } from '@/src/screens/editor/adjustableProps';
 import { EDITOR_ICONS } from '@/src/screens/editor/editorIcons';

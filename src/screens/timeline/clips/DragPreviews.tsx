@@ -2,9 +2,9 @@ import { useMemo, type ReactNode } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
 import type { AudioFile, Clip } from '@/common/arrangementSchemas';
-import { getClipRange } from '@/src/domain/clipRanges';
-import { getUntrimmedClip } from '@/src/domain/clipTrim';
-import type { TimeRange } from '@/src/domain/timeRanges';
+import { getClipRange } from '@/src/domain/arrangement/clipRanges';
+import { getUntrimmedClip } from '@/src/domain/arrangement/clipTrim';
+import type { TimeRange } from '@/src/domain/timing/timeRanges';
 import { applyOpacity } from '@/src/theme/colors';
 import { createThemedStyles, useTheme } from '@/src/theme/useTheme';
 

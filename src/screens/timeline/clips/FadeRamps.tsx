@@ -4,7 +4,7 @@ import { useAnimatedProps, type DerivedValue } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
 import type { Clip } from '@/common/arrangementSchemas';
-import type { TimeRange } from '@/src/domain/timeRanges';
+import type { TimeRange } from '@/src/domain/timing/timeRanges';
 
 import { toScreenX, useViewport } from '../canvas/viewport';
 import { AnimatedPath, EMPTY_PATH } from './AnimatedPath';

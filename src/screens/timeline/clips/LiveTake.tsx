@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useAnimatedProps, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
-import { getClipEndSec } from '@/src/domain/clips';
+import { getClipEndSec } from '@/src/domain/arrangement/clips';
 import { clampValue } from '@/src/domain/units';
 import { createLiveClip } from '@/src/recording/liveTake';
 import type { TakeRecorder } from '@/src/recording/TakeRecorder';

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-rean
 import type { Clip, Lane } from '@/common/arrangementSchemas';
 import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
-import type { TimeRange } from '@/src/domain/timeRanges';
+import type { TimeRange } from '@/src/domain/timing/timeRanges';
 import { EDITOR_ICONS } from '@/src/screens/editor/editorIcons';
 import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';
 import { applyOpacity } from '@/src/theme/colors';

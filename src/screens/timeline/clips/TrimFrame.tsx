@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 
 import type { Clip } from '@/common/arrangementSchemas';
-import { trimClipEdge } from '@/src/actions/editClips';
-import { getTrimRange } from '@/src/domain/clipTrim';
-import { getEdgeSec, RANGE_EDGES, type TimeRange } from '@/src/domain/timeRanges';
+import { trimClipEdge } from '@/src/actions/editor/editClips';
+import { getTrimRange } from '@/src/domain/arrangement/clipTrim';
+import { getEdgeSec, RANGE_EDGES, type TimeRange } from '@/src/domain/timing/timeRanges';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { createThemedStyles } from '@/src/theme/useTheme';
 

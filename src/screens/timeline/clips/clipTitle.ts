@@ -1,7 +1,7 @@
 import type { Clip } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
+import { findAlternativeTakes } from '@/src/domain/arrangement/takes';
 import { getAudioFile } from '@/src/domain/idea';
-import { findAlternativeTakes } from '@/src/domain/takes';
 
 /** "Take 2 of 3" for a recording, and the file's name for an import. */
 export function getClipTitle(idea: Idea, clip: Clip): string {

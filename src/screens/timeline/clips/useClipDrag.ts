@@ -1,11 +1,11 @@
 import { scrollTo, useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import type { AudioFile, Clip } from '@/common/arrangementSchemas';
-import { moveClipToLane, trimClipEdge } from '@/src/actions/editClips';
-import { getClipRange } from '@/src/domain/clipRanges';
-import { getTrimLimits, getTrimRange } from '@/src/domain/clipTrim';
-import { getSnapOriginSec, snapPosition, snapStart } from '@/src/domain/grid';
-import { findEdge, getEdgeSec, moveEdge } from '@/src/domain/timeRanges';
+import { moveClipToLane, trimClipEdge } from '@/src/actions/editor/editClips';
+import { getClipRange } from '@/src/domain/arrangement/clipRanges';
+import { getTrimLimits, getTrimRange } from '@/src/domain/arrangement/clipTrim';
+import { getSnapOriginSec, snapPosition, snapStart } from '@/src/domain/timing/grid';
+import { findEdge, getEdgeSec, moveEdge } from '@/src/domain/timing/timeRanges';
 import { clampValue } from '@/src/domain/units';
 import { useRuntime } from '@/src/hooks/useRuntime';
 

@@ -1,7 +1,7 @@
 import type { Clip } from '@/common/arrangementSchemas';
 import { buildWaveformPath } from '@/src/components/waveformPath';
-import { getClipEndSec } from '@/src/domain/clips';
-import { getClipPeak } from '@/src/domain/clipWaveform';
+import { getClipEndSec } from '@/src/domain/arrangement/clips';
+import { getClipPeak } from '@/src/domain/waveforms/clipWaveform';
 import { SIZES } from '@/src/theme/metrics';
 
 import { TILE_WIDTH } from '../canvas/tiles';

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_LANE_COUNT } from '@/common/limits';
-import { addLane } from '@/src/actions/editLanes';
+import { addLane } from '@/src/actions/editor/editLanes';
 import { AppText } from '@/src/components/AppText';
 import { ICONS } from '@/src/components/icons';
 import { TextButton } from '@/src/components/TextButton';
-import { canAddLane } from '@/src/domain/lanes';
+import { canAddLane } from '@/src/domain/arrangement/lanes';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { useIsRecorderBusy } from '@/src/screens/editor/useIsRecorderBusy';
 import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';

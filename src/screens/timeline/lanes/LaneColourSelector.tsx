@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '@/src/components/AppPressable';
-import { LANE_COLOURS } from '@/src/domain/lanes';
+import { LANE_COLOURS } from '@/src/domain/arrangement/lanes';
 import { SIZES } from '@/src/theme/metrics';
 
 const COLOUR_NAMES: Record<(typeof LANE_COLOURS)[number], string> = {

@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Lane } from '@/common/arrangementSchemas';
-import { selectLane } from '@/src/actions/editorSelection';
-import { isRecorderBusy } from '@/src/actions/playback';
+import { isRecorderBusy } from '@/src/actions/audio/playback';
+import { selectLane } from '@/src/actions/editor/editorSelection';
 import { AppPressable } from '@/src/components/AppPressable';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { RADII, SIZES } from '@/src/theme/metrics';

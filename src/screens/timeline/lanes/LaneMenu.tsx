@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Lane } from '@/common/arrangementSchemas';
-import { removeLane, reorderLane, updateLane } from '@/src/actions/editLanes';
-import { importAudioOntoLane } from '@/src/actions/importAudio';
+import { removeLane, reorderLane, updateLane } from '@/src/actions/editor/editLanes';
+import { importAudioOntoLane } from '@/src/actions/transfer/importAudio';
 import { ICONS } from '@/src/components/icons';
 import { PromptDialog } from '@/src/components/PromptDialog';
 import { Row } from '@/src/components/Row';

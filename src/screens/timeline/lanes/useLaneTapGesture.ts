@@ -2,9 +2,9 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { getOpenIdea } from '@/src/actions/editIdea';
-import { selectClip, selectLane } from '@/src/actions/editorSelection';
-import { findClipAt } from '@/src/domain/clipRanges';
+import { getOpenIdea } from '@/src/actions/editor/editIdea';
+import { selectClip, selectLane } from '@/src/actions/editor/editorSelection';
+import { findClipAt } from '@/src/domain/arrangement/clipRanges';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { useIsRecorderBusy } from '@/src/screens/editor/useIsRecorderBusy';
 import { SIZES } from '@/src/theme/metrics';

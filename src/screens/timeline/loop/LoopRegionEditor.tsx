@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
-import { setLoopRange } from '@/src/actions/editLoopRegion';
-import { LOOP_REGION_LIMITS } from '@/src/domain/loopRegion';
-import { getEdgeSec, moveEdge, RANGE_EDGES } from '@/src/domain/timeRanges';
+import { setLoopRange } from '@/src/actions/editor/editLoopRegion';
+import { LOOP_REGION_LIMITS } from '@/src/domain/arrangement/loopRegion';
+import { getEdgeSec, moveEdge, RANGE_EDGES } from '@/src/domain/timing/timeRanges';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';
 import { applyOpacity } from '@/src/theme/colors';

@@ -2,9 +2,9 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { setLoopRange, toggleLoopAt } from '@/src/actions/editLoopRegion';
-import { snapPosition, snapStart } from '@/src/domain/grid';
-import { LOOP_REGION_LIMITS } from '@/src/domain/loopRegion';
+import { setLoopRange, toggleLoopAt } from '@/src/actions/editor/editLoopRegion';
+import { LOOP_REGION_LIMITS } from '@/src/domain/arrangement/loopRegion';
+import { snapPosition, snapStart } from '@/src/domain/timing/grid';
 import {
   containsPosition,
   findEdge,
@@ -12,7 +12,7 @@ import {
   moveEdge,
   shiftRange,
   type TimeRange,
-} from '@/src/domain/timeRanges';
+} from '@/src/domain/timing/timeRanges';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { useIsRecorderBusy } from '@/src/screens/editor/useIsRecorderBusy';
 import { SIZES } from '@/src/theme/metrics';

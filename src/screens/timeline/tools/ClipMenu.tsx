@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Clip } from '@/common/arrangementSchemas';
 import { Sheet } from '@/src/components/Sheet';
-import { getClipEndSec } from '@/src/domain/clips';
-import { formatDuration } from '@/src/domain/formatting';
+import { getClipEndSec } from '@/src/domain/arrangement/clips';
+import { formatDuration } from '@/src/domain/text/formatting';
 import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';
 
 import { getClipTitle } from '../clips/clipTitle';

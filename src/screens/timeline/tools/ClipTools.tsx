@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Clip } from '@/common/arrangementSchemas';
-import { setActiveTool } from '@/src/actions/editorSelection';
+import { setActiveTool } from '@/src/actions/editor/editorSelection';
 import { TextButton } from '@/src/components/TextButton';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import type { ClipTool } from '@/src/state/editorStore';

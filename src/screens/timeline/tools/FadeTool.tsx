@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import type { Clip } from '@/common/arrangementSchemas';
-import { previewClip } from '@/src/actions/editClips';
-import { getClipDurationSec } from '@/src/domain/clips';
+import { previewClip } from '@/src/actions/editor/editClips';
+import { getClipDurationSec } from '@/src/domain/arrangement/clips';
 import { useRuntime } from '@/src/hooks/useRuntime';
 
 import { ToolSlider } from './ToolSlider';

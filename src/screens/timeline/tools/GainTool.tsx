@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import type { Clip } from '@/common/arrangementSchemas';
 import { MAX_CLIP_GAIN_DB, MIN_CLIP_GAIN_DB } from '@/common/limits';
-import { previewClip } from '@/src/actions/editClips';
-import { formatDecibels } from '@/src/domain/formatting';
+import { previewClip } from '@/src/actions/editor/editClips';
+import { formatDecibels } from '@/src/domain/text/formatting';
 import { useRuntime } from '@/src/hooks/useRuntime';
 
 import { ToolSlider } from './ToolSlider';

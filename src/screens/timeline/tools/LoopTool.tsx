@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Clip } from '@/common/arrangementSchemas';
 import { MAX_LOOP_COUNT } from '@/common/limits';
-import { previewClip } from '@/src/actions/editClips';
+import { previewClip } from '@/src/actions/editor/editClips';
 import { useRuntime } from '@/src/hooks/useRuntime';
 
 import { ToolSlider } from './ToolSlider';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { Clip } from '@/common/arrangementSchemas';
-import { nudgeClip } from '@/src/actions/editClips';
+import { nudgeClip } from '@/src/actions/editor/editClips';
 import { Pill } from '@/src/components/Pill';
-import { formatTimecode } from '@/src/domain/formatting';
+import { formatTimecode } from '@/src/domain/text/formatting';
 import { useRuntime } from '@/src/hooks/useRuntime';
 
 import { ToolRow } from './ToolRow';

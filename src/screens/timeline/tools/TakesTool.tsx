@@ -2,13 +2,13 @@ import { useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import type { Clip } from '@/common/arrangementSchemas';
-import { playTakeInClip } from '@/src/actions/editClips';
+import { playTakeInClip } from '@/src/actions/editor/editClips';
 import { AppPressable } from '@/src/components/AppPressable';
 import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
 import { ICONS } from '@/src/components/icons';
+import { findAlternativeTakes } from '@/src/domain/arrangement/takes';
 import { getAudioFile } from '@/src/domain/idea';
-import { findAlternativeTakes } from '@/src/domain/takes';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { TakeWaveform } from '@/src/screens/editor/takes/TakeWaveform';
 import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import type { Clip } from '@/common/arrangementSchemas';
-import { trimClipToPlayhead } from '@/src/actions/editClips';
+import { trimClipToPlayhead } from '@/src/actions/editor/editClips';
 import { Pill } from '@/src/components/Pill';
-import { getClipPeriodSec } from '@/src/domain/clips';
-import { formatTimecode } from '@/src/domain/formatting';
+import { getClipPeriodSec } from '@/src/domain/arrangement/clips';
+import { formatTimecode } from '@/src/domain/text/formatting';
 import { useRuntime } from '@/src/hooks/useRuntime';
 
 import { ToolRow } from './ToolRow';

@@ -6,14 +6,14 @@ import {
   removeClip,
   splitClipAtPlayhead,
   updateClip,
-} from '@/src/actions/editClips';
-import { setActiveTool } from '@/src/actions/editorSelection';
-import { recordDouble } from '@/src/actions/takes';
+} from '@/src/actions/editor/editClips';
+import { setActiveTool } from '@/src/actions/editor/editorSelection';
+import { recordDouble } from '@/src/actions/editor/takes';
 import type { IconSource } from '@/src/components/Icon';
 import { ICONS } from '@/src/components/icons';
-import { formatDecibels } from '@/src/domain/formatting';
-import { canAddLane } from '@/src/domain/lanes';
-import { findClipTake } from '@/src/domain/takes';
+import { canAddLane } from '@/src/domain/arrangement/lanes';
+import { findClipTake } from '@/src/domain/arrangement/takes';
+import { formatDecibels } from '@/src/domain/text/formatting';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { EDITOR_ICONS } from '@/src/screens/editor/editorIcons';
 import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';

@@ -1,0 +1,34 @@
+import { failCalibration } from '@/src/actions/recording/calibration';
+import { stopRecording } from '@/src/actions/recording/stopRecording';
+import { isSameOutput } from '@/src/domain/audioRoutes';
+import type { Unsubscribe } from '@/src/services/AudioSession';
+import type { Runtime } from '@/src/state/runtime';
+
+import { refreshRoute } from './deviceStatus';
+import { pausePlayback } from './playback';
+
+function stopAudio(runtime: Runtime, reason: 'interrupted' | 'routeChanged'): void {
+  pausePlayback(runtime);
+  failCalibration(runtime, reason);
+  void stopRecording(runtime, reason);
+}
+
+function handleRouteChange(runtime: Runtime): void {
+  const previousRoute = runtime.deviceStore.getState().route;
+  if (isSameOutput(previousRoute, refreshRoute(runtime))) return;
+  // Activating the session can itself change the route, before anything plays.
+  const isPlaying =
+    runtime.transport.getPositionSec() !== null ||
+    runtime.calibrationStore.getState().status === 'measuring';
+  if (isPlaying) stopAudio(runtime, 'routeChanged');
+}
+
+/** Makes a call or a change of output stop the audio and save the take. Nothing resumes by itself. */
+export function startInterruptionHandling(runtime: Runtime): Unsubscribe {
+  const { audioSession } = runtime.services;
+  const subscriptions = [
+    audioSession.addRouteChangeListener(() => handleRouteChange(runtime)),
+    audioSession.addInterruptionListener(() => stopAudio(runtime, 'interrupted')),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
