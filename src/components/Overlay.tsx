@@ -6,6 +6,8 @@ import { FullWindowOverlay } from 'react-native-screens';
 
 import { createThemedStyles } from '@/src/theme/useTheme';
 
+import { ToastLayer } from './ToastHost';
+
 type Props = {
   /** From 0 (hidden) to 1 (shown). */
   progress: SharedValue<number>;
@@ -27,6 +29,7 @@ export function Overlay({ progress, onRequestClose, onScrimPress, children }: Pr
       <KeyboardAvoidingView behavior="padding" style={styles.content}>
         {children}
       </KeyboardAvoidingView>
+      <ToastLayer />
     </GestureHandlerRootView>
   );
 

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -16,8 +16,18 @@ const VISIBILITY_MS = { info: 3000, error: 6000 };
 
 type MessageProps = { kind: 'info' | 'error'; message?: string; isVisible: boolean };
 
+function showToast(kind: MessageProps['kind'], message?: string): void {
+  Toast.show({ type: kind, text1: message, visibilityTime: VISIBILITY_MS[kind] });
+}
+
 function ToastMessage({ kind, message, isVisible }: MessageProps): ReactNode {
   const styles = useStyles();
+  // A toast outlives the overlay that it first appears in.
+  const moveToLowerLayer = useEffectEvent(() => {
+    if (isVisible) showToast(kind, message);
+  });
+  useEffect(() => () => moveToLowerLayer(), []);
+
   return (
     <View accessible accessibilityRole="alert" aria-hidden={!isVisible} style={styles.toast}>
       <Icon icon={ICONS[kind]} size={20} color={kind === 'error' ? 'destructive' : 'accent'} />
@@ -37,22 +47,23 @@ const TOAST_CONFIG: ToastConfig = {
   ),
 };
 
+/** Toasts appear in the layer that was mounted last. Each overlay has one, as it covers the rest. */
+export function ToastLayer(): ReactNode {
+  const topOffset = useSafeAreaInsets().top + 8;
+  return <Toast config={TOAST_CONFIG} type="info" topOffset={topOffset} />;
+}
+
 /** Shows each notice of `noticeStore` as a toast. */
 export function ToastHost(): ReactNode {
   const notice = useStore(useRuntime().noticeStore, (state) => state.notice);
-  const topOffset = useSafeAreaInsets().top + 8;
 
   useEffect(() => {
     if (!notice) return;
-    Toast.show({
-      type: notice.kind,
-      text1: notice.message,
-      visibilityTime: VISIBILITY_MS[notice.kind],
-    });
+    showToast(notice.kind, notice.message);
     AccessibilityInfo.announceForAccessibility(notice.message);
   }, [notice]);
 
-  return <Toast config={TOAST_CONFIG} type="info" topOffset={topOffset} />;
+  return <ToastLayer />;
 }
 
 const useStyles = createThemedStyles((colors) => ({
