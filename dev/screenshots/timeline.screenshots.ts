@@ -49,7 +49,8 @@ test.describe('at the hook', () => {
   });
 
   test('tempo', async ({ timeline, captureState }) => {
-    await timeline.tapButton('Change tempo');
+    await timeline.tapButton('Idea menu');
+    await timeline.tapButton('Tempo and Count-in');
     await captureState('tempo');
   });
 
@@ -86,7 +87,8 @@ test.describe('at the hook', () => {
 
   test('count-in', async ({ page, timeline, captureState }) => {
     // The slowest and longest count-in lasts long enough for all four screenshots.
-    await timeline.tapButton('Change tempo');
+    await timeline.tapButton('Idea menu');
+    await timeline.tapButton('Tempo and Count-in');
     await page.getByRole('textbox', { name: 'BPM' }).fill('40');
     await page.getByRole('radio', { name: '2 bars' }).tap();
     await timeline.tapButton('Close');

@@ -5,6 +5,8 @@ import { PRESSED_OPACITY, SCREEN_MARGIN, SIZES } from '@/src/theme/metrics';
 
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { ICONS } from './icons';
 
 /** A longer title does not fit between the two sides on a narrow phone. */
 const MAX_CENTRED_TITLE_LENGTH = 18;
@@ -12,7 +14,7 @@ const MAX_CENTRED_TITLE_LENGTH = 18;
 type Props = {
   title: string;
   subtitle?: string;
-  /** Makes the title and the subtitle a button. */
+  /** Makes the title and the subtitle a button, and marks the title as editable. */
   titleAction?: { accessibilityLabel: string; disabled?: boolean; onPress: () => void };
   /** `leading` and `trailing` each have room for two small round buttons. */
   leading?: ReactNode;
@@ -27,28 +29,25 @@ export function ScreenHeader({
   trailing,
 }: Props): ReactNode {
   const [isPressed, setIsPressed] = useState(false);
-  const isActionEnabled = titleAction !== undefined && !titleAction.disabled;
   const isTitleLong = title.length > MAX_CENTRED_TITLE_LENGTH;
   const sideStyle = [styles.side, isTitleLong && styles.narrowSide];
   return (
     <View style={styles.header}>
       <View style={sideStyle}>{leading}</View>
       <View style={[styles.titles, isPressed && styles.pressed]}>
-        <AppText
-          accessibilityRole="header"
-          variant={isTitleLong ? 'label' : 'headline'}
-          isCompact
-          style={styles.text}
-        >
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
+        <View style={styles.titleRow}>
           <AppText
-            variant="caption"
-            color={isActionEnabled ? 'accent' : 'secondaryText'}
+            accessibilityRole="header"
+            variant={isTitleLong ? 'label' : 'headline'}
             isCompact
-            style={styles.text}
+            style={styles.title}
           >
+            {title}
+          </AppText>
+          {titleAction && <Icon icon={ICONS.rename} size={14} color="secondaryText" />}
+        </View>
+        {subtitle !== undefined && (
+          <AppText variant="caption" color="secondaryText" isCompact style={styles.subtitle}>
             {subtitle}
           </AppText>
         )}
@@ -79,5 +78,7 @@ const styles = StyleSheet.create({
   trailing: { justifyContent: 'flex-end' },
   titles: { flex: 1, justifyContent: 'center', minHeight: SIZES.touchTarget },
   pressed: { opacity: PRESSED_OPACITY },
-  text: { textAlign: 'center' },
+  titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 3 },
+  title: { flexShrink: 1 },
+  subtitle: { textAlign: 'center' },
 });

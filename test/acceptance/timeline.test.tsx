@@ -143,13 +143,25 @@ it('clicks at the tempo that the tempo sheet sets', async () => {
   });
   await pressControl('switch', 'Metronome');
 
-  await pressButton('Change tempo');
+  await pressButton('Idea menu');
+  await pressButton(/^Tempo and Count-in/);
   await pressButton('Halve the tempo');
   await pressButton('Play');
   await advanceTime(services, 1.75);
 
   const clickFrames = findOnsetFrames(services.audioOutput.getLatestStreamAudio().left);
   expect(clickFrames).toEqual([expect.closeTo(0, -1), expect.closeTo(44_100, -1)]);
+});
+
+it('renames the idea after a tap on its name', async () => {
+  const { readIdea } = await renderEditor(SIXTEEN_SECONDS);
+
+  await pressButton('Rename idea');
+  fireEvent.changeText(screen.getByLabelText('Idea name'), 'Rooftop');
+  await pressButton('Save');
+
+  expect(screen.getByRole('header', { name: 'Rooftop' })).toBeOnTheScreen();
+  expect(readIdea().name).toBe('Rooftop');
 });
 
 describe('a ten-minute idea with a clip every 20 seconds', () => {

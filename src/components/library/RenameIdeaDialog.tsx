@@ -8,7 +8,7 @@ import { PromptDialog } from '../PromptDialog';
 
 const MAX_NAME_LENGTH = 120;
 
-type Props = { idea: Idea; onClose: () => void };
+type Props = { idea: Pick<Idea, 'id' | 'name'>; onClose: () => void };
 
 export function RenameIdeaDialog({ idea, onClose }: Props): ReactNode {
   const runtime = useRuntime();

@@ -90,7 +90,7 @@ export function IdeaDetailsScreen(): ReactNode {
         <RowGroup>
           <Row
             title="Duplicate"
-            icon={LIBRARY_ICONS.duplicate}
+            icon={ICONS.duplicate}
             disabled={ideaId === draftIdeaId}
             onPress={() => runAction(() => duplicateIdea(runtime, ideaId))}
           />

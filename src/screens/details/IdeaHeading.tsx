@@ -7,7 +7,7 @@ import type { Idea } from '@/common/ideaSchema';
 import { AppPressable } from '@/src/components/AppPressable';
 import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
-import { LIBRARY_ICONS } from '@/src/components/library/libraryIcons';
+import { ICONS } from '@/src/components/icons';
 import { getIdeaDurationSec } from '@/src/domain/idea';
 import { formatDuration } from '@/src/domain/text/formatting';
 import { formatCount } from '@/src/domain/text/quantities';
@@ -35,7 +35,7 @@ export function IdeaHeading({ idea, onRename }: Props): ReactNode {
         <AppText variant="heading" style={styles.text}>
           {idea.name}
         </AppText>
-        <Icon icon={LIBRARY_ICONS.rename} size={20} color="secondaryText" />
+        <Icon icon={ICONS.rename} size={20} color="secondaryText" />
       </AppPressable>
       <AppText variant="secondary" color="secondaryText" style={[styles.text, styles.facts]}>
         {facts.join(' · ')}

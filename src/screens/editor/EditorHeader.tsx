@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { ActionMenu } from '@/src/components/ActionMenu';
 import { ICONS } from '@/src/components/icons';
+import { RenameIdeaDialog } from '@/src/components/library/RenameIdeaDialog';
 import { RoundButton } from '@/src/components/RoundButton';
 import { ScreenHeader } from '@/src/components/ScreenHeader';
 import { formatBpm } from '@/src/domain/text/formatting';
@@ -24,7 +25,7 @@ export function EditorHeader(): ReactNode {
   const timeSignature = useOpenIdea((idea) => idea.timeSignature);
   const takeCount = useOpenIdea((idea) => idea.takes.length);
   const isRecorderBusy = useIsRecorderBusy();
-  const [overlay, setOverlay] = useState<'menu' | 'tempo' | 'takes' | null>(null);
+  const [overlay, setOverlay] = useState<'menu' | 'rename' | 'tempo' | 'takes' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
 
   const menuItems = [
@@ -49,9 +50,9 @@ export function EditorHeader(): ReactNode {
         title={name}
         subtitle={`${formatBpm(bpm)} · ${timeSignature}`}
         titleAction={{
-          accessibilityLabel: 'Change tempo',
+          accessibilityLabel: 'Rename idea',
           disabled: isRecorderBusy,
-          onPress: () => setOverlay('tempo'),
+          onPress: () => setOverlay('rename'),
         }}
         leading={
           <RoundButton
@@ -81,6 +82,9 @@ export function EditorHeader(): ReactNode {
         }
       />
       {overlay === 'menu' && <ActionMenu title={name} items={menuItems} onClose={closeOverlay} />}
+      {overlay === 'rename' && (
+        <RenameIdeaDialog idea={{ id: ideaId, name }} onClose={closeOverlay} />
+      )}
       {overlay === 'tempo' && <TempoSheet onClose={closeOverlay} />}
       {overlay === 'takes' && <AllTakesSheet onClose={closeOverlay} />}
     </>

@@ -24,9 +24,7 @@ export const EDITOR_ICONS = {
   takes: { ios: 'square.3.layers.3d', android: 'stacks' },
   mute: { ios: 'speaker.slash', android: 'volume_off' },
   gain: { ios: 'speaker.wave.2', android: 'volume_up' },
-  duplicate: { ios: 'plus.square.on.square', android: 'library_add' },
   double: { ios: 'person.2', android: 'group' },
-  rename: { ios: 'pencil', android: 'edit' },
   moveUp: { ios: 'arrow.up', android: 'arrow_upward' },
   moveDown: { ios: 'arrow.down', android: 'arrow_downward' },
 } as const satisfies Record<string, IconSource>;

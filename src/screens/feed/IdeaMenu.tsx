@@ -43,8 +43,8 @@ export function IdeaMenu({ idea, onClose }: Props): ReactNode {
       onClose={onClose}
     >
       <Row title="Idea Details" icon={ICONS.info} onPress={() => showScreen('details')} />
-      <Row title="Rename" icon={LIBRARY_ICONS.rename} onPress={() => setStep('rename')} />
-      <Row title="Duplicate" icon={LIBRARY_ICONS.duplicate} onPress={handleDuplicate} />
+      <Row title="Rename" icon={ICONS.rename} onPress={() => setStep('rename')} />
+      <Row title="Duplicate" icon={ICONS.duplicate} onPress={handleDuplicate} />
       <Row title="Move to Folder" icon={LIBRARY_ICONS.folder} onPress={() => setStep('move')} />
       <Row title="Export" icon={ICONS.share} onPress={() => showScreen('export')} />
       <Row title="Delete" icon={ICONS.delete} isDestructive onPress={() => setStep('delete')} />

@@ -19,7 +19,7 @@ export function FolderRow({ folder, onOpen }: Props): ReactNode {
   const [overlay, setOverlay] = useState<'menu' | 'rename' | 'delete' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
   const menuItems = [
-    { title: 'Rename', icon: LIBRARY_ICONS.rename, onPress: () => setOverlay('rename') },
+    { title: 'Rename', icon: ICONS.rename, onPress: () => setOverlay('rename') },
     {
       title: 'Delete Folder',
       icon: ICONS.delete,

@@ -63,10 +63,10 @@ export function SectionMenu({ sectionId, onClose }: Props): ReactNode {
       contentStyle={styles.content}
     >
       <Row title="Add Line" icon={ICONS.add} onPress={handleAddLine} />
-      <Row title="Rename" icon={EDITOR_ICONS.rename} onPress={() => setIsRenaming(true)} />
+      <Row title="Rename" icon={ICONS.rename} onPress={() => setIsRenaming(true)} />
       <Row
         title="Duplicate"
-        icon={EDITOR_ICONS.duplicate}
+        icon={ICONS.duplicate}
         onPress={() => closeAndEdit((idea) => duplicateSection(idea, sectionId))}
       />
       <Row

@@ -58,7 +58,7 @@ export function LaneMenu({ lane, onClose }: Props): ReactNode {
         value={lane.colour}
         onChange={(colour) => updateLane(runtime, lane.id, { colour })}
       />
-      <Row title="Rename" icon={EDITOR_ICONS.rename} onPress={() => setIsRenaming(true)} />
+      <Row title="Rename" icon={ICONS.rename} onPress={() => setIsRenaming(true)} />
       <Row title="Import at Playhead" icon={ICONS.import} onPress={handleImport} />
       <Row
         title="Move Up"

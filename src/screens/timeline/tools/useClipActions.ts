@@ -63,7 +63,7 @@ export function useClipActions(clip: Clip): ClipAction[] {
     createToolAction('Nudge', 'nudge'),
     {
       title: 'Duplicate',
-      icon: EDITOR_ICONS.duplicate,
+      icon: ICONS.duplicate,
       onPress: () => duplicateClip(runtime, clip),
     },
     {
