@@ -9,6 +9,7 @@ import { seedDamagedLibrary } from './damagedLibrary';
 import { DEMO_FOLDERS, DEMO_IDEAS } from './demoIdeas';
 import { seedLargeIdea } from './largeIdea';
 import { seedLargeLibrary } from './largeLibrary';
+import { seedLongNames } from './longNames';
 import { ONE_BAR_IDEA } from './oneBarIdea';
 import { seedIdea } from './seedIdea';
 
@@ -55,6 +56,7 @@ const scenariosByName = {
   },
   'large-library': { seedLibrary: seedLargeLibrary },
   'large-idea': { seedLibrary: seedLargeIdea },
+  'long-names': { seedLibrary: seedLongNames },
   'damaged-library': { seedLibrary: seedDamagedLibrary },
 } satisfies Record<string, Scenario>;
 

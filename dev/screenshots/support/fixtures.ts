@@ -6,10 +6,10 @@ import { emulatePhone, REGULAR_PHONE, SMALL_PHONE } from '@/test/e2e/support/pho
 import { findAccessibilityViolations } from './accessibility';
 import { writeContactSheet, type Screenshot } from './contactSheet';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
+export const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 /** Longer than the app's animations. They run in JavaScript, where Playwright cannot end them. */
-const ANIMATION_WAIT_MS = 300;
+export const ANIMATION_WAIT_MS = 300;
 
 type Fixtures = {
   /**
