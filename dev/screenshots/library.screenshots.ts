@@ -68,7 +68,7 @@ test('menu, selection and Recently Deleted', async ({ page, openScenario, captur
   await captureState('folder-confirm');
   await tapButtons(page, 'Cancel', /^Recently Deleted/);
   await captureState('recently-deleted');
-  await tapButtons(page, 'Delete All');
+  await tapButtons(page, 'Delete all');
   await captureState('recently-deleted-confirm');
   await tapButtons(page, 'Delete');
   await captureState('recently-deleted-empty');

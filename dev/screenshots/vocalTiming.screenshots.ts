@@ -32,7 +32,7 @@ test('calibration', async ({ page, openScenario, captureState }) => {
   await captureState('measuring');
 
   await page.evaluate(() => (window as LoopbackWindow).audioContext.resume());
-  await page.getByText('You’re in time').waitFor();
+  await page.getByText("You're in time").waitFor();
   await captureState('done');
 
   await page.getByRole('button', { name: 'Reset timing' }).click();

@@ -176,13 +176,13 @@ describe('jobs', () => {
     expect(screen.getByText(/needs at least 8.7 MB/)).toBeOnTheScreen();
   });
 
-  it('exports on Try Again after the encoder failed', async () => {
+  it('exports on Try again after the encoder failed', async () => {
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     const services = await openExportScreen();
     jest.spyOn(services.mediaEncoder, 'finishFile').mockRejectedValueOnce(new Error('codec'));
     await runExport();
 
-    await runExport('Try Again');
+    await runExport('Try again');
 
     expect(services.shareSheet.sharedFiles).toHaveLength(1);
   });

@@ -142,7 +142,7 @@ describe('place and weather', () => {
 
   async function acceptOffer() {
     const { services } = await renderFeed([{}]);
-    await pressButton('Turn On');
+    await pressButton('Turn on');
     return services;
   }
 
@@ -183,7 +183,7 @@ describe('place and weather', () => {
     const { services } = await renderFeed([{}]);
     await pressButton('Dismiss');
     await restartApp(services);
-    expect(screen.queryByRole('button', { name: 'Turn On' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Turn on' })).toBeNull();
   });
 
   it('stays off in Settings when the permission is denied', async () => {

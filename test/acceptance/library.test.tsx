@@ -30,7 +30,7 @@ function renderLibrary() {
 }
 
 describe('search', () => {
-  it('acceptance check 11: "#hook" lists only the ideas tagged hook', async () => {
+  it('check 11: "#hook" lists only the ideas tagged hook', async () => {
     await renderLibrary();
     await enterText('Search ideas', '#hook');
     expect(listFeedNames()).toEqual(['Night Drive', 'Slow Burn']);
@@ -53,7 +53,7 @@ describe('search', () => {
     await renderLibrary();
     await pressControl('radio', 'Mixtape, 1 idea');
     await enterText('Search ideas', 'burn');
-    await pressButton('Search All Ideas');
+    await pressButton('Search all ideas');
     expect(listFeedNames()).toEqual(['Slow Burn']);
   });
 });
@@ -78,7 +78,7 @@ describe('folders', () => {
   it('moves an idea to a new folder that outlasts a restart', async () => {
     const { services } = await renderLibrary();
     await selectMenuItem('Slow Burn', 'Move to Folder');
-    await pressButton('New Folder');
+    await pressButton('New folder');
     await enterText('Folder name', 'Ballads');
     await pressButton('Create');
     await restartApp(services);
@@ -145,7 +145,7 @@ describe('selecting several', () => {
   it('does not delete a selected idea that the search hides', async () => {
     await renderLibrary();
     await pressButton('Select ideas');
-    await pressButton('Select All');
+    await pressButton('Select all');
     await enterText('Search ideas', '#hook');
     await pressButton('Delete selected ideas');
     await pressButton('Delete 2');
@@ -186,7 +186,7 @@ describe('Recently Deleted', () => {
     await pressButton('Close idea');
     await advanceTimers(100);
     await deleteIdea(readStoredIdeas(services)[0].name);
-    await pressButton('Delete All');
+    await pressButton('Delete all');
     await pressButton('Delete');
     expect(services.fileSystem.listFileUris()).toEqual(expectedUris);
   });

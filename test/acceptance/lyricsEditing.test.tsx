@@ -24,7 +24,7 @@ describe('typing', () => {
   it('saves the first line of an idea without lyrics', async () => {
     const { readIdea } = await renderLyrics({});
 
-    await pressButton('Start Writing');
+    await pressButton('Start writing');
     await editLine(0, 'Windows down');
 
     expect(listSections(readIdea())).toEqual([['Verse 1', 'Windows down']]);

@@ -38,7 +38,7 @@ async function chooseLoopAt96Bpm({ filePicker }: FakeServices) {
 }
 
 describe('tempo', () => {
-  it('shows 120 BPM after 8 taps at 0.5 s intervals', async () => {
+  it('check 2: shows 120 BPM after 8 taps at 0.5 s intervals', async () => {
     await openNewIdea();
     await tapTempo(8, 500);
     expect(getBpmField()).toHaveDisplayValue('120');

@@ -187,6 +187,20 @@ it('records a double of the selected clip in one tap', async () => {
   expect(readIdea().takes).toHaveLength(1);
 });
 
+it('removes the lane of a double that is stopped during the count-in', async () => {
+  const { services, readIdea } = await renderEditor({
+    lanes: [{ name: 'Hook', clips: [{ samples: createConstant(0.1, 1) }] }],
+  });
+  await tapLane(0.5);
+  await pressButton('Double');
+  await advanceTime(services, 1);
+
+  await pressButton('Stop recording');
+
+  expect(readIdea().lanes.map(({ name }) => name)).toEqual(['Hook']);
+  expect(screen.getByRole('button', { name: 'Double' })).toBeEnabled();
+});
+
 it('plays the take that is tapped in the Takes tool', async () => {
   const { services } = await renderTwoTakes();
   await tapLane(0.5);

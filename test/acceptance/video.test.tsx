@@ -33,7 +33,7 @@ it.each([
   expect(mediaEncoder.frames).toHaveLength(30);
 });
 
-it("puts the watermark on every frame of a free user's video", async () => {
+it("check 8: puts the watermark on every frame of a free user's video", async () => {
   const services = await openVideoOptions({}, await createFreeTierServices());
 
   await runExport();
@@ -41,7 +41,7 @@ it("puts the watermark on every frame of a free user's video", async () => {
   expect(countFramesWithText(services, WATERMARK)).toBe(30);
 });
 
-it("shows only the name and the tempo in a Pro user's video", async () => {
+it("check 8: shows only the name and the tempo in a Pro user's video", async () => {
   const { mediaEncoder } = await openVideoOptions();
 
   await runExport();
@@ -133,5 +133,5 @@ it('offers a retry after the app was in the background', async () => {
   await act(async () => addListener.mock.calls.forEach(([, listener]) => listener('background')));
 
   expect(screen.getByText('The video was interrupted')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Try Again' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });

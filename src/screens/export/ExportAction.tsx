@@ -45,7 +45,7 @@ export function ExportAction({ kind, onStart }: Props): ReactNode {
   return (
     <>
       {failure && <Banner {...describeExportFailure(failure)} />}
-      <PrimaryButton label={canRetry ? 'Try Again' : `Export ${noun}`} onPress={onStart} />
+      <PrimaryButton label={canRetry ? 'Try again' : `Export ${noun}`} onPress={onStart} />
     </>
   );
 }

@@ -65,7 +65,7 @@ export function ExportScreen(): ReactNode {
           icon={ICONS.share}
           title="Nothing to export yet"
           message="Record a take, add a beat or write a few lines, then come back to share it."
-          action={{ label: 'Go Back', onPress: goBack }}
+          action={{ label: 'Go back', onPress: goBack }}
         />
       )}
     </Screen>

@@ -26,7 +26,7 @@ export function FeedPlaceholder({ query, isInFolder }: Props): ReactNode {
         icon: LIBRARY_ICONS.search,
         title: 'No results',
         message: 'Try fewer words, a #tag, a place or a line from the lyrics.',
-        action: isInFolder ? { label: 'Search All Ideas', onPress: showAllIdeas } : undefined,
+        action: isInFolder ? { label: 'Search all ideas', onPress: showAllIdeas } : undefined,
       };
     }
     if (isInFolder) {

@@ -23,7 +23,7 @@ export function PlaceTaggingOffer(): ReactNode {
       icon={LIBRARY_ICONS.place}
       title="Remember where?"
       message="Add the place and weather to new ideas."
-      action={{ label: 'Turn On', onPress: () => runAction(acceptOffer) }}
+      action={{ label: 'Turn on', onPress: () => runAction(acceptOffer) }}
       onDismiss={() => disablePlaceTagging(runtime)}
     />
   );

@@ -16,7 +16,7 @@ export function SelectionToolbar({ listedIdeas, selectedCount, selection }: Prop
       title={selectedCount === 0 ? 'Select Ideas' : `${selectedCount} Selected`}
       leading={
         <TextButton
-          label={hasAll ? 'Clear' : 'Select All'}
+          label={hasAll ? 'Clear' : 'Select all'}
           onPress={() => selection.setSelection(hasAll ? [] : listedIdeas.map((idea) => idea.id))}
           style={styles.button}
         />

@@ -31,7 +31,7 @@ export function FoldersScreen(): ReactNode {
 
   const newFolderButton = (
     <RoundButton
-      accessibilityLabel="New Folder"
+      accessibilityLabel="New folder"
       icon={LIBRARY_ICONS.newFolder}
       onPress={() => setIsNaming(true)}
     />
@@ -67,7 +67,7 @@ export function FoldersScreen(): ReactNode {
             icon={LIBRARY_ICONS.folder}
             title="No folders yet"
             message="Keep a mixtape or your hooks together."
-            action={{ label: 'New Folder', onPress: () => setIsNaming(true) }}
+            action={{ label: 'New folder', onPress: () => setIsNaming(true) }}
           />
         )}
       </LargeTitleScreen>

@@ -100,7 +100,7 @@ export function LyricsList(): ReactNode {
             title="No lyrics yet"
             message="Write while the beat plays, or paste a whole song into the first line."
             action={{
-              label: 'Start Writing',
+              label: 'Start writing',
               onPress: () => addSection(runtime, createHeading('verse', [])),
             }}
           />

@@ -46,7 +46,7 @@ export function RecentlyDeletedScreen(): ReactNode {
         trailing={
           ideas.length > 0 && (
             <TextButton
-              label="Delete All"
+              label="Delete all"
               color="destructive"
               onPress={() => setTargets(ideas)}
               style={styles.headerButton}

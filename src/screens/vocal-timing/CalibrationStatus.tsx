@@ -21,7 +21,7 @@ function describeOutcome(outcome: CalibrationOutcome | null): Description {
   }
   if (outcome.kind === 'measured') {
     const advice = 'New takes now land on the beat. You can turn the volume down.';
-    return { title: 'You’re in time', advice, icon: ICONS.check, color: 'success' };
+    return { title: "You're in time", advice, icon: ICONS.check, color: 'success' };
   }
   return { ...FAILURE_TEXTS[outcome.failure], icon: ICONS.warning, color: 'warning' };
 }

@@ -11,26 +11,26 @@ export const SOURCE_LABELS: Record<RouteLatency['source'], string> = {
 export const FAILURE_TEXTS: Record<CalibrationFailure, { title: string; advice: string }> = {
   noisy: {
     title: 'Too much noise',
-    advice: 'Move somewhere quieter, and don’t talk while the clicks play.',
+    advice: "Move somewhere quieter, and don't talk while the clicks play.",
   },
   tooQuiet: {
-    title: 'Couldn’t hear the clicks',
+    title: "Couldn't hear the clicks",
     advice: 'Turn the volume up, and bring the sound closer to the microphone.',
   },
   inconsistent: {
-    title: 'The clicks didn’t line up',
+    title: "The clicks didn't line up",
     advice: 'Keep still and stay quiet while they play. If it happens again, try wired headphones.',
   },
   interrupted: {
     title: 'Calibration was interrupted',
-    advice: 'A call or another app cut in. Try again when it’s over.',
+    advice: "A call or another app cut in. Try again when it's over.",
   },
   routeChanged: {
     title: 'Your audio output changed',
     advice: 'If your earbuds disconnect when you take them out, leave one in your ear.',
   },
   microphoneFailed: {
-    title: 'The microphone isn’t available',
+    title: "The microphone isn't available",
     advice: 'End any call, and close other apps that use the microphone.',
   },
 };
