@@ -23,7 +23,7 @@ async function readIdea(page: Page) {
 test.beforeEach(async ({ page, openScenario }) => {
   await openScenario('demo', `/idea/${IDEA_ID}`);
   await page.getByRole('tab', { name: 'Lyrics' }).tap();
-  await getButton(page, 'Start Writing').tap();
+  await getButton(page, 'Start writing').tap();
   await expect(page.getByLabel('Lyric line')).toBeFocused();
 });
 

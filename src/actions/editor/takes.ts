@@ -11,10 +11,11 @@ import { putTakeBack, removeTake, switchClipTake } from '@/src/domain/arrangemen
 import { getAudioFile } from '@/src/domain/idea';
 import { createUniqueName } from '@/src/domain/library/naming';
 import type { Runtime } from '@/src/state/runtime';
+import { waitForState } from '@/src/state/waitForState';
 import { getIdeaDirectory } from '@/src/storage/paths';
 import { removeAudioFile } from '@/src/storage/removeAudioFile';
 
-import { editIdea, getOpenIdea, replaceEdit } from './editIdea';
+import { editIdea, getOpenIdea, replaceEdit, undoEdit } from './editIdea';
 import { selectClip } from './editorSelection';
 
 function getTake(idea: Idea, takeId: string): Take {
@@ -67,6 +68,19 @@ export function deleteTake(runtime: Runtime, takeId: string): void {
   retryFailedSaves(runtime);
 }
 
+/** Undoes the new lane of a double that ends without a take. `undoStack` ends with that step. */
+async function discardUnusedDouble(
+  runtime: Runtime,
+  clip: Clip,
+  undoStack: readonly Idea[],
+): Promise<void> {
+  await waitForState(runtime.recordingStore, ({ status }) => status === 'idle');
+  if (runtime.editorStore.getState().undoStack !== undoStack) return;
+  undoEdit(runtime);
+  runtime.editorStore.setState({ redoStack: [] });
+  selectClip(runtime, clip);
+}
+
 /** Adds a lane with the clip's preset below its lane, and records there over the clip's range. */
 export async function recordDouble(runtime: Runtime, clipId: string): Promise<void> {
   if (isRecorderBusy(runtime)) return;
@@ -82,9 +96,11 @@ export async function recordDouble(runtime: Runtime, clipId: string): Promise<vo
   });
   editIdea(runtime, (current) => insertLane(current, lane));
   runtime.editorStore.setState({ selectedLaneId: lane.id, selectedClipId: null });
+  const { undoStack } = runtime.editorStore.getState();
   await recordRange(runtime, {
     startSec: clip.startSec,
     endSec: getClipEndSec(clip),
     isLooping: false,
   });
+  void discardUnusedDouble(runtime, clip, undoStack);
 }
