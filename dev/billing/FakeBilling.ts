@@ -4,7 +4,6 @@ import { isFuture } from 'date-fns/isFuture';
 
 import { createStandInProof } from '@/dev/server/standInProof';
 import { createLocalId } from '@/src/domain/ids';
-import type { Unsubscribe } from '@/src/services/AudioSession';
 import type {
   Billing,
   Prices,
@@ -13,6 +12,9 @@ import type {
   StoreEntitlement,
 } from '@/src/services/Billing';
 import type { KeyValueStore } from '@/src/services/KeyValueStore';
+import type { Unsubscribe } from '@/src/services/Unsubscribe';
+
+import { ListenerSet } from '../ListenerSet';
 
 const STORAGE_KEY = 'fakeBilling';
 const SYNC_TRIAL_DAYS = 7;
@@ -44,7 +46,7 @@ export class FakeBilling implements Billing {
   /** Purchases from another phone, which only `restore` finds. */
   restorablePurchases: FakePurchases = {};
 
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new ListenerSet();
 
   constructor(private readonly storage: KeyValueStore) {}
 
@@ -90,14 +92,13 @@ export class FakeBilling implements Billing {
   }
 
   addChangeListener(listener: () => void): Unsubscribe {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
+    return this.listeners.addListener(listener);
   }
 
   /** Changes the purchases outside the app. `{ proOwned: false }` is a refund. */
   async setPurchases(changes: FakePurchases): Promise<void> {
     await this.writePurchases(changes);
-    this.listeners.forEach((listener) => listener());
+    this.listeners.emitEvent();
   }
 
   async approvePendingPurchase(): Promise<void> {

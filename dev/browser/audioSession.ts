@@ -1,4 +1,7 @@
-import type { AudioRoute, AudioSession, Unsubscribe } from '@/src/services/AudioSession';
+import type { AudioRoute, AudioSession } from '@/src/services/AudioSession';
+import type { Unsubscribe } from '@/src/services/Unsubscribe';
+
+import { ListenerSet } from '../ListenerSet';
 
 type OutputKind = AudioRoute['outputKind'];
 
@@ -11,7 +14,8 @@ const OUTPUT_NAMES: Record<OutputKind, string> = {
 
 /** A browser reports latencies, but neither the kind of its output nor interruptions. */
 export class BrowserAudioSession implements AudioSession {
-  private readonly events = new EventTarget();
+  private readonly routeListeners = new ListenerSet();
+  private readonly interruptionListeners = new ListenerSet();
   private outputKind: OutputKind = 'wired';
 
   constructor(
@@ -33,24 +37,19 @@ export class BrowserAudioSession implements AudioSession {
   }
 
   addRouteChangeListener(listener: () => void): Unsubscribe {
-    return this.addListener('routeChange', listener);
+    return this.routeListeners.addListener(listener);
   }
 
   addInterruptionListener(listener: () => void): Unsubscribe {
-    return this.addListener('interruption', listener);
+    return this.interruptionListeners.addListener(listener);
   }
 
   changeRoute(outputKind: OutputKind): void {
     this.outputKind = outputKind;
-    this.events.dispatchEvent(new Event('routeChange'));
+    this.routeListeners.emitEvent();
   }
 
   raiseInterruption(): void {
-    this.events.dispatchEvent(new Event('interruption'));
-  }
-
-  private addListener(type: 'routeChange' | 'interruption', listener: () => void): Unsubscribe {
-    this.events.addEventListener(type, listener);
-    return () => this.events.removeEventListener(type, listener);
+    this.interruptionListeners.emitEvent();
   }
 }

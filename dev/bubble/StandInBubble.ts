@@ -1,9 +1,11 @@
-import type { Unsubscribe } from '@/src/services/AudioSession';
 import type { Bubble } from '@/src/services/Bubble';
 import { joinUri } from '@/src/services/FileSystem';
+import type { Unsubscribe } from '@/src/services/Unsubscribe';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 import { withFile } from '@/src/storage/files';
 import { WAV_HEADER_BYTES } from '@/src/storage/wavFormat';
+
+import { ListenerSet } from '../ListenerSet';
 
 /** Follows BubbleStateMachine.kt. A take is `getSamples()`, written when the take starts. */
 export class StandInBubble implements Bubble {
@@ -17,7 +19,7 @@ export class StandInBubble implements Bubble {
   private allowance = { freeIdeaCount: 0, unlimitedUntilMs: 0 };
   private isSuspended = false;
   private activeTakeName: string | null = null;
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new ListenerSet();
 
   constructor(
     private readonly services: AudioStorageServices,
@@ -64,8 +66,7 @@ export class StandInBubble implements Bubble {
   }
 
   addTakeEndedListener(listener: () => void): Unsubscribe {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.listeners.addListener(listener);
   }
 
   tap(): void {
@@ -93,6 +94,6 @@ export class StandInBubble implements Bubble {
     if (this.activeTakeName === null) return;
     this.activeTakeName = null;
     this.toast = 'Bubble take saved';
-    this.listeners.forEach((listener) => listener());
+    this.listeners.emitEvent();
   }
 }

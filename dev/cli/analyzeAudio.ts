@@ -3,7 +3,8 @@ import { pathToFileURL } from 'node:url';
 import type { AudioFile } from '@/common/arrangementSchemas';
 import { withNodeServices } from '@/dev/node/nodeServices';
 import { stageAudio } from '@/src/audio/import/stageAudio';
-import { measureLoudness, type Loudness } from '@/src/audio/loudness';
+import { measureLoudness } from '@/src/audio/loudness';
+import type { Loudness } from '@/src/domain/Loudness';
 import { toDecibels } from '@/src/domain/units';
 
 import { describeError, printJsonLine, resolveArgumentPath } from './cliIo';

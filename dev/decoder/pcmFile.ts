@@ -1,8 +1,8 @@
-import { createDataView, readAscii } from '@/src/audio/import/bytes';
 import { AIFF_LAYOUT, readAudioChunks, WAV_LAYOUT } from '@/src/audio/import/chunks';
 import { AIFF_DATA_PREFIX_BYTES } from '@/src/audio/import/findAudioStream';
 import type { DecodedAudio } from '@/src/services/AudioDecoder';
 import type { FileHandle } from '@/src/services/FileSystem';
+import { createDataView, readAscii } from '@/src/storage/bytes';
 
 type SampleReader = (view: DataView, offset: number, isLittleEndian: boolean) => number;
 

@@ -1,7 +1,7 @@
 import { createLocalId } from '@/src/domain/ids';
-import type { Unsubscribe } from '@/src/services/AudioSession';
 import { joinUri, type FileSystem } from '@/src/services/FileSystem';
 import type { IncomingFile, IncomingFiles } from '@/src/services/IncomingFiles';
+import type { Unsubscribe } from '@/src/services/Unsubscribe';
 import { writeBytes } from '@/src/storage/files';
 
 export class StandInIncomingFiles implements IncomingFiles {

@@ -1,15 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { getSeededIdeaId } from '@/dev/scenarios/IdeaDescription';
+import { getButton } from '@/test/e2e/support/buttons';
 import { pickFile } from '@/test/e2e/support/pickFile';
 
 import { test } from './support/fixtures';
 
 test.describe.configure({ timeout: 300_000 });
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function tapButtons(page: Page, ...names: (string | RegExp)[]) {
   for (const name of names) await getButton(page, name).tap();

@@ -2,14 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { getSeededIdeaId } from '@/dev/scenarios/IdeaDescription';
 import { RHYMES_TIMEOUT_MS } from '@/src/sync/publicApi';
+import { tapButton } from '@/test/e2e/support/buttons';
 
 import { test } from './support/fixtures';
 
 const LYRICS_PATH = `/idea/${getSeededIdeaId(0)}/lyrics`;
-
-function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
 
 async function lookUpUnknownWord(page: Page) {
   await page.getByLabel('Lyric line').last().fill('Engine going brrt');

@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { getSeededIdeaId } from '@/dev/scenarios/IdeaDescription';
+import { tapButton } from '@/test/e2e/support/buttons';
 import { pickFile } from '@/test/e2e/support/pickFile';
 import { createPackBytes, editZip } from '@/test/utilities/archives';
 import { createConstant, createMixFixture } from '@/test/utilities/renderedMix';
@@ -17,10 +18,6 @@ function readFixture(fileName: string): Buffer {
 async function sendFile(page: Page, name: string, bytes: Uint8Array): Promise<void> {
   const file = { name, bytes: new Uint8Array(bytes) };
   await page.evaluate((sent) => window.preview.sendFile(sent.name, sent.bytes), file);
-}
-
-async function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).tap();
 }
 
 /** Stops the next transfer for good, at its first yield after it has shown some progress. */

@@ -14,7 +14,7 @@ import { refreshBubble, startBubble } from '@/src/actions/recording/bubble';
 import { recoverTakes } from '@/src/actions/recording/recoverTakes';
 import { queueIncomingFile } from '@/src/actions/transfer/incomingFiles';
 import { removeOldExports } from '@/src/export/exportFiles';
-import type { Unsubscribe } from '@/src/services/AudioSession';
+import { combineSubscriptions, type Unsubscribe } from '@/src/services/Unsubscribe';
 import type { Runtime } from '@/src/state/runtime';
 import { getStagingDirectory } from '@/src/storage/paths';
 
@@ -55,7 +55,7 @@ export function startApp(runtime: Runtime): Unsubscribe {
     reportError(runtime, "Your ideas couldn't be loaded. Restart Sixteens to try again.", error);
   });
   handleForeground(runtime);
-  const subscriptions = [
+  return combineSubscriptions([
     runtime.services.incomingFiles.addListener((file) => queueIncomingFile(runtime, file)),
     startBilling(runtime),
     startCloudTasks(runtime),
@@ -63,6 +63,5 @@ export function startApp(runtime: Runtime): Unsubscribe {
     startBubble(runtime),
     startMediaControls(runtime),
     startInterruptionHandling(runtime),
-  ];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  ]);
 }

@@ -3,7 +3,8 @@ import { configure, Reader, ZipReader, type FileEntry } from '@zip.js/zip.js/ind
 import { Inflate } from 'pako';
 
 import type { TaskControl } from '@/src/domain/tasks/blockTask';
-import { yieldToEventLoop } from '@/src/domain/tasks/yieldToEventLoop';
+import { throwIfAborted } from '@/src/domain/tasks/throwIfAborted';
+import { YieldTimer } from '@/src/domain/tasks/YieldTimer';
 import { MAX_ZIP_ENTRY_COUNT } from '@/src/export/zip/writeZip';
 import type { AudioDsp } from '@/src/services/AudioDsp';
 import type { FileHandle } from '@/src/services/FileSystem';
@@ -58,7 +59,7 @@ function createInflater(onOutput: (chunk: Uint8Array) => void): (input: Uint8Arr
 
 /** Random access to the files of an untrusted zip, in bounded memory. */
 export class ZipArchive {
-  private nextYieldMs = Date.now() + YIELD_INTERVAL_MS;
+  private readonly yieldTimer = new YieldTimer(YIELD_INTERVAL_MS);
 
   private constructor(
     private readonly audioDsp: Pick<AudioDsp, 'updateCrc32'>,
@@ -162,11 +163,10 @@ export class ZipArchive {
   }
 
   private async yieldIfDue(control: TaskControl, progress: number): Promise<void> {
-    if (Date.now() >= this.nextYieldMs) {
+    if (this.yieldTimer.isDue()) {
       control.onProgress?.(progress);
-      await yieldToEventLoop();
-      this.nextYieldMs = Date.now() + YIELD_INTERVAL_MS;
+      await this.yieldTimer.yieldAndRestart();
     }
-    if (control.signal?.aborted) throw new Error(`signal was aborted at progress ${progress}`);
+    throwIfAborted(control.signal);
   }
 }

@@ -1,7 +1,7 @@
 import type { TaskControl } from '@/src/domain/tasks/blockTask';
 import { forEachWeighted } from '@/src/domain/tasks/weightedSteps';
-import { writeAllOrNone } from '@/src/export/audio/outputFiles';
 import { joinUri, type FileSystem } from '@/src/services/FileSystem';
+import { writeAllOrNone } from '@/src/storage/writeAllOrNone';
 
 import { InvalidArchiveError } from './InvalidArchiveError';
 import { isMediaFileIntact, type MediaFile } from './mediaFiles';

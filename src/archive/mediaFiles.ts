@@ -1,8 +1,8 @@
 import type { AudioFile } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
-import { readAscii } from '@/src/audio/import/bytes';
 import { toFrames } from '@/src/domain/units';
 import { joinUri, type FileSystem } from '@/src/services/FileSystem';
+import { readAscii } from '@/src/storage/bytes';
 import { withFile } from '@/src/storage/files';
 import {
   countStoredFrames,

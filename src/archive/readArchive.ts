@@ -1,6 +1,6 @@
-import { readAscii } from '@/src/audio/import/bytes';
 import type { FileHandle } from '@/src/services/FileSystem';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
+import { readAscii } from '@/src/storage/bytes';
 
 import { InvalidArchiveError } from './InvalidArchiveError';
 import {

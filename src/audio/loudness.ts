@@ -1,16 +1,10 @@
 import type { AudioFile } from '@/common/arrangementSchemas';
+import type { Loudness } from '@/src/domain/Loudness';
 import { toDecibels, toFrames } from '@/src/domain/units';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 import { withFile } from '@/src/storage/files';
 import { getAudioUri } from '@/src/storage/paths';
 import { readPcmChunks } from '@/src/storage/wavFormat';
-
-export type Loudness = {
-  /** ITU-R BS.1770 integrated loudness. Null for audio under 0.4 s or under -70 LUFS. */
-  loudnessLufs: number | null;
-  /** Null for silence. */
-  truePeakDbtp: number | null;
-};
 
 function getFiniteOrNull(value: number): number | null {
   return Number.isFinite(value) ? value : null;

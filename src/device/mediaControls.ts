@@ -5,8 +5,8 @@ import {
 } from 'react-native-audio-api';
 
 import { androidAudioModule } from '@/modules/android-audio';
-import type { Unsubscribe } from '@/src/services/AudioSession';
 import type { MediaCommand, MediaControls, NowPlaying } from '@/src/services/MediaControls';
+import type { Unsubscribe } from '@/src/services/Unsubscribe';
 
 import { createRecordingNotice } from './recordingNotice';
 

@@ -3,6 +3,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { Entitlement } from '@/common/accountSchemas';
 import type { ExportJob } from '@/common/exportJobSchema';
 
+import { clampValue } from './units';
+
 export const PRO_TRIAL_DAYS = 7;
 export const FREE_IDEA_LIMIT = 3;
 
@@ -38,7 +40,7 @@ export function isProActive(entitlement: Entitlement, nowMs: number): boolean {
 /** A partial day counts as a day, so the result is 0 only after the trial has ended. */
 export function countTrialDaysLeft({ proTrialEnds }: Entitlement, nowMs: number): number {
   const dayCount = Math.ceil((Date.parse(proTrialEnds) - nowMs) / millisecondsInDay);
-  return Math.min(Math.max(dayCount, 0), PRO_TRIAL_DAYS);
+  return clampValue(dayCount, 0, PRO_TRIAL_DAYS);
 }
 
 /** Returns how many ideas can be added to `ideaCount` saved ones: Infinity with Pro. */

@@ -1,10 +1,10 @@
 import { createStepControl, type TaskControl } from '@/src/domain/tasks/blockTask';
 import { joinUri } from '@/src/services/FileSystem';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
+import { checkFreeSpace } from '@/src/storage/writeAllOrNone';
 
 import { AAC_CEILING_DBTP, exportMix } from './audio/exportMix';
 import { createStemsIdea, estimateStemsBytes, exportStems } from './audio/exportStems';
-import { checkFreeSpace } from './audio/outputFiles';
 import { encodeMedia, type EncoderServices } from './encodeMedia';
 import type { ExportRequest } from './ExportRequest';
 import { checkZipLimits, writeZip } from './zip/writeZip';

@@ -1,10 +1,11 @@
 import { SAMPLE_RATE } from '@/common/limits';
 import type { FrameRange } from '@/src/audio/playbackPath';
 import type { TaskControl } from '@/src/domain/tasks/blockTask';
+import { throwIfAborted } from '@/src/domain/tasks/throwIfAborted';
 import type { DrawList, VideoTrackSettings } from '@/src/services/MediaEncoder';
 import type { Services } from '@/src/services/Services';
+import { writeAllOrNone } from '@/src/storage/writeAllOrNone';
 
-import { writeAllOrNone } from './audio/outputFiles';
 import { MixReader } from './MixReader';
 
 const AAC_BIT_RATE = 192_000;
@@ -51,7 +52,7 @@ async function encodeBatches(
       video: video?.settings ?? null,
     });
     for (let startFrame = 0; startFrame < reader.frameCount; startFrame += BATCH_AUDIO_FRAMES) {
-      if (signal?.aborted) throw new Error(`signal was aborted at frame ${startFrame}`);
+      throwIfAborted(signal);
       const endFrame = Math.min(reader.frameCount, startFrame + BATCH_AUDIO_FRAMES);
       const range = { startFrame, endFrame };
       await mediaEncoder.appendBatch(reader.readPcm(range), video ? buildFrames(video, range) : []);

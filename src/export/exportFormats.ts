@@ -7,10 +7,11 @@ import { formatByteCount, formatCount } from '@/src/domain/text/quantities';
 import { formatLyricsLrc, formatLyricsText } from '@/src/lyrics/formatLyrics';
 import { getStampedLines, hasLyrics } from '@/src/lyrics/lines';
 import { writeText } from '@/src/storage/files';
+import { writeAllOrNone } from '@/src/storage/writeAllOrNone';
 
 import { exportMix } from './audio/exportMix';
 import { createStemsIdea, estimateStemsBytes } from './audio/exportStems';
-import { getWavByteCount, writeAllOrNone } from './audio/outputFiles';
+import { getWavByteCount } from './audio/outputFiles';
 import { writeAacMix, writeStemsZip } from './audioWriters';
 import { getEncodedByteCount } from './encodeMedia';
 import type { ExportFormat } from './ExportFormat';

@@ -1,5 +1,6 @@
 import type { ExportJob } from '@/common/exportJobSchema';
 import type { TaskControl } from '@/src/domain/tasks/blockTask';
+import { throwIfAborted } from '@/src/domain/tasks/throwIfAborted';
 import { joinUri } from '@/src/services/FileSystem';
 import type { Services } from '@/src/services/Services';
 import { getFileSize } from '@/src/storage/files';
@@ -34,7 +35,7 @@ export async function writeExport(
     fileSystem.createDirectory(workDirectory);
     fileSystem.createDirectory(outputDirectory);
     await format.writeFile(services, request, control);
-    if (control.signal?.aborted) throw new Error(`signal was aborted at the end of job ${id}`);
+    throwIfAborted(control.signal);
     return { uri: outputUri, fileName, byteCount: getFileSize(fileSystem, outputUri) };
   } catch (error) {
     fileSystem.remove(outputDirectory);

@@ -1,12 +1,12 @@
 import type { Idea } from '@/common/ideaSchema';
 import type { LyricLine } from '@/common/lyricsSchemas';
+import { spliceItems } from '@/src/domain/spliceItems';
 
 import { createLine, getOrderedLines, hasText } from './lines';
 import { hasLineBreak, parseLyrics, type Paragraph } from './parseLyrics';
 import { getSectionBlocks, setSectionBlocks, type SectionBlock } from './sectionBlocks';
 import { createSection } from './sectionEdits';
 import { createHeading } from './sectionLabels';
-import { spliceItems } from './spliceItems';
 
 // In a split and a join, the edited line's id goes to the line that has the caret afterwards.
 // Its text input therefore stays mounted and focused, and the keyboard stays open.

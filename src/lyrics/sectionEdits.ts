@@ -1,11 +1,11 @@
 import type { Idea } from '@/common/ideaSchema';
 import type { Section } from '@/common/lyricsSchemas';
 import { createLocalId } from '@/src/domain/ids';
+import { spliceItems } from '@/src/domain/spliceItems';
 
 import { createLine } from './lines';
 import { getSectionBlocks, setSectionBlocks, type SectionBlock } from './sectionBlocks';
 import { detectSectionKind, type SectionHeading } from './sectionLabels';
-import { spliceItems } from './spliceItems';
 
 /** `setSectionBlocks` gives the section its `order`. */
 export function createSection(ideaId: string, { kind, label }: SectionHeading): Section {

@@ -1,4 +1,4 @@
-export type Unsubscribe = () => void;
+import type { Unsubscribe } from './Unsubscribe';
 
 export type AudioRoute = {
   /** `external` is a loudspeaker outside the phone, such as AirPlay, HDMI or a car. */

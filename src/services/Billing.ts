@@ -1,6 +1,6 @@
 import type { PurchaseProof } from '@/common/api/subscription';
 
-import type { Unsubscribe } from './AudioSession';
+import type { Unsubscribe } from './Unsubscribe';
 
 export type Product = 'pro' | 'sync';
 

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './AudioSession';
+import type { Unsubscribe } from './Unsubscribe';
 
 /**
  * Android's recorder over other apps. It runs without JavaScript, and leaves each take as a file

@@ -1,5 +1,5 @@
-import type { Unsubscribe } from './AudioSession';
 import type { PickedFile } from './FilePicker';
+import type { Unsubscribe } from './Unsubscribe';
 
 /** A file that another app opened in, or shared to, this one. */
 export interface IncomingFile {

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './AudioSession';
+import type { Unsubscribe } from './Unsubscribe';
 
 export type NowPlaying = {
   title: string;

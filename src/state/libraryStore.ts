@@ -41,9 +41,14 @@ export function createLibraryStore(): StoreApi<LibraryState> {
   }));
 }
 
-/** The loaded ideas that the feed lists: neither the draft nor those in Recently Deleted. */
-export function listActiveIdeas({ ideas, draftIdeaId }: LibraryState): Idea[] {
-  return Object.values(ideas).filter((idea) => idea.id !== draftIdeaId && idea.deletedAt === null);
+/** Every loaded idea except the draft, including those in Recently Deleted. */
+export function listStoredIdeas({ ideas, draftIdeaId }: LibraryState): Idea[] {
+  return Object.values(ideas).filter((idea) => idea.id !== draftIdeaId);
+}
+
+/** The ideas that the feed lists. */
+export function listActiveIdeas(library: LibraryState): Idea[] {
+  return listStoredIdeas(library).filter((idea) => idea.deletedAt === null);
 }
 
 export type DeletedIdea = Idea & { deletedAt: string };

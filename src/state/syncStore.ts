@@ -2,9 +2,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Idea } from '@/common/ideaSchema';
 
-import type { LibraryState } from './libraryStore';
+import { listStoredIdeas, type LibraryState } from './libraryStore';
 
-/** What the upload queue has met since launch. The queue itself is each idea's `syncState`. */
+/** The upload failures since launch. The queue itself is each idea's `syncState`. */
 export type SyncState = {
   /** Whether the latest attempt got no response. */
   isOffline: boolean;
@@ -27,8 +27,8 @@ function isQueued({ syncState }: Pick<Idea, 'syncState'>): boolean {
   return syncState === 'local' || syncState === 'pending';
 }
 
-export function listQueuedIdeas({ ideas, draftIdeaId }: LibraryState): Idea[] {
-  return Object.values(ideas).filter((idea) => isQueued(idea) && idea.id !== draftIdeaId);
+export function listQueuedIdeas(library: LibraryState): Idea[] {
+  return listStoredIdeas(library).filter(isQueued);
 }
 
 export function listFailedIdeas({ ideas }: LibraryState): Idea[] {

@@ -1,4 +1,5 @@
 import type { AudioFile } from '@/common/arrangementSchemas';
+import { createLocalId } from '@/src/domain/ids';
 import { joinUri, type FileSystem } from '@/src/services/FileSystem';
 
 export function getIdeasDirectory(fileSystem: FileSystem): string {
@@ -17,6 +18,11 @@ export function getJournalsDirectory(fileSystem: FileSystem): string {
 /** Holds files that are not part of the library yet. It is emptied at launch. */
 export function getStagingDirectory(fileSystem: FileSystem): string {
   return joinUri(fileSystem.documentDirectory, 'staging');
+}
+
+/** Returns an unused URI in the staging directory. Nothing is created there. */
+export function createStagingUri(fileSystem: FileSystem): string {
+  return joinUri(getStagingDirectory(fileSystem), createLocalId());
 }
 
 export function getAudioFileName(audioFileId: string): string {

@@ -5,8 +5,8 @@ import { InvalidArchiveError } from '@/src/archive/InvalidArchiveError';
 import type { RestoreItem } from '@/src/archive/RestoreSource';
 import type { TaskControl } from '@/src/domain/tasks/blockTask';
 import { forEachWeighted } from '@/src/domain/tasks/weightedSteps';
-import { writeAllOrNone } from '@/src/export/audio/outputFiles';
 import { joinUri } from '@/src/services/FileSystem';
+import { writeAllOrNone } from '@/src/storage/writeAllOrNone';
 
 import { hasStatus } from './apiRequest';
 import { downloadFile, type TransferContext } from './mediaTransfer';

@@ -2,13 +2,12 @@ import { fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { toFrames } from '@/src/domain/units';
 
-import { advanceTime, pressButton } from '../utilities/renderApp';
+import { advanceTime, pressButton, pressControl } from '../utilities/renderApp';
 import { createRamp } from '../utilities/renderedMix';
 import { measureMaxDifference, measureMaxStep, measurePeak } from '../utilities/signals';
 import {
   adjustControl,
   dragOnTimeline,
-  pressControl,
   renderEditor,
   scrubBy,
   tapLane,

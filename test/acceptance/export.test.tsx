@@ -10,10 +10,10 @@ import {
   stallEncoder,
   TONE_CLIP,
 } from '../utilities/exportJobs';
-import { openExportScreen, pressControl, runExport } from '../utilities/exportScreen';
+import { openExportScreen, runExport } from '../utilities/exportScreen';
 import { createFreeTierServices } from '../utilities/freeTier';
-import { advanceTimers, pressButton, renderApp } from '../utilities/renderApp';
-import { createStampedLyrics } from '../utilities/stampedLyrics';
+import { createStampedLyrics } from '../utilities/lyrics';
+import { advanceTimers, pressButton, pressControl, renderApp } from '../utilities/renderApp';
 import { measureStereoLoudness } from '../utilities/stereoLoudness';
 import { storeIdea } from '../utilities/storedIdeas';
 

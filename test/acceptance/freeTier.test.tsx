@@ -3,11 +3,17 @@ import { act, screen, waitFor } from 'expo-router/testing-library';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { createPackBytes } from '../utilities/archives';
 import { stallEncoder } from '../utilities/exportJobs';
-import { openExportScreen, pressControl, runExport } from '../utilities/exportScreen';
+import { openExportScreen, runExport } from '../utilities/exportScreen';
 import { selectMenuItem } from '../utilities/feedInput';
 import { createFreeTierServices } from '../utilities/freeTier';
 import { queueToneFile } from '../utilities/pickedFiles';
-import { advanceTime, advanceTimers, pressButton, renderApp } from '../utilities/renderApp';
+import {
+  advanceTime,
+  advanceTimers,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../utilities/renderApp';
 import { readStoredIdeas, storeIdea } from '../utilities/storedIdeas';
 
 const buyPro = () => pressButton(/^Get Pro/);

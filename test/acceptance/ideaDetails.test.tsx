@@ -8,12 +8,12 @@ import {
   advanceTime,
   advanceTimers,
   pressButton,
+  pressControl,
   renderApp,
   restartApp,
 } from '../utilities/renderApp';
 import { createSineSignal, measurePeak, sampleSignal } from '../utilities/signals';
 import { readStoredIdeas, type IdeaDescription } from '../utilities/storedIdeas';
-import { pressControl } from '../utilities/timelineInput';
 
 const WEATHER = { tempC: 3.6, condition: 'drizzle', fetchedAt: '2024-01-30T00:00:00.000Z' };
 

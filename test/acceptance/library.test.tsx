@@ -10,11 +10,11 @@ import {
   advanceTime,
   advanceTimers,
   pressButton,
+  pressControl,
   renderApp,
   restartApp,
 } from '../utilities/renderApp';
 import { readStoredIdeas, storeIdea } from '../utilities/storedIdeas';
-import { pressControl } from '../utilities/timelineInput';
 
 const MIXTAPE = { id: '01970000-0000-7000-9000-000000000001', name: 'Mixtape' };
 

@@ -5,9 +5,9 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 
 import type { FakeServices } from '../fakes/createFakeServices';
 import { findRenderedIndexes, openTab } from '../utilities/editorTabs';
-import { advanceTime, advanceTimers, pressButton } from '../utilities/renderApp';
+import { advanceTime, advanceTimers, pressButton, pressControl } from '../utilities/renderApp';
 import { createSineSignal, measurePeak, sampleSignal } from '../utilities/signals';
-import { adjustControl, fireGesture, pressControl, renderEditor } from '../utilities/timelineInput';
+import { adjustControl, fireGesture, renderEditor } from '../utilities/timelineInput';
 
 const TRACK_WIDTH = 200;
 

@@ -1,9 +1,14 @@
 import { screen } from 'expo-router/testing-library';
 
 import { renderFeed } from '../utilities/feedInput';
-import { advanceTime, pressButton, renderApp, restartApp } from '../utilities/renderApp';
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '../utilities/renderApp';
 import { readStoredIdeas } from '../utilities/storedIdeas';
-import { pressControl } from '../utilities/timelineInput';
 
 /** Changes a setting, and returns the services after a restart. */
 async function changeSetting(rowName: RegExp, optionLabel: string) {

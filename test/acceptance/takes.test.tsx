@@ -7,10 +7,10 @@ import { toFrames } from '@/src/domain/units';
 
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { queueToneFile } from '../utilities/pickedFiles';
-import { advanceTime, advanceTimers, pressButton } from '../utilities/renderApp';
+import { advanceTime, advanceTimers, pressButton, pressControl } from '../utilities/renderApp';
 import { createConstant } from '../utilities/renderedMix';
 import { createSineSignal, measureFrequencyHz } from '../utilities/signals';
-import { pressControl, renderEditor, scrubBy, tapLane } from '../utilities/timelineInput';
+import { renderEditor, scrubBy, tapLane } from '../utilities/timelineInput';
 
 const COUNT_IN_SEC = 2;
 

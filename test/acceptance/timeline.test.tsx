@@ -3,7 +3,13 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { toFrames } from '@/src/domain/units';
 
 import { encodeWav } from '../utilities/encodedAudio';
-import { advanceTime, advanceTimers, pressButton, renderApp } from '../utilities/renderApp';
+import {
+  advanceTime,
+  advanceTimers,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../utilities/renderApp';
 import { createConstant, createRamp } from '../utilities/renderedMix';
 import { findOnsetFrames, measureMaxDifference } from '../utilities/signals';
 import {
@@ -11,7 +17,6 @@ import {
   dragOnTimeline,
   fireGesture,
   getTimecode,
-  pressControl,
   renderEditor,
   scrubBy,
 } from '../utilities/timelineInput';

@@ -2,10 +2,10 @@ import { act, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
 import { listExportFiles, readEncodedAudio, stallEncoder } from '../utilities/exportJobs';
-import { openExportScreen, pressControl, runExport } from '../utilities/exportScreen';
+import { openExportScreen, runExport } from '../utilities/exportScreen';
 import { createFreeTierServices } from '../utilities/freeTier';
-import { advanceTimers, pressButton } from '../utilities/renderApp';
-import { createStampedLyrics } from '../utilities/stampedLyrics';
+import { createStampedLyrics } from '../utilities/lyrics';
+import { advanceTimers, pressButton, pressControl } from '../utilities/renderApp';
 
 const LYRICS = createStampedLyrics([['Über den Dächern', 0.5]]);
 const WATERMARK = 'Made with Sixteens';

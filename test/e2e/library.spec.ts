@@ -8,6 +8,7 @@ import { getIdeaDurationSec } from '@/src/domain/idea';
 
 import { renderStoredIdea } from '../utilities/archives';
 import { readStoredIdeas } from '../utilities/storedIdeas';
+import { getButton } from './support/buttons';
 import { downloadExport } from './support/exportPage';
 import { expect, test as previewTest } from './support/fixtures';
 import { pickFile } from './support/pickFile';
@@ -25,10 +26,6 @@ const test = previewTest.extend<{ secondPage: Page }>({
     await context.close();
   },
 });
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getIdeaCards(page: Page) {
   return getButton(page, /, \d+ BPM, /);

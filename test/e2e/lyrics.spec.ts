@@ -4,15 +4,12 @@ import { getSeededIdeaId } from '@/dev/scenarios/IdeaDescription';
 
 import { listSections, listStamps } from '../utilities/lyrics';
 import { readStoredIdeas } from '../utilities/storedIdeas';
+import { getButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { copyFileSystem } from './support/previewFiles';
 
 /** An idea with a beat and no lyrics. */
 const IDEA_ID = getSeededIdeaId(1);
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function readIdea(page: Page) {
   return readStoredIdeas({ fileSystem: await copyFileSystem(page) }).find(

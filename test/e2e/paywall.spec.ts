@@ -1,14 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { readStoredIdeas } from '@/test/utilities/storedIdeas';
 
+import { tapButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { copyFileSystem } from './support/previewFiles';
 import { signIn } from './support/signIn';
-
-function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
 
 test('goes from the idea limit through a purchase to a fourth idea', async ({
   page,

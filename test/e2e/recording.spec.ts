@@ -11,6 +11,7 @@ import { countStoredFrames } from '@/src/storage/wavFormat';
 import { encodeMp3 } from '@/test/utilities/encodedAudio';
 import { readCoveredSamples, readStoredIdeas } from '@/test/utilities/storedIdeas';
 
+import { getButton } from './support/buttons';
 import { addFileMicrophone } from './support/chromium';
 import { expect, test } from './support/fixtures';
 import { encodeMelodyWav, MELODY, MELODY_DURATION_SEC, transcribeMelody } from './support/melody';
@@ -54,10 +55,6 @@ async function transcribeStoredTakes(page: Page) {
   return readStoredIdeas({ fileSystem }).flatMap((idea) =>
     idea.takes.map((take) => transcribeMelody(readCoveredSamples({ fileSystem }, idea, take))),
   );
-}
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 test('keeps a take that was recorded over an imported MP3 after a reload', async ({

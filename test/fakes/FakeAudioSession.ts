@@ -1,3 +1,4 @@
+import { ListenerSet } from '@/dev/ListenerSet';
 import type { AudioRoute, AudioSession } from '@/src/services/AudioSession';
 
 export const HEADPHONES_ROUTE: AudioRoute = {
@@ -17,8 +18,8 @@ export class FakeAudioSession implements AudioSession {
   mode: 'playback' | 'record' | null = null;
   route = HEADPHONES_ROUTE;
   isCallActive = false;
-  private readonly routeListeners = new Set<() => void>();
-  private readonly interruptionListeners = new Set<() => void>();
+  private readonly routeListeners = new ListenerSet();
+  private readonly interruptionListeners = new ListenerSet();
 
   async activate(mode: 'playback' | 'record') {
     if (this.isCallActive) throw new Error('the audio session belongs to a call');
@@ -34,23 +35,21 @@ export class FakeAudioSession implements AudioSession {
   }
 
   addRouteChangeListener(listener: () => void) {
-    this.routeListeners.add(listener);
-    return () => this.routeListeners.delete(listener);
+    return this.routeListeners.addListener(listener);
   }
 
   addInterruptionListener(listener: () => void) {
-    this.interruptionListeners.add(listener);
-    return () => this.interruptionListeners.delete(listener);
+    return this.interruptionListeners.addListener(listener);
   }
 
   changeRoute(route: AudioRoute) {
     this.route = route;
-    this.routeListeners.forEach((listener) => listener());
+    this.routeListeners.emitEvent();
   }
 
   startCall() {
     this.isCallActive = true;
     this.mode = null;
-    this.interruptionListeners.forEach((listener) => listener());
+    this.interruptionListeners.emitEvent();
   }
 }

@@ -1,8 +1,9 @@
+import { ListenerSet } from '@/dev/ListenerSet';
 import type { MediaCommand, MediaControls, NowPlaying } from '@/src/services/MediaControls';
 
 export class FakeMediaControls implements MediaControls {
   nowPlaying: NowPlaying | null = null;
-  private readonly listeners = new Set<(command: MediaCommand) => void>();
+  private readonly listeners = new ListenerSet<[MediaCommand]>();
 
   async show(nowPlaying: NowPlaying) {
     this.nowPlaying = nowPlaying;
@@ -13,11 +14,10 @@ export class FakeMediaControls implements MediaControls {
   }
 
   addCommandListener(listener: (command: MediaCommand) => void) {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.listeners.addListener(listener);
   }
 
   sendCommand(command: MediaCommand) {
-    this.listeners.forEach((listener) => listener(command));
+    this.listeners.emitEvent(command);
   }
 }

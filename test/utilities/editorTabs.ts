@@ -2,15 +2,14 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createFakeServices } from '../fakes/createFakeServices';
 import { createLyricsIdea, type LyricsDescription } from './lyrics';
-import { advanceTimers } from './renderApp';
+import { advanceTimers, pressControl } from './renderApp';
 import { renderEditor } from './timelineInput';
 
 /** Covers the rhyme look-up's debounce and the delays around focus. */
 export const LYRICS_DELAY_MS = 250;
 
 export async function openTab(name: 'Timeline' | 'Mixer' | 'Lyrics') {
-  fireEvent.press(screen.getByRole('tab', { name }));
-  await advanceTimers(50);
+  await pressControl('tab', name);
 }
 
 /** Opens the Lyrics tab of an idea with 16 seconds of audio. */

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 
 import { createFakeServices } from '../fakes/createFakeServices';
 import { TONE_CLIP } from './exportJobs';
@@ -23,11 +23,6 @@ export async function openExportScreen(
   });
   services.viewCapture.readViewTexts.mockImplementation(readStageTexts);
   return renderApp(services, `/export/${idea.id}`);
-}
-
-export async function pressControl(role: 'radio' | 'switch', name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTimers();
 }
 
 /** Presses the Export button, and runs the timers until the job has ended. */

@@ -24,6 +24,12 @@ export function createLyricsIdea(description: LyricsDescription): Idea {
   return idea;
 }
 
+/** Returns the lyrics fields of an idea with one verse. */
+export function createStampedLyrics(lines: LyricsDescription[string]) {
+  const { sections, lyricLines } = createLyricsIdea({ Verse: lines });
+  return { sections, lyricLines };
+}
+
 /** Each section as its label followed by its texts, read independently of the app's code. */
 export function listSections({ sections, lyricLines }: Idea) {
   const compareOrder = (first: { order: number }, second: { order: number }) =>

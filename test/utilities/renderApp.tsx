@@ -8,6 +8,8 @@ import { advanceAudio } from './advanceAudio';
 
 const TIME_STEP_SEC = 0.25;
 const FRAME_MS = 17;
+/** Lets a change pass from the UI thread to React and back. */
+export const PROPAGATION_MS = 50;
 
 let isAppRendered = false;
 
@@ -55,4 +57,9 @@ export async function restartApp(services: FakeServices, initialUrl = '/') {
 export async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
   await advanceTimers();
+}
+
+export async function pressControl(role: 'radio' | 'switch' | 'tab', name: string | RegExp) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTimers(PROPAGATION_MS);
 }

@@ -1,15 +1,13 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { Dimensions, StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createFakeServices } from '../fakes/createFakeServices';
-import { advanceTimers, renderApp } from './renderApp';
+import { advanceTimers, PROPAGATION_MS, renderApp } from './renderApp';
 import { readStoredIdeas, storeIdea, type IdeaDescription } from './storedIdeas';
 
 // Positions are converted at the Timeline's default zoom.
 const POINTS_PER_SECOND = 48;
-/** Lets a change pass from the UI thread to React and back. */
-const PROPAGATION_MS = 50;
 
 /** `laneIndex` defaults to 0. With `y`, it is ignored. */
 type TimelinePoint = { positionSec: number; laneIndex?: number; y?: number };
@@ -63,11 +61,6 @@ export async function dragOnTimeline(testId: string, from: TimelinePoint, to: Ti
 export async function scrubBy(offsetSec: number, velocityX = 0) {
   const translationX = -offsetSec * POINTS_PER_SECOND;
   await fireGesture('scrub', [{ translationX: 0 }, { translationX, velocityX }]);
-}
-
-export async function pressControl(role: 'switch' | 'radio', name: string) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTimers(PROPAGATION_MS);
 }
 
 /** Performs a screen reader's action, such as `increment`, on an adjustable element. */

@@ -1,7 +1,7 @@
 import { failCalibration } from '@/src/actions/recording/calibration';
 import { stopRecording } from '@/src/actions/recording/stopRecording';
 import { isSameOutput } from '@/src/domain/audioRoutes';
-import type { Unsubscribe } from '@/src/services/AudioSession';
+import { combineSubscriptions, type Unsubscribe } from '@/src/services/Unsubscribe';
 import type { Runtime } from '@/src/state/runtime';
 
 import { refreshRoute } from './deviceStatus';
@@ -26,9 +26,8 @@ function handleRouteChange(runtime: Runtime): void {
 /** Makes a call or a change of output stop the audio and save the take. Nothing resumes by itself. */
 export function startInterruptionHandling(runtime: Runtime): Unsubscribe {
   const { audioSession } = runtime.services;
-  const subscriptions = [
+  return combineSubscriptions([
     audioSession.addRouteChangeListener(() => handleRouteChange(runtime)),
     audioSession.addInterruptionListener(() => stopAudio(runtime, 'interrupted')),
-  ];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  ]);
 }

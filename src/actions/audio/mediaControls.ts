@@ -1,10 +1,11 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { findIdea } from '@/src/actions/library/updateIdea';
 import { stopRecording } from '@/src/actions/recording/stopRecording';
 import { NowPlayingPublisher } from '@/src/audio/NowPlayingPublisher';
 import { getIdeaDurationSec } from '@/src/domain/idea';
-import type { Unsubscribe } from '@/src/services/AudioSession';
 import type { MediaCommand, NowPlaying } from '@/src/services/MediaControls';
+import { combineSubscriptions, type Unsubscribe } from '@/src/services/Unsubscribe';
 import type { Runtime } from '@/src/state/runtime';
 
 import {
@@ -20,7 +21,7 @@ type TransportSummary = Omit<NowPlaying, 'positionSec'>;
 
 function summarizeTransport(runtime: Runtime): TransportSummary | null {
   const { ideaId, isPlaying } = runtime.playbackStore.getState();
-  const idea = ideaId === null ? undefined : runtime.libraryStore.getState().ideas[ideaId];
+  const idea = ideaId === null ? undefined : findIdea(runtime, ideaId);
   if (!idea || idea.deletedAt !== null) return null;
   // The recorder exists only once the microphone permission is granted.
   if (runtime.recordingStore.getState().recorder) {
@@ -87,14 +88,14 @@ export function startMediaControls(runtime: Runtime): Unsubscribe {
 
   // A kill during a take leaves its notice behind on iOS.
   publisher.publish(null);
-  const subscriptions = [
+  const unsubscribe = combineSubscriptions([
     runtime.playbackStore.subscribe(publishTransport),
     runtime.recordingStore.subscribe(publishIfChanged),
     runtime.libraryStore.subscribe(publishIfChanged),
     mediaControls.addCommandListener((command) => void runCommand(runtime, publisher, command)),
-  ];
+  ]);
   return () => {
-    subscriptions.forEach((unsubscribe) => unsubscribe());
+    unsubscribe();
     // On Android, JavaScript outlives the closed app and would keep playing without controls.
     pausePlayback(runtime);
     publisher.publish(null);

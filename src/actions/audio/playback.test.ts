@@ -3,6 +3,7 @@ import { HEADPHONES_ROUTE, SPEAKER_ROUTE } from '@/test/fakes/FakeAudioSession';
 import { advanceAudio } from '@/test/utilities/advanceAudio';
 import { launchWithOpenIdea } from '@/test/utilities/launchRuntime';
 import { advanceStream } from '@/test/utilities/recordTake';
+import { changeLanes } from '@/test/utilities/renderedMix';
 import {
   findOnsetFrames,
   measureMaxDifference,
@@ -25,10 +26,7 @@ async function playRamp(fields = {}) {
   return { ...app, getOutput };
 }
 
-const muteLanes = (idea) => ({
-  ...idea,
-  lanes: idea.lanes.map((lane) => ({ ...lane, muted: true })),
-});
+const muteLanes = (idea) => changeLanes(idea, { muted: true });
 
 it('sends the samples of the idea to the output without running a timer', async () => {
   const { services, getOutput } = await playRamp();

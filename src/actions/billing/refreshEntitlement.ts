@@ -1,7 +1,7 @@
 import type { Entitlement } from '@/common/accountSchemas';
 import { readCachedEntitlement, writeCachedEntitlement } from '@/src/billing/entitlementCache';
 import { createEntitlement, hasPaidForPro } from '@/src/domain/entitlement';
-import type { Unsubscribe } from '@/src/services/AudioSession';
+import type { Unsubscribe } from '@/src/services/Unsubscribe';
 import type { Runtime } from '@/src/state/runtime';
 import { waitForState } from '@/src/state/waitForState';
 

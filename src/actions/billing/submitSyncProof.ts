@@ -1,5 +1,5 @@
 import { submitPurchaseProof } from '@/src/actions/cloud/account';
-import type { Unsubscribe } from '@/src/services/AudioSession';
+import { combineSubscriptions, type Unsubscribe } from '@/src/services/Unsubscribe';
 import type { ProofSubmission } from '@/src/state/entitlementStore';
 import type { Runtime } from '@/src/state/runtime';
 import { describeApiError } from '@/src/sync/apiRequest';
@@ -29,7 +29,7 @@ export async function submitSyncProof(runtime: Runtime): Promise<void> {
  * store is queried at each launch and each return to the app, so those retry a failed submission.
  */
 export function startSyncProofSubmission(runtime: Runtime): Unsubscribe {
-  const subscriptions = [
+  return combineSubscriptions([
     runtime.entitlementStore.subscribe(({ syncProof }, previous) => {
       if (syncProof !== previous.syncProof) void submitSyncProof(runtime);
     }),
@@ -38,6 +38,5 @@ export function startSyncProofSubmission(runtime: Runtime): Unsubscribe {
       const hasLostSync = previous.account?.syncActive && !account?.syncActive;
       if (hasUserChanged || hasLostSync) void submitSyncProof(runtime);
     }),
-  ];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  ]);
 }

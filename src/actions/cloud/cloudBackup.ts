@@ -1,13 +1,13 @@
 import type { Idea } from '@/common/ideaSchema';
 import { waitForLibrary } from '@/src/actions/library/waitForLibrary';
 import { showNotice } from '@/src/actions/notices';
-import { listBackupIdeas } from '@/src/actions/transfer/createZipBackup';
 import { restoreBackup } from '@/src/actions/transfer/restoreBackup';
 import { runTransfer, runTransferFlow } from '@/src/actions/transfer/runTransfer';
 import { describeTransferError } from '@/src/actions/transfer/transferErrors';
 import type { RestoreSource } from '@/src/archive/RestoreSource';
 import type { TaskControl } from '@/src/domain/tasks/blockTask';
 import { forEachWeighted } from '@/src/domain/tasks/weightedSteps';
+import { listStoredIdeas } from '@/src/state/libraryStore';
 import type { Runtime } from '@/src/state/runtime';
 import { hasStatus, isApiError, logApiFailure, type Connection } from '@/src/sync/apiRequest';
 import { createRestoreItem, downloadFiles, type RemoteFile } from '@/src/sync/cloudRestoreSource';
@@ -74,7 +74,7 @@ async function uploadLibrary(
   const remoteTimesMs = new Map(versions.map(({ id, updatedAt }) => [id, Date.parse(updatedAt)]));
   const getLeadMs = ({ id, updatedAt }: Idea): number =>
     Date.parse(updatedAt) - (remoteTimesMs.get(id) ?? -Infinity);
-  const ideas = listBackupIdeas(library);
+  const ideas = listStoredIdeas(library);
   const dueIdeas = ideas.filter(
     (idea) => getLeadMs(idea) > 0 || (getLeadMs(idea) === 0 && deletedFolderIds.has(idea.folderId)),
   );

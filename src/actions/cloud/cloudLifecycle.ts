@@ -1,5 +1,5 @@
 import { retryWeather } from '@/src/actions/library/weather';
-import type { Unsubscribe } from '@/src/services/AudioSession';
+import type { Unsubscribe } from '@/src/services/Unsubscribe';
 import type { Runtime } from '@/src/state/runtime';
 
 import { refreshAccount, removeStaleToken } from './account';

@@ -1,5 +1,5 @@
 import type { Idea } from '@/common/ideaSchema';
-import { updateSyncFields } from '@/src/actions/library/updateIdea';
+import { findIdea, updateSyncFields } from '@/src/actions/library/updateIdea';
 import { isSyncRunning } from '@/src/state/accountStore';
 import type { Runtime } from '@/src/state/runtime';
 import { listQueuedIdeas } from '@/src/state/syncStore';
@@ -81,7 +81,7 @@ export async function runUploadPass(
     deletionError = error;
   }
   for (const ideaId of listDueIdeaIds(runtime)) {
-    const idea = runtime.libraryStore.getState().ideas[ideaId];
+    const idea = findIdea(runtime, ideaId);
     if (idea) await syncIdea(runtime, connection, idea, failureCounts);
   }
   if (deletionError) throw deletionError;

@@ -1,5 +1,5 @@
 import { isRecorderBusy } from '@/src/actions/audio/playback';
-import type { Unsubscribe } from '@/src/services/AudioSession';
+import { combineSubscriptions, type Unsubscribe } from '@/src/services/Unsubscribe';
 import { isSyncRunning } from '@/src/state/accountStore';
 import type { Runtime } from '@/src/state/runtime';
 import { hasStatus, logApiFailure, UnreachableError } from '@/src/sync/apiRequest';
@@ -99,7 +99,7 @@ class UploadScheduler {
 export function startUploadQueue(runtime: Runtime): Unsubscribe {
   const scheduler = new UploadScheduler(runtime);
   const requestPass = (): void => scheduler.requestPass(EDIT_DELAY_MS);
-  const subscriptions = [
+  const unsubscribe = combineSubscriptions([
     runtime.libraryStore.subscribe(requestPass),
     runtime.recordingStore.subscribe(requestPass),
     runtime.transferStore.subscribe(requestPass),
@@ -107,10 +107,10 @@ export function startUploadQueue(runtime: Runtime): Unsubscribe {
       if (isSyncRunning(previous) && !isSyncRunning(state)) scheduler.abortPass();
       scheduler.requestImmediatePass();
     }),
-  ];
+  ]);
   requestPass();
   return () => {
-    subscriptions.forEach((unsubscribe) => unsubscribe());
+    unsubscribe();
     scheduler.stopScheduling();
   };
 }

@@ -1,4 +1,4 @@
-import { updateIdea } from '@/src/actions/library/updateIdea';
+import { findIdea, updateIdea } from '@/src/actions/library/updateIdea';
 import type { Runtime } from '@/src/state/runtime';
 import { getIdeaDirectory } from '@/src/storage/paths';
 import { removeAudioFile } from '@/src/storage/removeAudioFile';
@@ -6,7 +6,7 @@ import { removeAudioFile } from '@/src/storage/removeAudioFile';
 /** Only undo brings back an import that no clip plays, so it is removed with the undo history. */
 export function removeUnusedImports(runtime: Runtime, ideaId: string): void {
   const { fileSystem } = runtime.services;
-  const idea = runtime.libraryStore.getState().ideas[ideaId];
+  const idea = findIdea(runtime, ideaId);
   if (!idea) return;
   const usedIds = new Set([...idea.clips, ...idea.takes].map(({ audioFileId }) => audioFileId));
   const unusedFiles = idea.audioFiles.filter(

@@ -7,12 +7,17 @@ import { loadIdeas } from './loadLibrary';
 import { tagIdeaWithPlace } from './placeTagging';
 import { setIdeaInMemory } from './updateIdea';
 
+/** The result also differs from the names in Recently Deleted. */
+export function createUniqueIdeaName(runtime: Runtime, name: string): string {
+  const names = Object.values(runtime.libraryStore.getState().ideas).map((idea) => idea.name);
+  return createUniqueName(name, names);
+}
+
 /** Returns an empty, automatically named idea that is not in the library yet. */
 export function buildNewIdea(runtime: Runtime, bpm: number): Idea {
   const createdAt = new Date();
-  const names = Object.values(runtime.libraryStore.getState().ideas).map((idea) => idea.name);
   const idea = createEmptyIdea({
-    name: createUniqueName(formatIdeaName(createdAt), names),
+    name: createUniqueIdeaName(runtime, formatIdeaName(createdAt)),
     bpm,
     lyricsLanguage: runtime.settingsStore.getState().rhymeLanguage,
     createdAt,

@@ -8,7 +8,7 @@ import type { FileSystem } from '@/src/services/FileSystem';
 import { listDeletedIdeas, omitIdeas } from '@/src/state/libraryStore';
 import type { Runtime } from '@/src/state/runtime';
 
-import { getIdea, updateIdea } from './updateIdea';
+import { findIdea, getIdea, updateIdea } from './updateIdea';
 
 const RESTORE_BLOCKED_AT_KEY = 'restore-blocked-at';
 
@@ -58,7 +58,7 @@ export function deleteIdeasPermanently(runtime: Runtime, ideaIds: readonly strin
     reportError(runtime, "An idea couldn't be deleted. Restart Sixteens and try again.", error);
   }
   // The cloud copy of an unreadable idea stays, because it can be the only intact one.
-  const readableIdeas = removedIds.flatMap((id) => runtime.libraryStore.getState().ideas[id] ?? []);
+  const readableIdeas = removedIds.flatMap((id) => findIdea(runtime, id) ?? []);
   runtime.libraryStore.setState((library) => omitIdeas(library, removedIds));
   queueRemoteDeletions(runtime, readableIdeas);
 }

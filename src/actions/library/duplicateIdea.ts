@@ -2,13 +2,12 @@ import { requireIdeaCapacity } from '@/src/actions/billing/entitlementGates';
 import { reportError, showNotice } from '@/src/actions/notices';
 import { createUuid } from '@/src/domain/ids';
 import { copyIdeaWithId } from '@/src/domain/library/ideaCopy';
-import { createUniqueName } from '@/src/domain/library/naming';
 import { joinUri } from '@/src/services/FileSystem';
 import type { Runtime } from '@/src/state/runtime';
 import { copyIdeaMedia } from '@/src/storage/copyIdeaMedia';
 import { getStagingDirectory } from '@/src/storage/paths';
 
-import { addStagedIdea } from './createIdea';
+import { addStagedIdea, createUniqueIdeaName } from './createIdea';
 import { getIdea } from './updateIdea';
 
 /** Adds an independent copy with the same date, which the feed lists just before the original. */
@@ -23,8 +22,7 @@ export async function duplicateIdea(runtime: Runtime, ideaId: string): Promise<v
     await copyIdeaMedia(fileSystem, original, stagedDirectory);
     // Another idea can have reached the limit during the copy.
     if (!(await requireIdeaCapacity(runtime))) return fileSystem.remove(stagedDirectory);
-    const names = Object.values(runtime.libraryStore.getState().ideas).map((idea) => idea.name);
-    const name = createUniqueName(original.name, names);
+    const name = createUniqueIdeaName(runtime, original.name);
     addStagedIdea(runtime, { ...copyIdeaWithId(original, copyId), name }, stagedDirectory);
     showNotice(runtime, `Saved as “${name}”`);
   } catch (error) {

@@ -3,7 +3,7 @@ import type { Idea } from '@/common/ideaSchema';
 import { formatPlaceName } from '@/src/domain/text/placeName';
 import type { Runtime } from '@/src/state/runtime';
 
-import { updateIdea } from './updateIdea';
+import { findIdea, updateIdea } from './updateIdea';
 import { tagIdeaWithWeather } from './weather';
 
 export function disablePlaceTagging(runtime: Runtime): void {
@@ -19,7 +19,7 @@ export async function enablePlaceTagging(runtime: Runtime): Promise<boolean> {
 
 /** The idea can have been discarded or deleted while the system was answering. */
 function updateIfPresent(runtime: Runtime, ideaId: string, fields: Partial<Idea>): void {
-  if (!runtime.libraryStore.getState().ideas[ideaId]) return;
+  if (!findIdea(runtime, ideaId)) return;
   updateIdea(runtime, ideaId, (idea) => ({ ...idea, ...fields }));
 }
 

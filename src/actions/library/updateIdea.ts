@@ -2,8 +2,12 @@ import type { Idea } from '@/common/ideaSchema';
 import { hasContent } from '@/src/domain/idea';
 import type { Runtime } from '@/src/state/runtime';
 
+export function findIdea(runtime: Runtime, ideaId: string): Idea | undefined {
+  return runtime.libraryStore.getState().ideas[ideaId];
+}
+
 export function getIdea(runtime: Runtime, ideaId: string): Idea {
-  const idea = runtime.libraryStore.getState().ideas[ideaId];
+  const idea = findIdea(runtime, ideaId);
   if (!idea) throw new Error(`the library has no idea with id ${ideaId}`);
   return idea;
 }
@@ -69,7 +73,7 @@ export function updateSyncFields(
   ideaId: string,
   getFields: (idea: Idea) => Partial<Pick<Idea, 'syncState' | 'audioFiles'>>,
 ): void {
-  const previous = runtime.libraryStore.getState().ideas[ideaId];
+  const previous = findIdea(runtime, ideaId);
   if (!previous) return;
   const idea = { ...previous, ...getFields(previous) };
   setIdeaInMemory(runtime, idea);

@@ -5,7 +5,7 @@ import type { Runtime } from '@/src/state/runtime';
 import { logApiFailure } from '@/src/sync/apiRequest';
 import { fetchWeather } from '@/src/sync/publicApi';
 
-import { updateIdea } from './updateIdea';
+import { findIdea, updateIdea } from './updateIdea';
 import { waitForLibrary } from './waitForLibrary';
 
 const RETRY_PERIOD_MS = 24 * 60 * 60 * 1000;
@@ -15,10 +15,6 @@ const RETRY_IDS_KEY = 'weather-retry-ids';
 async function readRetryIds({ services }: Runtime): Promise<string[]> {
   const json = await services.keyValueStore.getItem(RETRY_IDS_KEY);
   return z.array(z.string()).parse(JSON.parse(json ?? '[]'));
-}
-
-function findIdea(runtime: Runtime, ideaId: string): Idea | undefined {
-  return runtime.libraryStore.getState().ideas[ideaId];
 }
 
 function needsWeather(idea: Idea | undefined): idea is Idea & { lat: number; lon: number } {

@@ -4,8 +4,8 @@ import { waitForLibrary } from '@/src/actions/library/waitForLibrary';
 import { showNotice } from '@/src/actions/notices';
 import { countRemainingIdeas, hasPaidForPro } from '@/src/domain/entitlement';
 import { getPendingTakeDirectory } from '@/src/recording/bubbleTakes';
-import type { Unsubscribe } from '@/src/services/AudioSession';
 import type { Bubble } from '@/src/services/Bubble';
+import { combineSubscriptions, type Unsubscribe } from '@/src/services/Unsubscribe';
 import type { BubblePermission } from '@/src/state/bubbleStore';
 import { listActiveIdeas } from '@/src/state/libraryStore';
 import type { Runtime } from '@/src/state/runtime';
@@ -79,7 +79,7 @@ export function startBubble(runtime: Runtime): Unsubscribe {
   if (!bubble) return () => {};
   // The previous JavaScript runtime can have ended during a take.
   resumeBubble(runtime);
-  const subscriptions = [
+  return combineSubscriptions([
     bubble.addTakeEndedListener(() => {
       void waitForLibrary(runtime).then(() => importBubbleTakes(runtime, bubble));
     }),
@@ -88,6 +88,5 @@ export function startBubble(runtime: Runtime): Unsubscribe {
     runtime.settingsStore.subscribe((settings, previous) => {
       if (settings.isBubbleOn && !previous.isBubbleOn) refreshBubble(runtime);
     }),
-  ];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  ]);
 }

@@ -4,19 +4,17 @@ import { HEADPHONES_ROUTE, SPEAKER_ROUTE } from '@/test/fakes/FakeAudioSession';
 import { advanceAudio, IO_BUFFER_FRAME_COUNT } from '@/test/utilities/advanceAudio';
 import { launchWithOpenIdea } from '@/test/utilities/launchRuntime';
 import { advanceStream, connectLoopback, recordTake } from '@/test/utilities/recordTake';
+import { createConstant } from '@/test/utilities/renderedMix';
 import {
   createSineSignal,
   findOnsetFrames,
   measureFrequencyHz,
   measurePeak,
-  sampleSignal,
 } from '@/test/utilities/signals';
 import { readCoveredSamples, readStoredIdeas } from '@/test/utilities/storedIdeas';
 
 import { startRecording } from './startRecording';
 import { stopRecording } from './stopRecording';
-
-const createConstant = (value, durationSec) => sampleSignal(() => value, durationSec);
 
 function readTakeSamples(services) {
   const [idea] = readStoredIdeas(services);

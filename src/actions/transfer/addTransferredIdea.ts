@@ -1,12 +1,10 @@
 import type { Idea } from '@/common/ideaSchema';
 import { addStagedIdea } from '@/src/actions/library/createIdea';
-import { createLocalId } from '@/src/domain/ids';
 import { createUniqueName } from '@/src/domain/library/naming';
-import { joinUri } from '@/src/services/FileSystem';
 import { listActiveIdeas } from '@/src/state/libraryStore';
 import type { Runtime } from '@/src/state/runtime';
 import { loadPeaks } from '@/src/storage/loadPeaks';
-import { getStagingDirectory } from '@/src/storage/paths';
+import { createStagingUri } from '@/src/storage/paths';
 
 /** Returns `idea` under a name that no idea in the feed has. */
 export function assignUniqueName(runtime: Runtime, idea: Idea): Idea {
@@ -21,7 +19,7 @@ export async function addTransferredIdea(
   stageFiles: (directory: string) => Promise<void>,
 ): Promise<void> {
   const { fileSystem } = runtime.services;
-  const directory = joinUri(getStagingDirectory(fileSystem), createLocalId());
+  const directory = createStagingUri(fileSystem);
   fileSystem.createDirectory(directory);
   try {
     await stageFiles(directory);

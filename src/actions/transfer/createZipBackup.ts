@@ -17,7 +17,7 @@ import { clampValue } from '@/src/domain/units';
 import { getOutputDirectory, removeOldExports } from '@/src/export/exportFiles';
 import { writeZip, ZIP_FILE_TYPE, type ZipEntry } from '@/src/export/zip/writeZip';
 import { joinUri } from '@/src/services/FileSystem';
-import type { LibraryState } from '@/src/state/libraryStore';
+import { listStoredIdeas } from '@/src/state/libraryStore';
 import type { Runtime } from '@/src/state/runtime';
 import type { Answer, DialogText } from '@/src/state/transferStore';
 
@@ -40,11 +40,6 @@ export type ZipBackupResult = {
   omittedNames: string[];
 };
 
-/** Includes the ideas in Recently Deleted. */
-export function listBackupIdeas({ ideas, draftIdeaId }: LibraryState): Idea[] {
-  return Object.values(ideas).filter((idea) => idea.id !== draftIdeaId);
-}
-
 function describeFailure(error: unknown): DialogText {
   return { title: 'Backup failed', message: describeTransferError(error) };
 }
@@ -66,7 +61,7 @@ async function planBackup(
       omittedNames.push(idea.name);
     }
   }
-  await forEachWeighted(listBackupIdeas(library), () => 1, { signal }, addItem);
+  await forEachWeighted(listStoredIdeas(library), () => 1, { signal }, addItem);
   if (items.length === 0) throw new Error('no idea of the library can be backed up');
 
   removeOldExports(fileSystem, 0);

@@ -4,13 +4,13 @@ import { reportError, showNotice } from '@/src/actions/notices';
 import { InvalidArchiveError } from '@/src/archive/InvalidArchiveError';
 import { createLocalId } from '@/src/domain/ids';
 import { yieldToEventLoop } from '@/src/domain/tasks/yieldToEventLoop';
-import { InsufficientStorageError } from '@/src/export/audio/outputFiles';
 import { removeOldExports } from '@/src/export/exportFiles';
 import { EXPORT_FORMATS, type ExportKind } from '@/src/export/exportFormats';
 import { writeExport, type ExportInput } from '@/src/export/writeExport';
 import { ZipLimitError } from '@/src/export/zip/writeZip';
 import { NO_EXPORT, type ExportFailure } from '@/src/state/exportStore';
 import type { Runtime } from '@/src/state/runtime';
+import { InsufficientStorageError } from '@/src/storage/writeAllOrNone';
 
 function classifyError(error: unknown): ExportFailure {
   if (error instanceof InsufficientStorageError) {

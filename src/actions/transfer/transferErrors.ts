@@ -1,6 +1,6 @@
 import { InvalidArchiveError, type InvalidArchiveReason } from '@/src/archive/InvalidArchiveError';
 import { formatByteCount } from '@/src/domain/text/quantities';
-import { InsufficientStorageError } from '@/src/export/audio/outputFiles';
+import { InsufficientStorageError } from '@/src/storage/writeAllOrNone';
 
 const INVALID_ARCHIVE_MESSAGES: Record<InvalidArchiveReason, string> = {
   damaged: 'The file is damaged or incomplete. Download it again, or ask for a new copy.',

@@ -1,7 +1,7 @@
 import type { FileHandle } from '@/src/services/FileSystem';
+import { createDataView, readAscii } from '@/src/storage/bytes';
 
 import type { ByteRange } from './audioStream';
-import { createDataView, readAscii } from './bytes';
 
 /** WAV and AIFF files are both a list of chunks, and differ in byte order and in chunk ids. */
 export type ChunkLayout = {

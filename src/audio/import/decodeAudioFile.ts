@@ -1,11 +1,10 @@
 import { MIN_CLIP_DURATION_SEC } from '@/common/limits';
-import { createLocalId } from '@/src/domain/ids';
 import { toFrames } from '@/src/domain/units';
 import type { AudioFormat, DecodedAudio } from '@/src/services/AudioDecoder';
 import { joinUri, type FileHandle, type FileSystem } from '@/src/services/FileSystem';
 import type { Services } from '@/src/services/Services';
 import { hasFreeSpace, withFile } from '@/src/storage/files';
-import { getStagingDirectory } from '@/src/storage/paths';
+import { createStagingUri } from '@/src/storage/paths';
 import { getFrameByteOffset } from '@/src/storage/wavFormat';
 
 import { copyAudioStream, type AudioStream } from './audioStream';
@@ -84,7 +83,7 @@ export async function decodeAudioFile(
   uri: string,
 ): Promise<DecodedAudio> {
   const { fileSystem } = services;
-  const directory = joinUri(getStagingDirectory(fileSystem), createLocalId());
+  const directory = createStagingUri(fileSystem);
   try {
     const input = withFile(fileSystem.openFile(uri, 'read'), (source) =>
       createDecoderInput(fileSystem, source, directory),

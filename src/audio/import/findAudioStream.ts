@@ -1,8 +1,8 @@
 import type { AudioFormat } from '@/src/services/AudioDecoder';
 import type { FileHandle } from '@/src/services/FileSystem';
+import { createDataView, readAscii } from '@/src/storage/bytes';
 
 import type { AudioStream, ByteRange } from './audioStream';
-import { createDataView, readAscii } from './bytes';
 import { AIFF_LAYOUT, createChunkedHeader, readAudioChunks, WAV_LAYOUT } from './chunks';
 import { findFirstMpegFrame } from './mpegFrames';
 import { findTrailingTags, skipLeadingTags } from './tags';

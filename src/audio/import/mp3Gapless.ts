@@ -1,4 +1,5 @@
-import { createDataView, readAscii } from './bytes';
+import { createDataView, readAscii } from '@/src/storage/bytes';
+
 import { MPEG_HEADER_BYTES, parseMpegFrameHeader } from './mpegFrames';
 
 /** The largest possible MPEG frame, and so the most that `getGaplessRange` reads. */

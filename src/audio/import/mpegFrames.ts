@@ -1,4 +1,4 @@
-import { createDataView } from './bytes';
+import { createDataView } from '@/src/storage/bytes';
 
 /** The header of one MPEG Layer III frame. */
 export type MpegFrameHeader = {

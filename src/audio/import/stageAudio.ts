@@ -1,9 +1,7 @@
-import { createLocalId } from '@/src/domain/ids';
 import { createStepControl, type TaskControl } from '@/src/domain/tasks/blockTask';
 import type { SoundRange } from '@/src/services/BeatAnalyzer';
 import type { PickedFile } from '@/src/services/FilePicker';
-import { joinUri } from '@/src/services/FileSystem';
-import { getStagingDirectory } from '@/src/storage/paths';
+import { createStagingUri } from '@/src/storage/paths';
 
 import { detectTempo } from '../tempo/detectTempo';
 import { importAudioFile, type ImportedAudio, type ImportServices } from './importAudioFile';
@@ -24,7 +22,7 @@ export async function stageAudio(
   file: PickedFile,
   control: TaskControl = {},
 ): Promise<StagedAudio> {
-  const directory = joinUri(getStagingDirectory(services.fileSystem), createLocalId());
+  const directory = createStagingUri(services.fileSystem);
   const conversionControl = createStepControl(control, 0, CONVERSION_STEP_END);
   const tempoControl = createStepControl(control, CONVERSION_STEP_END, 1);
   try {

@@ -1,6 +1,5 @@
 import type { FileHandle } from '@/src/services/FileSystem';
-
-import { createDataView, readAscii } from './bytes';
+import { createDataView, readAscii } from '@/src/storage/bytes';
 
 const ID3V2_HEADER_BYTES = 10;
 const ID3V2_FOOTER_FLAG = 0x10;

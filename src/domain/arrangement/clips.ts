@@ -42,6 +42,12 @@ export function getClipEndSec(clip: Clip): number {
   return clip.startSec + getClipDurationSec(clip);
 }
 
+/** The position in the audio file that plays `offsetSec` after the clip's start. */
+export function getClipFileSec(clip: Clip, offsetSec: number): number {
+  const phaseSec = offsetSec % getClipPeriodSec(clip);
+  return clip.reversed ? clip.outSec - phaseSec : clip.inSec + phaseSec;
+}
+
 export type ClipFrames = {
   /** `startFrame` and `endFrame` are on the timeline; `inFrame` and `outFrame` are in the file. */
   startFrame: number;

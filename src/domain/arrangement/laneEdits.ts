@@ -1,5 +1,6 @@
 import type { Lane } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
+import { spliceItems } from '@/src/domain/spliceItems';
 
 import { createLane, setLanes } from './lanes';
 
@@ -19,7 +20,7 @@ export function moveLane(idea: Idea, laneId: string, index: number): Idea {
   const lane = idea.lanes.find(({ id }) => id === laneId);
   if (!lane || lane.index === index || !idea.lanes[index]) return idea;
   const otherLanes = idea.lanes.filter((other) => other !== lane);
-  return setLanes(idea, [...otherLanes.slice(0, index), lane, ...otherLanes.slice(index)]);
+  return setLanes(idea, spliceItems(otherLanes, index, index, [lane]));
 }
 
 /** Removes the lane and its clips, but not its takes. An empty lane replaces the only lane. */

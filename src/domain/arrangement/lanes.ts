@@ -2,6 +2,7 @@ import type { Lane } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
 import { MAX_LANE_COUNT } from '@/common/limits';
 import { createLocalId } from '@/src/domain/ids';
+import { spliceItems } from '@/src/domain/spliceItems';
 
 export const LANE_COLOURS = [
   '#00C7BE',
@@ -16,7 +17,8 @@ export const LANE_COLOURS = [
 export const BEAT_COLOUR = '#0A84FF';
 
 function getLeastUsedColour(lanes: readonly Lane[]): string {
-  const countUses = (colour: string): number => lanes.filter((l) => l.colour === colour).length;
+  const countUses = (colour: string): number =>
+    lanes.filter((lane) => lane.colour === colour).length;
   return LANE_COLOURS.reduce((best, next) => (countUses(next) < countUses(best) ? next : best));
 }
 
@@ -66,11 +68,7 @@ export function insertLane(idea: Idea, lane: Lane): Idea {
   if (!canAddLane(idea)) {
     throw new RangeError(`idea ${idea.id} already has ${MAX_LANE_COUNT} lanes`);
   }
-  return setLanes(idea, [
-    ...idea.lanes.slice(0, lane.index),
-    lane,
-    ...idea.lanes.slice(lane.index),
-  ]);
+  return setLanes(idea, spliceItems(idea.lanes, lane.index, lane.index, [lane]));
 }
 
 /** Whether the lane is in the mix, given every lane's mute and solo. */

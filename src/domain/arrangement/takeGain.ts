@@ -1,5 +1,6 @@
 import type { Idea } from '@/common/ideaSchema';
 import { MIN_CLIP_DURATION_SEC } from '@/common/limits';
+import type { Loudness } from '@/src/domain/Loudness';
 
 import { findClipAt } from './clipRanges';
 import { clampClipGain } from './clips';
@@ -8,7 +9,6 @@ import { findClipTake } from './takes';
 const TARGET_LOUDNESS_LUFS = -16;
 const MAX_PEAK_DBTP = -1;
 
-type Loudness = { loudnessLufs: number | null; truePeakDbtp: number | null };
 type RecordedRange = { laneId: string; startSec: number; endSec: number | null };
 
 /**

@@ -1,4 +1,5 @@
-import { yieldToEventLoop } from './yieldToEventLoop';
+import { throwIfAborted } from './throwIfAborted';
+import { YieldTimer } from './YieldTimer';
 
 export type TaskControl = {
   signal?: AbortSignal;
@@ -7,7 +8,6 @@ export type TaskControl = {
 };
 
 const BLOCK_FRAMES = 32_768;
-/** A timer can wait for the next display frame, so yielding after every block would be slow. */
 const YIELD_INTERVAL_MS = 30;
 
 /** Returns the control for a step that takes the task's progress from `start` to `end`. */
@@ -24,14 +24,13 @@ export async function forEachBlock(
   { signal, onProgress }: TaskControl,
   processBlock: (startFrame: number, endFrame: number) => void,
 ): Promise<void> {
-  let nextYieldMs = Date.now() + YIELD_INTERVAL_MS;
+  const yieldTimer = new YieldTimer(YIELD_INTERVAL_MS);
   for (let startFrame = 0; startFrame < frameCount; startFrame += BLOCK_FRAMES) {
-    if (Date.now() >= nextYieldMs) {
+    if (yieldTimer.isDue()) {
       onProgress?.(startFrame / frameCount);
-      await yieldToEventLoop();
-      nextYieldMs = Date.now() + YIELD_INTERVAL_MS;
+      await yieldTimer.yieldAndRestart();
     }
-    if (signal?.aborted) throw new Error(`signal was aborted at frame ${startFrame}`);
+    throwIfAborted(signal);
     processBlock(startFrame, Math.min(frameCount, startFrame + BLOCK_FRAMES));
   }
   onProgress?.(1);

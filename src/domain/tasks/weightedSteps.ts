@@ -1,4 +1,5 @@
 import { createStepControl, type TaskControl } from './blockTask';
+import { throwIfAborted } from './throwIfAborted';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
 const STEPS_PER_YIELD = 20;
@@ -16,7 +17,7 @@ export async function forEachWeighted<Item>(
   const totalWeight = items.reduce((sum, item) => sum + getWeight(item), 0) || 1;
   let progress = 0;
   for (const [index, item] of items.entries()) {
-    if (control.signal?.aborted) throw new Error(`signal was aborted at index ${index}`);
+    throwIfAborted(control.signal);
     const endProgress = progress + getWeight(item) / totalWeight;
     await runStep(item, createStepControl(control, progress, endProgress));
     progress = endProgress;

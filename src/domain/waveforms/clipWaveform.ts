@@ -1,5 +1,5 @@
 import type { Clip } from '@/common/arrangementSchemas';
-import { getClipDurationSec, getClipPeriodSec } from '@/src/domain/arrangement/clips';
+import { getClipDurationSec, getClipFileSec } from '@/src/domain/arrangement/clips';
 import { toLinearGain } from '@/src/domain/units';
 
 import { getRangePeak, PEAKS_PER_SECOND } from './peaks';
@@ -23,8 +23,7 @@ export function getClipPeak(
   const offsetSec = positionSec - clip.startSec;
   if (offsetSec < 0 || offsetSec >= getClipDurationSec(clip)) return 0;
 
-  const phaseSec = offsetSec % getClipPeriodSec(clip);
-  const fileSec = clip.reversed ? clip.outSec - phaseSec : clip.inSec + phaseSec;
+  const fileSec = getClipFileSec(clip, offsetSec);
   const filePeak = getRangePeak(
     peaks,
     Math.floor(Math.max(clip.inSec, fileSec - spanSec / 2) * PEAKS_PER_SECOND),

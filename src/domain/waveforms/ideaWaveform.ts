@@ -1,6 +1,6 @@
 import type { AudioFile, Clip } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
-import { getClipEndSec, getClipPeriodSec } from '@/src/domain/arrangement/clips';
+import { getClipEndSec, getClipFileSec } from '@/src/domain/arrangement/clips';
 import { isLaneAudible } from '@/src/domain/arrangement/lanes';
 import { getAudioFile, getIdeaDurationSec } from '@/src/domain/idea';
 import { toLinearGain } from '@/src/domain/units';
@@ -8,9 +8,8 @@ import { toLinearGain } from '@/src/domain/units';
 /** Each result is the mean of this many points, so that a looped clip does not alias. */
 const POINTS_PER_PEAK = 3;
 
-function getClipPeak(clip: Clip, { peaks, durationSec }: AudioFile, timeSec: number): number {
-  const offsetSec = Math.max(0, timeSec - clip.startSec) % getClipPeriodSec(clip);
-  const fileSec = clip.reversed ? clip.outSec - offsetSec : clip.inSec + offsetSec;
+function getOverviewPeak(clip: Clip, { peaks, durationSec }: AudioFile, timeSec: number): number {
+  const fileSec = getClipFileSec(clip, Math.max(0, timeSec - clip.startSec));
   return peaks[Math.floor((fileSec / durationSec) * peaks.length)] ?? 0;
 }
 
@@ -33,7 +32,7 @@ export function computeIdeaWaveform(idea: Idea, peakCount: number): number[] {
     const gain = toLinearGain(clip.gainDb + laneGainsDb.get(clip.laneId)!);
     const endIndex = Math.round(getClipEndSec(clip) / stepSec);
     for (let index = Math.round(clip.startSec / stepSec); index < endIndex; index++) {
-      const peak = getClipPeak(clip, audioFile, (index + 0.5) * stepSec);
+      const peak = getOverviewPeak(clip, audioFile, (index + 0.5) * stepSec);
       peaks[Math.floor(index / POINTS_PER_PEAK)]! += gain * peak;
     }
   }

@@ -1,8 +1,7 @@
-import { createLocalId } from '@/src/domain/ids';
 import { ScratchBuffer } from '@/src/domain/tasks/ScratchBuffer';
 import type { StereoBlock } from '@/src/services/AudioOutput';
 import { joinUri, type FileHandle, type FileSystem } from '@/src/services/FileSystem';
-import { getStagingDirectory } from '@/src/storage/paths';
+import { createStagingUri } from '@/src/storage/paths';
 
 const SAMPLE_BYTES = Float32Array.BYTES_PER_ELEMENT;
 const CHANNEL_NAMES = ['left', 'right'] as const;
@@ -16,7 +15,7 @@ export class MixSpool {
   private readonly scratch = new ScratchBuffer();
 
   constructor(private readonly fileSystem: FileSystem) {
-    this.directory = joinUri(getStagingDirectory(fileSystem), createLocalId());
+    this.directory = createStagingUri(fileSystem);
     fileSystem.createDirectory(this.directory);
     this.files = {
       left: fileSystem.createFile(joinUri(this.directory, 'left')),

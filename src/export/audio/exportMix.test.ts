@@ -1,5 +1,6 @@
 import { presetSchema } from '@/common/arrangementSchemas';
 import { toDecibels } from '@/src/domain/units';
+import { InsufficientStorageError } from '@/src/storage/writeAllOrNone';
 import { createMixRequest, exportAndReadMix } from '@/test/utilities/exportedAudio';
 import { createMixFixture, renderMix } from '@/test/utilities/renderedMix';
 import {
@@ -10,7 +11,6 @@ import {
 } from '@/test/utilities/signals';
 
 import { exportMix } from './exportMix';
-import { InsufficientStorageError } from './outputFiles';
 
 const samples = sampleSignal(createSineSignal(330, 0.4), 1);
 const clips = [{ samples }];

@@ -1,10 +1,11 @@
 import type { TaskControl } from '@/src/domain/tasks/blockTask';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
+import { writeAllOrNone } from '@/src/storage/writeAllOrNone';
 
 import { MAX_MASTERING_GAIN_DB } from './masteringGain';
 import { measureMixLength } from './mixLength';
 import { SPOOL_BYTES_PER_FRAME } from './MixSpool';
-import { getWavByteCount, writeAllOrNone, writeWavFile } from './outputFiles';
+import { getWavByteCount, writeWavFile } from './outputFiles';
 import { renderRange, type MixSource } from './renderRange';
 import { writeMasteredMix } from './writeMasteredMix';
 

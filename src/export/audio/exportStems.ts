@@ -7,9 +7,10 @@ import { sanitizeFileName } from '@/src/domain/text/fileNames';
 import { toLinearGain } from '@/src/domain/units';
 import { joinUri } from '@/src/services/FileSystem';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
+import { writeAllOrNone } from '@/src/storage/writeAllOrNone';
 
 import { measureMixLength } from './mixLength';
-import { getWavByteCount, writeAllOrNone, writeWavFile } from './outputFiles';
+import { getWavByteCount, writeWavFile } from './outputFiles';
 import { renderRange, type MixSource } from './renderRange';
 
 /** The peak of the loudest stem, where it would otherwise clip. */

@@ -1,8 +1,6 @@
 import { ScratchBuffer } from '@/src/domain/tasks/ScratchBuffer';
 import type { StereoBlock } from '@/src/services/AudioOutput';
-import type { FileSystem } from '@/src/services/FileSystem';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
-import { hasFreeSpace } from '@/src/storage/files';
 import {
   BYTES_PER_SAMPLE,
   createWavHeader,
@@ -12,36 +10,8 @@ import {
 
 const CHANNEL_COUNT = 2;
 
-/** An export does not fit in the free storage. */
-export class InsufficientStorageError extends Error {
-  constructor(readonly requiredBytes: number) {
-    super(`requiredBytes (${requiredBytes}) exceeds the free storage`);
-  }
-}
-
 export function getWavByteCount(frameCount: number): number {
   return getFrameByteOffset(frameCount, CHANNEL_COUNT);
-}
-
-export function checkFreeSpace(fileSystem: FileSystem, requiredBytes: number): void {
-  if (!hasFreeSpace(fileSystem, requiredBytes)) throw new InsufficientStorageError(requiredBytes);
-}
-
-/** Runs `writeFiles` if `requiredBytes` are free, and removes `uris` if it rejects. */
-export async function writeAllOrNone(
-  fileSystem: FileSystem,
-  uris: string[],
-  requiredBytes: number,
-  writeFiles: () => Promise<void>,
-): Promise<void> {
-  checkFreeSpace(fileSystem, requiredBytes);
-  try {
-    await writeFiles();
-  } catch (error) {
-    const isStorageFull = !hasFreeSpace(fileSystem);
-    for (const uri of uris) fileSystem.remove(uri);
-    throw isStorageFull ? new InsufficientStorageError(requiredBytes) : error;
-  }
 }
 
 export type BlockWriter = (block: StereoBlock, gain: number) => void;

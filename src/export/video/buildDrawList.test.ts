@@ -1,5 +1,5 @@
+import { createStampedLyrics } from '@/test/utilities/lyrics';
 import { createConstant, createMixFixture } from '@/test/utilities/renderedMix';
-import { createStampedLyrics } from '@/test/utilities/stampedLyrics';
 
 import { buildDrawList } from './buildDrawList';
 import { loadMixLevels } from './mixLevels';

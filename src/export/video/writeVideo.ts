@@ -1,4 +1,5 @@
 import { createStepControl, type TaskControl } from '@/src/domain/tasks/blockTask';
+import { throwIfAborted } from '@/src/domain/tasks/throwIfAborted';
 import { toFrames } from '@/src/domain/units';
 import { writeEncoderInput } from '@/src/export/audioWriters';
 import { encodeMedia, type EncodeRequest, type EncoderServices } from '@/src/export/encodeMedia';
@@ -19,7 +20,7 @@ async function captureStills(
   { signal, onProgress }: TaskControl,
 ): Promise<void> {
   for (const [index, still] of stills.entries()) {
-    if (signal?.aborted) throw new Error(`signal was aborted before ${still.imageName}`);
+    throwIfAborted(signal);
     await captureStill(still, joinUri(workDirectory, still.imageName));
     onProgress?.((index + 1) / stills.length);
   }

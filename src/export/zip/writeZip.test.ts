@@ -1,9 +1,9 @@
 import JSZip from 'jszip';
 
 import { MemoryFileSystem } from '@/dev/files/MemoryFileSystem';
-import { InsufficientStorageError } from '@/src/export/audio/outputFiles';
 import { joinUri } from '@/src/services/FileSystem';
 import { getFileSize, readBytes, STORAGE_RESERVE_BYTES, writeBytes } from '@/src/storage/files';
+import { InsufficientStorageError } from '@/src/storage/writeAllOrNone';
 
 import { getZipByteCount, MAX_ZIP_ENTRY_COUNT, writeZip, ZipLimitError } from './writeZip';
 

@@ -3,11 +3,12 @@ import './bufferPolyfill';
 import JSZip from 'jszip';
 
 import type { TaskControl } from '@/src/domain/tasks/blockTask';
+import { throwIfAborted } from '@/src/domain/tasks/throwIfAborted';
 import { yieldToEventLoop } from '@/src/domain/tasks/yieldToEventLoop';
-import { writeAllOrNone } from '@/src/export/audio/outputFiles';
 import type { FileHandle, FileSystem } from '@/src/services/FileSystem';
 import type { FileType } from '@/src/services/ShareSheet';
 import { getFileSize } from '@/src/storage/files';
+import { writeAllOrNone } from '@/src/storage/writeAllOrNone';
 
 import { EntryStream } from './EntryStream';
 
@@ -124,7 +125,7 @@ export async function writeZip(
       onProgress?.(writtenBytes / byteCount);
       await yieldToEventLoop();
     }
-    if (signal?.aborted) throw new Error(`signal was aborted at byte ${writtenBytes}`);
+    throwIfAborted(signal);
   }
 
   await writeAllOrNone(fileSystem, [outputUri], byteCount, async () => {

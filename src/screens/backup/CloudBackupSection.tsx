@@ -8,11 +8,11 @@ import {
   restoreCloudBackup,
   type CloudBackupResult,
 } from '@/src/actions/cloud/cloudBackup';
-import { listBackupIdeas } from '@/src/actions/transfer/createZipBackup';
 import { Row } from '@/src/components/Row';
 import { RowGroup } from '@/src/components/RowGroup';
 import { useExclusiveAction } from '@/src/hooks/useExclusiveAction';
 import { useRuntime } from '@/src/hooks/useRuntime';
+import { listStoredIdeas } from '@/src/state/libraryStore';
 
 import { ACCOUNT_ICONS } from '../account/accountIcons';
 import { describeLastBackup } from '../account/describeLastBackup';
@@ -24,7 +24,7 @@ export function CloudBackupSection(): ReactNode {
   const runtime = useRuntime();
   const runAction = useExclusiveAction();
   const { account, lastBackupAt } = useStore(runtime.accountStore);
-  const isEmpty = useStore(runtime.libraryStore, (state) => listBackupIdeas(state).length === 0);
+  const isEmpty = useStore(runtime.libraryStore, (state) => listStoredIdeas(state).length === 0);
   const [result, setResult] = useState<CloudBackupResult | null>(null);
 
   async function createBackup(): Promise<void> {

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { listBackupIdeas } from '@/src/actions/transfer/createZipBackup';
 import { countAudioBytes } from '@/src/archive/mediaFiles';
 import { AppText } from '@/src/components/AppText';
 import { Banner } from '@/src/components/Banner';
@@ -11,7 +10,7 @@ import { Icon } from '@/src/components/Icon';
 import { IdeaCover } from '@/src/components/IdeaCover';
 import { formatByteCount, formatCount } from '@/src/domain/text/quantities';
 import { useRuntime } from '@/src/hooks/useRuntime';
-import { listActiveIdeas, type LibraryState } from '@/src/state/libraryStore';
+import { listActiveIdeas, listStoredIdeas, type LibraryState } from '@/src/state/libraryStore';
 import { RADII } from '@/src/theme/metrics';
 import { createThemedStyles } from '@/src/theme/useTheme';
 
@@ -28,7 +27,7 @@ const COVER_POSITIONS = [
 
 function describeLibrary(library: LibraryState): { title: string; detail: string } {
   if (library.status !== 'complete') return { title: 'Your ideas', detail: 'Counting…' };
-  const ideas = listBackupIdeas(library);
+  const ideas = listStoredIdeas(library);
   if (ideas.length === 0) {
     return { title: 'No ideas on this phone', detail: 'Restore a backup to bring yours over.' };
   }

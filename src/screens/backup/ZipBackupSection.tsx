@@ -4,11 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import {
-  createZipBackup,
-  listBackupIdeas,
-  type ZipBackupResult,
-} from '@/src/actions/transfer/createZipBackup';
+import { createZipBackup, type ZipBackupResult } from '@/src/actions/transfer/createZipBackup';
 import { pickAndOpenFile } from '@/src/actions/transfer/openFile';
 import { AppText } from '@/src/components/AppText';
 import { ICONS } from '@/src/components/icons';
@@ -16,6 +12,7 @@ import { Row } from '@/src/components/Row';
 import { RowGroup } from '@/src/components/RowGroup';
 import { useExclusiveAction } from '@/src/hooks/useExclusiveAction';
 import { useRuntime } from '@/src/hooks/useRuntime';
+import { listStoredIdeas } from '@/src/state/libraryStore';
 import { SCREEN_MARGIN } from '@/src/theme/metrics';
 import { useTheme } from '@/src/theme/useTheme';
 
@@ -28,7 +25,7 @@ export function ZipBackupSection(): ReactNode {
   const [result, setResult] = useState<ZipBackupResult | null>(null);
   // The picker copies a large backup for a while, and shows no progress of its own.
   const [isImporting, setIsImporting] = useState(false);
-  const hasIdeas = useStore(runtime.libraryStore, (state) => listBackupIdeas(state).length > 0);
+  const hasIdeas = useStore(runtime.libraryStore, (state) => listStoredIdeas(state).length > 0);
   const lastBackupAt = useStore(runtime.settingsStore, (settings) => settings.lastZipBackupAt);
 
   async function createBackup(): Promise<void> {

@@ -4,7 +4,7 @@ import { SAMPLE_RATE } from '@/common/limits';
 import { getActiveLoopFrames, getPlayheadSec } from '@/src/actions/audio/playback';
 import { getTimelineFrame, type PlaybackPath } from '@/src/audio/playbackPath';
 import { toFrames, toSeconds } from '@/src/domain/units';
-import type { Unsubscribe } from '@/src/services/AudioSession';
+import type { Unsubscribe } from '@/src/services/Unsubscribe';
 import type { Runtime } from '@/src/state/runtime';
 
 const POLL_INTERVAL_MS = 50;
