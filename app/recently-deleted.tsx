@@ -1,1 +1,1 @@
-export { RecentlyDeletedScreen as default } from '@/src/screens/recently-deleted/RecentlyDeletedScreen';
+export { DeletedIdeasScreen as default } from '@/src/screens/recently-deleted/DeletedIdeasScreen';

@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { clipSchema, laneSchema, type AudioFile, type Clip } from '@/common/arrangementSchemas';
 import { ideaSchema, type Idea } from '@/common/ideaSchema';
-import { importAudioFile, type ImportServices } from '@/src/audio/import/importAudioFile';
+import { convertAudioFile, type ImportServices } from '@/src/audio/import/convertAudioFile';
 import { clampFades } from '@/src/domain/arrangement/clipRanges';
 import { createClip } from '@/src/domain/arrangement/clips';
 import { createLane } from '@/src/domain/arrangement/lanes';
@@ -68,9 +68,11 @@ export async function loadIdeaInput(
   const audioFilesByPath = new Map<string, AudioFile>();
   const importFile = async (filePath: string): Promise<AudioFile> => {
     const file = { uri: pathToFileURL(filePath).href, name: path.basename(filePath) };
-    const { audioFile } = await importAudioFile(services, file, directory).catch((error: Error) => {
-      throw new Error(`${filePath}: ${error.message}`);
-    });
+    const { audioFile } = await convertAudioFile(services, file, directory).catch(
+      (error: Error) => {
+        throw new Error(`${filePath}: ${error.message}`);
+      },
+    );
     return audioFile;
   };
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { createNodeAudioDecoder } from '@/dev/decoder/nodeAudioDecoder';
 import { createNodeAudioDsp } from '@/dev/dsp/nodeAudioDsp';
-import type { ImportServices } from '@/src/audio/import/importAudioFile';
+import type { ImportServices } from '@/src/audio/import/convertAudioFile';
 
 import { createNodeFileSystem } from './nodeFileSystem';
 

@@ -6,7 +6,7 @@ import { createJournal } from '@/src/recording/takeJournal';
 import { joinUri, type FileSystem } from '@/src/services/FileSystem';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 import { writeText } from '@/src/storage/files';
-import { getAudioUri, getIdeaDirectory } from '@/src/storage/paths';
+import { getAudioUri, getIdeaDirectory } from '@/src/storage/libraryLayout';
 
 import { DEMO_IDEAS } from './demoIdeas';
 import type { IdeaDescription } from './IdeaDescription';

@@ -1,6 +1,6 @@
 import type { Folder } from '@/common/ideaSchema';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
-import { writeFolders } from '@/src/storage/folderFile';
+import { writeFolderFile } from '@/src/storage/folderFile';
 
 import { DEMO_FOLDERS, DEMO_IDEAS } from './demoIdeas';
 import { seedIdea } from './seedIdea';
@@ -12,7 +12,7 @@ const FOLDER: Folder = {
 
 export function seedLongNames(services: AudioStorageServices): void {
   const { nightDrive, lastTrainHome } = DEMO_IDEAS;
-  writeFolders(services.fileSystem, [FOLDER, ...DEMO_FOLDERS]);
+  writeFolderFile(services.fileSystem, [FOLDER, ...DEMO_FOLDERS]);
   seedIdea(services, lastTrainHome);
   seedIdea(services, {
     ...nightDrive,

@@ -2,7 +2,7 @@ import { SAMPLE_RATE } from '@/common/limits';
 import { FREE_IDEA_LIMIT, PRO_TRIAL_DAYS } from '@/src/domain/entitlement';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 import { STORAGE_RESERVE_BYTES } from '@/src/storage/files';
-import { writeFolders } from '@/src/storage/folderFile';
+import { writeFolderFile } from '@/src/storage/folderFile';
 import { BYTES_PER_SAMPLE } from '@/src/storage/wavFormat';
 
 import { seedDamagedLibrary } from './damagedLibrary';
@@ -29,7 +29,7 @@ type Scenario = {
 const STORAGE_FULL_RECORDING_SEC = 6;
 
 function seedDemoLibrary(services: AudioStorageServices): void {
-  writeFolders(services.fileSystem, DEMO_FOLDERS);
+  writeFolderFile(services.fileSystem, DEMO_FOLDERS);
   for (const description of Object.values(DEMO_IDEAS)) seedIdea(services, description);
 }
 

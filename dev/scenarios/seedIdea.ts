@@ -16,7 +16,7 @@ import { getBarDurationSec } from '@/src/domain/timing/tempo';
 import { toFrames, toSeconds } from '@/src/domain/units';
 import { AudioFileWriter, type AudioStorageServices } from '@/src/storage/AudioFileWriter';
 import { IdeaRepository } from '@/src/storage/IdeaRepository';
-import { getIdeaDirectory } from '@/src/storage/paths';
+import { getIdeaDirectory } from '@/src/storage/libraryLayout';
 
 import {
   getSeededIdeaId,

@@ -16,7 +16,7 @@ import { queueIncomingFile } from '@/src/actions/transfer/incomingFiles';
 import { removeOldExports } from '@/src/export/exportFiles';
 import { combineSubscriptions, type Unsubscribe } from '@/src/services/Unsubscribe';
 import type { Runtime } from '@/src/state/runtime';
-import { getStagingDirectory } from '@/src/storage/paths';
+import { getStagingDirectory } from '@/src/storage/libraryLayout';
 
 import { reportError } from './notices';
 

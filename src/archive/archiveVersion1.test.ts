@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { getIdeaDirectory } from '@/src/storage/paths';
+import { getIdeaDirectory } from '@/src/storage/libraryLayout';
 import { renderMix } from '@/test/utilities/renderedMix';
 import { readStoredIdeas } from '@/test/utilities/storedIdeas';
 import { launchPhone, openBytes } from '@/test/utilities/transfers';

@@ -71,7 +71,7 @@ const boundedDocumentSchema = z
   .unknown()
   .refine((document) => countValues(document) <= MAX_MANIFEST_VALUE_COUNT);
 
-export async function readManifest<Manifest>(
+export async function readManifestEntry<Manifest>(
   zip: ZipArchive,
   path: string,
   schema: z.ZodType<Manifest>,

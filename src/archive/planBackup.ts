@@ -3,7 +3,7 @@ import { FORMAT_VERSION } from '@/common/manifest';
 import { copyIdeaWithId } from '@/src/domain/library/ideaCopy';
 import { getZipByteCount, type ZipEntry } from '@/src/export/zip/writeZip';
 import { joinUri, type FileSystem } from '@/src/services/FileSystem';
-import { getIdeaDirectory } from '@/src/storage/paths';
+import { getIdeaDirectory } from '@/src/storage/libraryLayout';
 
 import { checkLimit, MAX_MANIFEST_BYTES } from './limits';
 import {

@@ -6,7 +6,7 @@ import { InvalidArchiveError } from './InvalidArchiveError';
 import {
   ARCHIVE_MANIFEST_NAME,
   archiveManifestSchema,
-  readManifest,
+  readManifestEntry,
   type BackupManifest,
   type PackManifest,
 } from './manifests';
@@ -49,7 +49,11 @@ export async function withArchive<Result>(
     if (!hasZipSignature(file)) throw new InvalidArchiveError(`${uri} is no zip`, 'unknownFormat');
     const zip = await ZipArchive.openFile(audioDsp, file);
     const prefix = findRootPrefix(zip);
-    const manifest = await readManifest(zip, prefix + ARCHIVE_MANIFEST_NAME, archiveManifestSchema);
+    const manifest = await readManifestEntry(
+      zip,
+      prefix + ARCHIVE_MANIFEST_NAME,
+      archiveManifestSchema,
+    );
     return await callback({ zip, prefix }, manifest);
   } finally {
     file.close();

@@ -2,7 +2,7 @@ import type { Clip } from '@/common/arrangementSchemas';
 import type { Idea } from '@/common/ideaSchema';
 import { MIN_CLIP_DURATION_SEC, TIME_EPSILON_SEC } from '@/common/limits';
 import { getClipEndSec } from '@/src/domain/arrangement/clips';
-import { getAudioFileName } from '@/src/storage/paths';
+import { getAudioFileName } from '@/src/storage/libraryLayout';
 
 import { InvalidArchiveError } from './InvalidArchiveError';
 import {

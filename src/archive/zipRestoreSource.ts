@@ -6,7 +6,7 @@ import {
   backupIdeaManifestSchema,
   getBackupIdeaPrefix,
   IDEA_MANIFEST_NAME,
-  readManifest,
+  readManifestEntry,
   type BackupManifest,
 } from './manifests';
 import { listMediaFiles } from './mediaFiles';
@@ -20,7 +20,11 @@ async function loadBackupIdea(
   ideaId: string,
 ): Promise<RestorableIdea> {
   const prefix = rootPrefix + getBackupIdeaPrefix(ideaId);
-  const manifest = await readManifest(zip, prefix + IDEA_MANIFEST_NAME, backupIdeaManifestSchema);
+  const manifest = await readManifestEntry(
+    zip,
+    prefix + IDEA_MANIFEST_NAME,
+    backupIdeaManifestSchema,
+  );
   const idea = copyIdeaWithId(manifest.idea, ideaId.toLowerCase());
   validateIdea(idea);
   const missingFileNames = new Set(manifest.missingFileNames);

@@ -2,7 +2,7 @@ import type { Idea } from '@/common/ideaSchema';
 import type { OutputStream } from '@/src/services/AudioOutput';
 import type { Services } from '@/src/services/Services';
 
-import { findClicks, type Click } from './metronome';
+import { findClicks, type Click } from './clickSchedule';
 import { getTimelineFrame, getTimelineSpans, type PlaybackPath } from './playbackPath';
 import { MixRenderer, type MixPeaks } from './render/MixRenderer';
 

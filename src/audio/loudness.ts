@@ -3,7 +3,7 @@ import type { Loudness } from '@/src/domain/Loudness';
 import { toDecibels, toFrames } from '@/src/domain/units';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 import { withFile } from '@/src/storage/files';
-import { getAudioUri } from '@/src/storage/paths';
+import { getAudioUri } from '@/src/storage/libraryLayout';
 import { readPcmChunks } from '@/src/storage/wavFormat';
 
 function getFiniteOrNull(value: number): number | null {

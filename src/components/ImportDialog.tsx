@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { discardImport } from '@/src/actions/transfer/importAudio';
+import { discardImport } from '@/src/actions/transfer/audioImport';
 import { useRuntime } from '@/src/hooks/useRuntime';
 
 import { Dialog } from './Dialog';

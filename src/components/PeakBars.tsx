@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { normalizePeaks } from '@/src/domain/waveforms/ideaWaveform';
 import { SIZES } from '@/src/theme/metrics';
 
-import { buildWaveformPath, resamplePeaks } from './waveformPath';
+import { buildWaveformPath, computeMeanPeaks } from './waveformPath';
 
 const BAR_PITCH = SIZES.waveformBar + SIZES.waveformGap;
 
@@ -21,7 +21,7 @@ type Props = {
 /** A static waveform that fills the width of its parent. */
 export function PeakBars({ peaks, height, tintColor, shouldNormalize = false }: Props): ReactNode {
   const [barCount, setBarCount] = useState(0);
-  const barPeaks = shouldNormalize ? normalizePeaks(resamplePeaks(peaks, barCount)) : peaks;
+  const barPeaks = shouldNormalize ? normalizePeaks(computeMeanPeaks(peaks, barCount)) : peaks;
   const layout = { width: barCount * BAR_PITCH, height, barWidth: SIZES.waveformBar, barCount };
   return (
     <View

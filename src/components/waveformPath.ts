@@ -1,7 +1,7 @@
 type BarLayout = { width: number; height: number; barWidth: number; barCount: number };
 
 /** Uses the mean of each range, because the maximum of a loud mix is the same everywhere. */
-export function resamplePeaks(peaks: readonly number[], peakCount: number): number[] {
+export function computeMeanPeaks(peaks: readonly number[], peakCount: number): number[] {
   return Array.from({ length: peakCount }, (_, index) => {
     const startIndex = Math.floor((index * peaks.length) / peakCount);
     const endIndex = Math.max(startIndex + 1, Math.floor(((index + 1) * peaks.length) / peakCount));
@@ -18,7 +18,7 @@ export function buildWaveformPath(
   peaks: readonly number[],
   { width, height, barWidth, barCount }: BarLayout,
 ): string {
-  const lines = resamplePeaks(peaks, barCount).map((peak, index) => {
+  const lines = computeMeanPeaks(peaks, barCount).map((peak, index) => {
     // A line of zero length gets no caps on some platforms.
     const length = Math.max(0.1, peak * (height - barWidth));
     const x = ((index + 0.5) * width) / barCount;

@@ -14,7 +14,7 @@ import { createStemsIdea, estimateStemsBytes } from './audio/exportStems';
 import { getWavByteCount } from './audio/outputFiles';
 import { writeAacMix, writeStemsZip } from './audioWriters';
 import { getEncodedByteCount } from './encodeMedia';
-import type { ExportFormat } from './ExportFormat';
+import type { FormatDefinition } from './FormatDefinition';
 import type { VideoShape } from './video/videoLayouts';
 import { writeVideo } from './video/writeVideo';
 import { ZIP_FILE_TYPE } from './zip/writeZip';
@@ -30,7 +30,11 @@ function getStemsSummary(idea: Idea): string {
   return `${formatCount(fileCount, 'WAV file')} · ${formatByteCount(estimateStemsBytes(idea))}`;
 }
 
-function createVideoFormat(videoShape: VideoShape, title: string, summary: string): ExportFormat {
+function createVideoFormat(
+  videoShape: VideoShape,
+  title: string,
+  summary: string,
+): FormatDefinition {
   return {
     ...MIX_FIELDS,
     group: 'video',
@@ -44,7 +48,7 @@ function createVideoFormat(videoShape: VideoShape, title: string, summary: strin
   };
 }
 
-function createTextWriter(formatText: (idea: Idea) => string): ExportFormat['writeFile'] {
+function createTextWriter(formatText: (idea: Idea) => string): FormatDefinition['writeFile'] {
   return ({ fileSystem }, { idea, outputUri }) =>
     writeAllOrNone(fileSystem, [outputUri], 0, async () =>
       writeText(fileSystem, outputUri, formatText(idea)),
@@ -54,7 +58,7 @@ function createTextWriter(formatText: (idea: Idea) => string): ExportFormat['wri
 export type ExportKind = ExportJob['kind'];
 
 /** In the order of the Export screen. */
-export const EXPORT_FORMATS: Record<ExportKind, ExportFormat> = {
+export const EXPORT_FORMATS: Record<ExportKind, FormatDefinition> = {
   aac: {
     ...MIX_FIELDS,
     group: 'audio',

@@ -4,7 +4,7 @@ import { throwIfAborted } from '@/src/domain/tasks/throwIfAborted';
 import { joinUri } from '@/src/services/FileSystem';
 import type { Services } from '@/src/services/Services';
 import { getFileSize } from '@/src/storage/files';
-import { getIdeaDirectory, getStagingDirectory } from '@/src/storage/paths';
+import { getIdeaDirectory, getStagingDirectory } from '@/src/storage/libraryLayout';
 
 import { getExportFileName, getOutputDirectory, removeOldExports } from './exportFiles';
 import { EXPORT_FORMATS } from './exportFormats';

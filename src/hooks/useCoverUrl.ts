@@ -1,6 +1,6 @@
 import type { Idea } from '@/common/ideaSchema';
 import { joinUri } from '@/src/services/FileSystem';
-import { getIdeaDirectory } from '@/src/storage/paths';
+import { getIdeaDirectory } from '@/src/storage/libraryLayout';
 
 import { useRuntime } from './useRuntime';
 

@@ -3,7 +3,7 @@ import { toFrames, toSeconds } from '@/src/domain/units';
 import type { InputBuffer } from '@/src/services/Microphone';
 import type { Services } from '@/src/services/Services';
 import { AudioFileWriter } from '@/src/storage/AudioFileWriter';
-import { getIdeaDirectory } from '@/src/storage/paths';
+import { getIdeaDirectory } from '@/src/storage/libraryLayout';
 
 import { CaptureClock } from './CaptureClock';
 import { InputMonitor } from './InputMonitor';

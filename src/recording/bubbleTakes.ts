@@ -2,7 +2,7 @@ import type { Idea } from '@/common/ideaSchema';
 import { createLocalId } from '@/src/domain/ids';
 import { joinUri, type FileSystem } from '@/src/services/FileSystem';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
-import { getIdeaDirectory } from '@/src/storage/paths';
+import { getIdeaDirectory } from '@/src/storage/libraryLayout';
 
 import { completeTake } from './completeTake';
 import { cleanUpRecording, getRecordingUri } from './recordingFile';

@@ -9,8 +9,8 @@ import { toFrames, toSeconds } from '@/src/domain/units';
 import type { FileSystem } from '@/src/services/FileSystem';
 import { describeAudioFile, type AudioStorageServices } from '@/src/storage/AudioFileWriter';
 import { getFileSize } from '@/src/storage/files';
+import { getAudioFileName, getAudioUri, getIdeaDirectory } from '@/src/storage/libraryLayout';
 import { loadPeaks } from '@/src/storage/loadPeaks';
-import { getAudioFileName, getAudioUri, getIdeaDirectory } from '@/src/storage/paths';
 import { countStoredFrames } from '@/src/storage/wavFormat';
 
 import { repeatBeatForFirstTake } from './backingMix';

@@ -2,7 +2,7 @@ import { SAMPLE_RATE } from '@/common/limits';
 import { toFrames } from '@/src/domain/units';
 import { joinUri, type FileHandle, type FileSystem } from '@/src/services/FileSystem';
 import { withFile } from '@/src/storage/files';
-import { getAudioFileName, getIdeaDirectory } from '@/src/storage/paths';
+import { getAudioFileName, getIdeaDirectory } from '@/src/storage/libraryLayout';
 import {
   BYTES_PER_SAMPLE,
   createWavHeader,

@@ -1,7 +1,7 @@
 import type { Idea } from '@/common/ideaSchema';
 import type { FileSystem } from '@/src/services/FileSystem';
 import { getFileSize, withFile } from '@/src/storage/files';
-import { getAudioFileName, getAudioUri, getIdeaDirectory } from '@/src/storage/paths';
+import { getAudioFileName, getAudioUri, getIdeaDirectory } from '@/src/storage/libraryLayout';
 import { removeAudioFile } from '@/src/storage/removeAudioFile';
 import { countStoredFrames, finalizeWavFile } from '@/src/storage/wavFormat';
 
@@ -20,7 +20,7 @@ export function getPassAudioFileId(plan: RecordingPlan, passIndex: number): stri
 }
 
 /** Whether `idea` has the recording or any of its passes. */
-export function hasRecording(idea: Idea, plan: RecordingPlan): boolean {
+export function includesRecording(idea: Idea, plan: RecordingPlan): boolean {
   return idea.audioFiles.some(({ id }) => id.startsWith(plan.audioFileId));
 }
 

@@ -5,7 +5,7 @@ import { ideaSchema } from '@/common/ideaSchema';
 import { FORMAT_VERSION, parseVersionedJson, type ParseResult } from '@/common/manifest';
 import { joinUri, type FileSystem } from '@/src/services/FileSystem';
 import { appendText, readText, writeText } from '@/src/storage/files';
-import { getJournalsDirectory } from '@/src/storage/paths';
+import { getJournalsDirectory } from '@/src/storage/libraryLayout';
 
 // A journal is append-only text: a line of JSON with the plan, then a line for each estimate of
 // `inSec`. Only lines that end in a line feed count, so a write that is cut short changes nothing.

@@ -7,7 +7,7 @@ import { joinUri, type FileHandle } from '@/src/services/FileSystem';
 import type { Services } from '@/src/services/Services';
 
 import { writeBytes } from './files';
-import { getAudioFileName, getPeaksUri } from './paths';
+import { getAudioFileName, getPeaksUri } from './libraryLayout';
 import { PeakAccumulator } from './PeakAccumulator';
 import {
   BYTES_PER_SAMPLE,

@@ -9,7 +9,7 @@ import {
 } from '@/common/manifest';
 import { joinUri, type FileSystem } from '@/src/services/FileSystem';
 
-import { getIdeaDirectory, getIdeasDirectory, getStagingDirectory } from './paths';
+import { getIdeaDirectory, getIdeasDirectory, getStagingDirectory } from './libraryLayout';
 import { RevisionedFile } from './RevisionedFile';
 
 const MANIFEST_BASE_NAME = 'idea';

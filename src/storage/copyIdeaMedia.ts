@@ -3,7 +3,7 @@ import { yieldToEventLoop } from '@/src/domain/tasks/yieldToEventLoop';
 import { joinUri, type FileSystem } from '@/src/services/FileSystem';
 
 import { getFileSize, hasFreeSpace, withFile } from './files';
-import { getAudioUri, getIdeaDirectory, getPeaksUri } from './paths';
+import { getAudioUri, getIdeaDirectory, getPeaksUri } from './libraryLayout';
 
 const CHUNK_BYTES = 4 * 2 ** 20;
 

@@ -20,13 +20,13 @@ function parseFolderDocument(text: string): ParseResult<{ folders: Folder[] }> {
 }
 
 /** Returns no folders if no revision is readable. */
-export function readFolders(fileSystem: FileSystem): Folder[] {
+export function readFolderFile(fileSystem: FileSystem): Folder[] {
   const result = openFolderFile(fileSystem).read(parseFolderDocument);
   return result.status === 'valid' ? result.value.folders : [];
 }
 
 /** Throws, and changes nothing, if the stored document has a newer format. */
-export function writeFolders(fileSystem: FileSystem, folders: readonly Folder[]): void {
+export function writeFolderFile(fileSystem: FileSystem, folders: readonly Folder[]): void {
   const file = openFolderFile(fileSystem);
   if (file.read(parseFolderDocument).status === 'newerFormat') {
     throw new Error(`the stored folders have a formatVersion above ${FORMAT_VERSION}`);

@@ -3,7 +3,7 @@ import { FRAMES_PER_PEAK } from '@/src/domain/waveforms/peaks';
 
 import type { AudioStorageServices } from './AudioFileWriter';
 import { getFileSize, hasFreeSpace, readBytes, withFile, writeBytes } from './files';
-import { getAudioUri, getPeaksUri } from './paths';
+import { getAudioUri, getPeaksUri } from './libraryLayout';
 import { PeakAccumulator } from './PeakAccumulator';
 import { countStoredFrames, readPcmChunks } from './wavFormat';
 

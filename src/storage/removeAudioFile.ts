@@ -1,7 +1,7 @@
 import type { AudioFile } from '@/common/arrangementSchemas';
 import type { FileSystem } from '@/src/services/FileSystem';
 
-import { getAudioUri, getPeaksUri } from './paths';
+import { getAudioUri, getPeaksUri } from './libraryLayout';
 
 /** Removes an audio file together with its peaks file. */
 export function removeAudioFile(

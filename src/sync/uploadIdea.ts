@@ -5,7 +5,7 @@ import type { Idea } from '@/common/ideaSchema';
 import { FORMAT_VERSION } from '@/common/manifest';
 import { joinUri } from '@/src/services/FileSystem';
 import { getFileSize } from '@/src/storage/files';
-import { getIdeaDirectory } from '@/src/storage/paths';
+import { getIdeaDirectory } from '@/src/storage/libraryLayout';
 
 import { hasStatus } from './apiRequest';
 import { putRemoteIdea } from './ideaApi';

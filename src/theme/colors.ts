@@ -78,7 +78,7 @@ export const COVER_GRADIENTS = [
 ] as const;
 
 /** `hexColor` is `#RRGGBB`, and `opacity` is from 0 to 1. */
-export function applyOpacity(hexColor: string, opacity: number): string {
+export function addAlpha(hexColor: string, opacity: number): string {
   const alpha = Math.round(opacity * 255);
   return `${hexColor}${alpha.toString(16).padStart(2, '0')}`;
 }

@@ -12,33 +12,33 @@ const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(lab
 const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 const listUsersWithFiles = () => api.server.dependencies.mediaStore.listUserIds();
 
-async function pressAndSettle(name) {
+async function pressAndWait(name) {
   await pressButton(name);
-  await api.settle();
+  await api.waitUntilIdle();
 }
 
 /** Opens `url` on a phone that has the idea "Night Drive". */
 async function openApp(services, url) {
   storeIdea(services, { lanes: [{ clips: [{ samples: createConstant(0.25, 0.1) }] }] });
   await renderApp(services, url);
-  await api.settle();
+  await api.waitUntilIdle();
   return services;
 }
 
 async function requestCode(email = EMAIL) {
   typeText('E-mail', email);
-  await pressAndSettle('Send code');
+  await pressAndWait('Send code');
 }
 
 async function enterCode(code = api.server.getCode(EMAIL)) {
   typeText('6-digit code', code);
-  await api.settle();
+  await api.waitUntilIdle();
 }
 
 async function deleteAccount(confirmation = 'DELETE') {
   await pressButton('Delete account');
   typeText('Type DELETE to confirm', confirmation);
-  await pressAndSettle('Delete');
+  await pressAndWait('Delete');
 }
 
 describe('signing in', () => {
@@ -49,7 +49,7 @@ describe('signing in', () => {
 
     api.server.switches.isOffline = true;
     await restartApp(services, '/account');
-    await api.settle();
+    await api.waitUntilIdle();
 
     expectText(EMAIL);
   });
@@ -81,7 +81,7 @@ describe('signing in', () => {
     await enterCode();
     expectText('That code has expired. Ask for a new one.');
 
-    await pressAndSettle('Send a new code');
+    await pressAndWait('Send a new code');
     await enterCode();
     expectText(EMAIL);
   });
@@ -108,7 +108,7 @@ it('revokes the token on sign-out', async () => {
   const { secureStore } = await openApp(await api.createSignedInPhone(), '/account');
 
   await pressButton('Sign out');
-  await pressAndSettle('Sign Out');
+  await pressAndWait('Sign Out');
 
   expect(api.takeRequests()).toContain('POST /auth/sign-out');
   expect(await secureStore.getItem('session-token')).toBeNull();
@@ -150,7 +150,7 @@ describe('Cloud Sync', () => {
   it('is offered through the paywall', async () => {
     await openApp(await api.createSignedInPhone(), '/account');
 
-    await pressAndSettle(/^Cloud Sync/);
+    await pressAndWait(/^Cloud Sync/);
 
     expect(screen).toHavePathname('/paywall');
   });
@@ -161,7 +161,7 @@ describe('Cloud Sync', () => {
     expect(await listUsersWithFiles()).toEqual([]);
 
     fireEvent.press(screen.getByRole('switch', { name: /^Cloud Sync/ }));
-    await api.settle();
+    await api.waitUntilIdle();
 
     expectText('Up to date');
   });
@@ -206,7 +206,7 @@ describe('Cloud Sync', () => {
     await openApp(services, '/');
 
     await pressButton('Sign in');
-    await pressAndSettle('Send code');
+    await pressAndWait('Send code');
     await enterCode();
 
     expect(await listUsersWithFiles()).toHaveLength(1);
@@ -216,10 +216,10 @@ describe('Cloud Sync', () => {
 describe('cloud backup', () => {
   it('brings the ideas to the feed of a new phone', async () => {
     await openApp(await api.createSignedInPhone(), '/backup');
-    await pressAndSettle(/^Back up now/);
+    await pressAndWait(/^Back up now/);
 
     await restartApp(await api.createSignedInPhone(), '/backup');
-    await pressAndSettle(/^Restore/);
+    await pressAndWait(/^Restore/);
     await pressButton('Done');
     await pressButton('Back');
 
@@ -230,7 +230,7 @@ describe('cloud backup', () => {
     await openApp(await api.createSignedInPhone(), '/backup');
     api.server.dependencies.settings.quotaBytes = 1000;
 
-    await pressAndSettle(/^Back up now/);
+    await pressAndWait(/^Back up now/);
 
     expectText('Not backed up: Night Drive');
     expectText(/Your cloud storage is full/);

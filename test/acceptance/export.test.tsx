@@ -10,7 +10,7 @@ import {
   stallEncoder,
   TONE_CLIP,
 } from '../utilities/exportJobs';
-import { openExportScreen, runExport } from '../utilities/exportScreen';
+import { openExportScreen, pressExport } from '../utilities/exportScreen';
 import { createFreeTierServices } from '../utilities/freeTier';
 import { createStampedLyrics } from '../utilities/lyrics';
 import { advanceTimers, pressButton, pressControl, renderApp } from '../utilities/renderApp';
@@ -69,7 +69,7 @@ describe('formats', () => {
   it('shares an AAC mix at 192 kbps under the name and tempo of the idea', async () => {
     const services = await openExportScreen({ name: 'AC/DC', bpm: 92.5 });
 
-    await runExport();
+    await pressExport();
 
     expect(services.mediaEncoder.settings).toMatchObject({ audioBitRate: 192_000, video: null });
     expect(services.shareSheet.sharedFiles).toMatchObject([{ name: 'AC-DC 92.5bpm.m4a' }]);
@@ -77,10 +77,10 @@ describe('formats', () => {
 
   it('encodes the same samples as the WAV mix has', async () => {
     const services = await openExportScreen();
-    await runExport();
+    await pressExport();
 
     await pressControl('radio', /^WAV mix/);
-    await runExport();
+    await pressExport();
 
     const wavPcm = services.shareSheet.sharedFiles[1].bytes.subarray(44);
     expect(Buffer.concat(services.mediaEncoder.pcmChunks).equals(wavPcm)).toBe(true);
@@ -90,7 +90,7 @@ describe('formats', () => {
     const services = await openExportScreen();
 
     await pressControl('switch', /^Master/);
-    await runExport();
+    await pressExport();
 
     const { loudnessLufs } = measureStereoLoudness(services.audioDsp, readEncodedAudio(services));
     expect(Math.abs(loudnessLufs + 14)).toBeLessThan(0.3);
@@ -103,7 +103,7 @@ describe('formats', () => {
     });
 
     await pressControl('radio', /^Stems/);
-    await runExport();
+    await pressExport();
 
     const zip = await JSZip.loadAsync(services.shareSheet.sharedFiles[0].bytes);
     expect(Object.keys(zip.files)).toEqual(['01 Hook.wav', '02 Hook.wav']);
@@ -115,7 +115,7 @@ describe('formats', () => {
     await pressControl('radio', /^Idea pack/);
 
     if (isOn) await pressControl('switch', /^Include notes/);
-    await runExport();
+    await pressExport();
 
     expect(Buffer.from(services.shareSheet.sharedFiles[0].bytes).includes(note.body)).toBe(isOn);
   });
@@ -127,7 +127,7 @@ describe('formats', () => {
     const services = await openExportScreen(LYRICS);
 
     await pressControl('radio', formatName);
-    await runExport();
+    await pressExport();
 
     const [{ name, bytes }] = services.shareSheet.sharedFiles;
     expect(name).toBe(expectedName);
@@ -147,7 +147,7 @@ describe('formats', () => {
 describe('jobs', () => {
   it('shares a finished export again', async () => {
     const services = await openExportScreen();
-    await runExport();
+    await pressExport();
 
     await pressButton('Share');
 
@@ -171,7 +171,7 @@ describe('jobs', () => {
     const services = await openExportScreen();
     services.fileSystem.setAvailableBytes(STORAGE_RESERVE_BYTES);
 
-    await runExport();
+    await pressExport();
 
     expect(screen.getByText(/needs at least 8.7 MB/)).toBeOnTheScreen();
   });
@@ -180,9 +180,9 @@ describe('jobs', () => {
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     const services = await openExportScreen();
     jest.spyOn(services.mediaEncoder, 'finishFile').mockRejectedValueOnce(new Error('codec'));
-    await runExport();
+    await pressExport();
 
-    await runExport('Try again');
+    await pressExport('Try again');
 
     expect(services.shareSheet.sharedFiles).toHaveLength(1);
   });

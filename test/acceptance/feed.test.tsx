@@ -3,7 +3,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import type { Idea } from '@/common/ideaSchema';
 import { joinUri } from '@/src/services/FileSystem';
 import { writeText } from '@/src/storage/files';
-import { getAudioUri, getIdeaDirectory } from '@/src/storage/paths';
+import { getAudioUri, getIdeaDirectory } from '@/src/storage/libraryLayout';
 
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { copyStorage } from '../utilities/copyStorage';

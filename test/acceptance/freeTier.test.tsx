@@ -3,7 +3,7 @@ import { act, screen, waitFor } from 'expo-router/testing-library';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { createPackBytes } from '../utilities/archives';
 import { stallEncoder } from '../utilities/exportJobs';
-import { openExportScreen, runExport } from '../utilities/exportScreen';
+import { openExportScreen, pressExport } from '../utilities/exportScreen';
 import { selectMenuItem } from '../utilities/feedInput';
 import { createFreeTierServices } from '../utilities/freeTier';
 import { queueToneFile } from '../utilities/pickedFiles';
@@ -184,6 +184,6 @@ it('check 8: a free user exports WAV after a purchase from the locked row', asyn
   const services = await openExportScreen({}, await createFreeTierServices());
   await pressControl('radio', /^WAV mix.*, Pro$/);
   await buyPro();
-  await runExport();
+  await pressExport();
   expect(listSharedNames(services)).toEqual(['Night Drive 120bpm.wav']);
 });

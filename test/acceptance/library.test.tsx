@@ -1,8 +1,8 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { writeText } from '@/src/storage/files';
-import { writeFolders } from '@/src/storage/folderFile';
-import { getIdeaDirectory } from '@/src/storage/paths';
+import { writeFolderFile } from '@/src/storage/folderFile';
+import { getIdeaDirectory } from '@/src/storage/libraryLayout';
 
 import { createFakeServices } from '../fakes/createFakeServices';
 import { enterText, listFeedNames, renderFeed, selectMenuItem } from '../utilities/feedInput';
@@ -20,7 +20,7 @@ const MIXTAPE = { id: '01970000-0000-7000-9000-000000000001', name: 'Mixtape' };
 
 function renderLibrary() {
   const services = createFakeServices();
-  writeFolders(services.fileSystem, [MIXTAPE]);
+  writeFolderFile(services.fileSystem, [MIXTAPE]);
   const descriptions = [
     { name: 'Night Drive', tags: ['hook', 'rnb'], folderId: MIXTAPE.id },
     { name: 'Slow Burn', tags: ['hook'] },

@@ -17,7 +17,7 @@ async function openGermanRhymes(line: string) {
 
 it('check 7, online: sends only the last word, and shows suggestions', async () => {
   await openGermanRhymes('Ich bau ein Haus');
-  await api.settle();
+  await api.waitUntilIdle();
 
   expect(api.takeRequests().at(-1)).toMatch(/^GET \/rhymes\?word=haus&lang=de$/i);
   expect(screen.getByRole('button', { name: 'Maus' })).toBeOnTheScreen();
@@ -25,7 +25,7 @@ it('check 7, online: sends only the last word, and shows suggestions', async () 
 
 it('does not ask for a connection when the server finds no rhyme', async () => {
   await openGermanRhymes('xkcdq');
-  await api.settle();
+  await api.waitUntilIdle();
 
   expect(screen.getByText('No rhymes found. Try another word.')).toBeOnTheScreen();
 });

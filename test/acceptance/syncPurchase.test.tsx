@@ -18,26 +18,26 @@ const readAccount = ({ fileSystem }: FakeServices) =>
 
 async function openPaywall(services: FakeServices) {
   await renderApp(services, '/paywall');
-  await api.settle();
+  await api.waitUntilIdle();
   return services;
 }
 
-async function pressAndSettle(name: string) {
+async function pressAndWait(name: string) {
   await pressButton(name);
-  await api.settle();
+  await api.waitUntilIdle();
 }
 
 async function signIn() {
   fireEvent.changeText(screen.getByLabelText('E-mail'), EMAIL);
-  await pressAndSettle('Send code');
+  await pressAndWait('Send code');
   fireEvent.changeText(screen.getByLabelText('6-digit code'), api.server.getCode(EMAIL));
-  await api.settle();
+  await api.waitUntilIdle();
 }
 
 async function subscribeWhileServerIsOffline() {
   const services = await openPaywall(await api.createSignedInPhone());
   api.server.switches.isOffline = true;
-  await pressAndSettle('Try 7 days free');
+  await pressAndWait('Try 7 days free');
   api.server.switches.isOffline = false;
   return services;
 }
@@ -103,28 +103,28 @@ describe('a subscriber', () => {
 describe('the proof reaches the server', () => {
   it('on a retry after a failure', async () => {
     await subscribeWhileServerIsOffline();
-    await pressAndSettle('Activate Cloud Sync');
+    await pressAndWait('Activate Cloud Sync');
     expect(screen.getByText('Active')).toBeOnTheScreen();
   });
 
   it('at the next launch after a failure', async () => {
     const services = await restartApp(await subscribeWhileServerIsOffline());
-    await api.settle();
+    await api.waitUntilIdle();
     expect(readAccount(services).syncActive).toBe(true);
   });
 
   it('after a renewal', async () => {
     const services = await openPaywall(await api.createSignedInPhone());
-    await pressAndSettle('Try 7 days free');
+    await pressAndWait('Try 7 days free');
     await act(() => services.billing.setSubscriptionExpiry(new Date(EXPIRES_AT)));
-    await api.settle();
+    await api.waitUntilIdle();
     expect(readAccount(services).syncExpiresAt).toBe(EXPIRES_AT);
   });
 
   it('after a restore', async () => {
     const { billing } = await openPaywall(await api.createSignedInPhone());
     billing.restorablePurchases = { subscription: SUBSCRIPTION };
-    await pressAndSettle('Restore purchases');
+    await pressAndWait('Restore purchases');
     expect(screen.getByText('Active')).toBeOnTheScreen();
   });
 
@@ -140,7 +140,7 @@ describe('the proof reaches the server', () => {
 
 it('leads with what Cloud Sync does when it is opened for that', async () => {
   await renderApp(api.createPhone(), '/paywall?reason=sync');
-  await api.settle();
+  await api.waitUntilIdle();
 
   expect(screen.getByRole('header', { name: 'Backed up as you work' })).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
 import { listExportFiles, readEncodedAudio, stallEncoder } from '../utilities/exportJobs';
-import { openExportScreen, runExport } from '../utilities/exportScreen';
+import { openExportScreen, pressExport } from '../utilities/exportScreen';
 import { createFreeTierServices } from '../utilities/freeTier';
 import { createStampedLyrics } from '../utilities/lyrics';
 import { advanceTimers, pressButton, pressControl } from '../utilities/renderApp';
@@ -27,7 +27,7 @@ it.each([
   const { mediaEncoder } = await openExportScreen();
 
   await pressControl('radio', formatName);
-  await runExport();
+  await pressExport();
 
   expect(mediaEncoder.settings.video).toMatchObject({ width: 1080, height, frameRate: 30 });
   expect(mediaEncoder.frames).toHaveLength(30);
@@ -36,7 +36,7 @@ it.each([
 it("check 8: puts the watermark on every frame of a free user's video", async () => {
   const services = await openVideoOptions({}, await createFreeTierServices());
 
-  await runExport();
+  await pressExport();
 
   expect(countFramesWithText(services, WATERMARK)).toBe(30);
 });
@@ -44,7 +44,7 @@ it("check 8: puts the watermark on every frame of a free user's video", async ()
 it("check 8: shows only the name and the tempo in a Pro user's video", async () => {
   const { mediaEncoder } = await openVideoOptions();
 
-  await runExport();
+  await pressExport();
 
   expect(new Set(mediaEncoder.frameTexts.flat())).toEqual(new Set(['Night Drive', '120 BPM']));
 });
@@ -52,7 +52,7 @@ it("check 8: shows only the name and the tempo in a Pro user's video", async () 
 it('shows a stamped line as a caption from its stamp', async () => {
   const services = await openVideoOptions(LYRICS);
 
-  await runExport();
+  await pressExport();
 
   expect(countFramesWithText(services, 'Über den Dächern')).toBe(15);
 });
@@ -60,7 +60,7 @@ it('shows a stamped line as a caption from its stamp', async () => {
 it('keeps the tempo after a very long name', async () => {
   const { mediaEncoder } = await openVideoOptions({ ...LYRICS, name: 'a'.repeat(300) });
 
-  await runExport();
+  await pressExport();
 
   expect(mediaEncoder.frameTexts[0]).toEqual([`${'a'.repeat(80)}… · 120 BPM`]);
 });
@@ -69,7 +69,7 @@ it('leaves the captions out when they are turned off', async () => {
   const services = await openVideoOptions(LYRICS);
 
   await pressControl('switch', 'Captions');
-  await runExport();
+  await pressExport();
 
   expect(services.mediaEncoder.frameTexts.at(-1)).toEqual(['Night Drive', '120 BPM']);
 });
@@ -77,11 +77,11 @@ it('leaves the captions out when they are turned off', async () => {
 it('has the same mastered audio as the AAC mix', async () => {
   const { mediaEncoder } = await openExportScreen();
   await pressControl('switch', /^Master/);
-  await runExport();
+  await pressExport();
   const aacPcm = Buffer.concat(mediaEncoder.pcmChunks);
 
   await pressControl('radio', /^1:1/);
-  await runExport();
+  await pressExport();
 
   expect(Buffer.concat(mediaEncoder.pcmChunks).equals(aacPcm)).toBe(true);
 });
@@ -91,7 +91,7 @@ it('exports only the loop region', async () => {
   const services = await openVideoOptions({ loopRegion });
 
   await pressControl('radio', 'Loop');
-  await runExport();
+  await pressExport();
 
   expect(readEncodedAudio(services)[0]).toHaveLength(22_050);
   expect(services.mediaEncoder.frames).toHaveLength(15);

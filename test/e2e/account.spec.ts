@@ -1,5 +1,5 @@
 import { readBytes } from '@/src/storage/files';
-import { getAudioUri, getIdeaDirectory } from '@/src/storage/paths';
+import { getAudioUri, getIdeaDirectory } from '@/src/storage/libraryLayout';
 
 import { readStoredIdeas } from '../utilities/storedIdeas';
 import { expect, test } from './support/fixtures';

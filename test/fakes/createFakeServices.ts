@@ -8,6 +8,7 @@ import type { Services } from '@/src/services/Services';
 
 import { createFakeBubble } from './createFakeBubble';
 import { createFakeGeolocation } from './createFakeGeolocation';
+import { createFakeViewCapture } from './createFakeViewCapture';
 import { FakeAudioOutput } from './FakeAudioOutput';
 import { FakeAudioSession } from './FakeAudioSession';
 import { FakeFilePicker } from './FakeFilePicker';
@@ -16,7 +17,6 @@ import { FakeMediaEncoder } from './FakeMediaEncoder';
 import { FakeMicrophone } from './FakeMicrophone';
 import { FakePhotos } from './FakePhotos';
 import { FakeShareSheet } from './FakeShareSheet';
-import { createFakeViewCapture } from './fakeViewCapture';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 

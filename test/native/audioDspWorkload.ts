@@ -8,7 +8,7 @@ import { createWasmBinding } from '@/dev/dsp/wasmAudioDsp';
 import { MemoryFileSystem } from '@/dev/files/MemoryFileSystem';
 import { synthesizeBeat } from '@/dev/music/beat';
 import { createAudioDsp } from '@/modules/audio-dsp/src/createAudioDsp';
-import { getIdeaDirectory } from '@/src/storage/paths';
+import { getIdeaDirectory } from '@/src/storage/libraryLayout';
 import { exportAndReadMix } from '@/test/utilities/exportedAudio';
 import { changeClips, changeLanes, renderMix } from '@/test/utilities/renderedMix';
 import { storeIdea } from '@/test/utilities/storedIdeas';

@@ -8,7 +8,7 @@ import { joinUri } from '@/src/services/FileSystem';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
 import { readBytes, writeBytes } from '@/src/storage/files';
 import { IdeaRepository } from '@/src/storage/IdeaRepository';
-import { getIdeaDirectory } from '@/src/storage/paths';
+import { getIdeaDirectory } from '@/src/storage/libraryLayout';
 
 import { createConstant, createRamp, renderMix } from './renderedMix';
 import { storeIdea, type IdeaDescription } from './storedIdeas';

@@ -26,7 +26,7 @@ export async function openExportScreen(
 }
 
 /** Presses the Export button, and runs the timers until the job has ended. */
-export async function runExport(buttonName: string | RegExp = /^Export /) {
+export async function pressExport(buttonName: string | RegExp = /^Export /) {
   await pressButton(buttonName);
   while (screen.queryByText(/^Making your/)) await advanceTimers(40);
 }

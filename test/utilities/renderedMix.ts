@@ -5,7 +5,7 @@ import { MemoryFileSystem } from '@/dev/files/MemoryFileSystem';
 import { IdeaMixer } from '@/src/audio/render/IdeaMixer';
 import { MixRenderer, type RenderOptions } from '@/src/audio/render/MixRenderer';
 import { toFrames } from '@/src/domain/units';
-import { getIdeaDirectory } from '@/src/storage/paths';
+import { getIdeaDirectory } from '@/src/storage/libraryLayout';
 
 import { storeIdea, type IdeaDescription } from './storedIdeas';
 

@@ -4,7 +4,7 @@ import { MemoryFileSystem } from '@/dev/files/MemoryFileSystem';
 import { stageAudio } from '@/src/audio/import/stageAudio';
 import { joinUri } from '@/src/services/FileSystem';
 import { readBytes, writeBytes } from '@/src/storage/files';
-import { getAudioUri } from '@/src/storage/paths';
+import { getAudioUri } from '@/src/storage/libraryLayout';
 import { WAV_HEADER_BYTES } from '@/src/storage/wavFormat';
 
 /** A picked file with the services that import it. */

@@ -9,7 +9,7 @@ import type { Services } from '@/src/services/Services';
 import { AudioFileWriter, type AudioStorageServices } from '@/src/storage/AudioFileWriter';
 import { readBytes } from '@/src/storage/files';
 import { IdeaRepository } from '@/src/storage/IdeaRepository';
-import { getAudioUri, getIdeaDirectory } from '@/src/storage/paths';
+import { getAudioUri, getIdeaDirectory } from '@/src/storage/libraryLayout';
 
 /** `samples` is one channel, or a list of channels. */
 type ClipDescription = Partial<Clip> & { samples: Float32Array | Float32Array[] };

@@ -53,7 +53,7 @@ class TestServer {
   }
 
   /** Resolves once no request is under way. The fake clock moves by a few milliseconds. */
-  async settle() {
+  async waitUntilIdle() {
     let previousCount;
     do {
       previousCount = this.requestCount;
@@ -70,16 +70,16 @@ class TestServer {
 
   /** Lets the requests of `promise` run, and returns its result. */
   async waitFor<Result>(promise: Promise<Result>) {
-    return (await Promise.all([promise, this.settle()]))[0];
+    return (await Promise.all([promise, this.waitUntilIdle()]))[0];
   }
 
   /** Runs the timers, and each request that they start. */
   async advanceTime(durationSec: number) {
     for (let elapsedSec = 0; elapsedSec < durationSec; elapsedSec++) {
-      await this.settle();
+      await this.waitUntilIdle();
       await act(() => jest.advanceTimersByTimeAsync(1000));
     }
-    await this.settle();
+    await this.waitUntilIdle();
   }
 
   async signIn(runtime: Runtime, email = EMAIL) {

@@ -6,7 +6,7 @@ import { createRuntime } from '@/src/state/runtime';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { SPEAKER_ROUTE } from '@/test/fakes/FakeAudioSession';
 import { advanceAudio } from '@/test/utilities/advanceAudio';
-import { flushPromises } from '@/test/utilities/background';
+import { flushPromises } from '@/test/utilities/flushPromises';
 import { launchWithOpenIdea } from '@/test/utilities/launchRuntime';
 import { advanceStream } from '@/test/utilities/recordTake';
 import { sampleSignal } from '@/test/utilities/signals';

@@ -10,7 +10,7 @@ import { getIdeaDurationSec } from '@/src/domain/idea';
 import { getRouteLatency } from '@/src/domain/timing/vocalTiming';
 import { toFrames } from '@/src/domain/units';
 import type { Runtime } from '@/src/state/runtime';
-import { getIdeaDirectory } from '@/src/storage/paths';
+import { getIdeaDirectory } from '@/src/storage/libraryLayout';
 
 import { refreshRoute } from './deviceStatus';
 

@@ -1,9 +1,9 @@
 import { deleteIdeasPermanently } from '@/src/actions/library/deleteIdeas';
-import { createFolder, deleteFolder, moveIdeas } from '@/src/actions/library/folders';
+import { addFolder, moveIdeas, removeFolder } from '@/src/actions/library/folders';
 import { updateIdea } from '@/src/actions/library/updateIdea';
 import { joinUri } from '@/src/services/FileSystem';
 import { readBytes, STORAGE_RESERVE_BYTES, writeBytes } from '@/src/storage/files';
-import { getAudioUri, getIdeaDirectory } from '@/src/storage/paths';
+import { getAudioUri, getIdeaDirectory } from '@/src/storage/libraryLayout';
 import { launchRuntime } from '@/test/utilities/launchRuntime';
 import { renderMix } from '@/test/utilities/renderedMix';
 import {
@@ -91,7 +91,7 @@ describe('a restore on a new phone', () => {
 
   it('brings back the folders with their ideas', async () => {
     const oldPhone = await launchPhone();
-    const folderId = createFolder(oldPhone.runtime, 'Mixtape');
+    const folderId = addFolder(oldPhone.runtime, 'Mixtape');
     moveIdeas(oldPhone.runtime, [oldPhone.idea.id], folderId);
     await runBackup(oldPhone);
 
@@ -104,10 +104,10 @@ describe('a restore on a new phone', () => {
 
   it('does not bring back a folder that was deleted before the last backup', async () => {
     const oldPhone = await launchPhone();
-    const folderId = createFolder(oldPhone.runtime, 'Mixtape');
+    const folderId = addFolder(oldPhone.runtime, 'Mixtape');
     moveIdeas(oldPhone.runtime, [oldPhone.idea.id], folderId);
     await runBackup(oldPhone);
-    deleteFolder(oldPhone.runtime, folderId);
+    removeFolder(oldPhone.runtime, folderId);
     await runBackup(oldPhone);
 
     const { runtime } = await restoreOnNewPhone();
@@ -230,11 +230,11 @@ it('reports an idea of which another phone has backed up a later version', async
 
 it('does not send an outdated idea whose folder was deleted', async () => {
   const oldPhone = await launchPhone();
-  const folderId = createFolder(oldPhone.runtime, 'Mixtape');
+  const folderId = addFolder(oldPhone.runtime, 'Mixtape');
   moveIdeas(oldPhone.runtime, [oldPhone.idea.id], folderId);
   await runBackup(oldPhone);
   await backUpEditOnNewPhone();
-  deleteFolder(oldPhone.runtime, folderId);
+  removeFolder(oldPhone.runtime, folderId);
 
   const result = await runBackup(oldPhone);
 
@@ -246,7 +246,7 @@ it("keeps another phone's later version of an idea that is deleted for good", as
   await backUpEditOnNewPhone();
 
   deleteIdeasPermanently(runtime, [idea.id]);
-  await api.settle();
+  await api.waitUntilIdle();
 
   expect(await api.readDocuments(getUserId(runtime), 'backup')).toHaveLength(1);
   expect(runtime.accountStore.getState().pendingDeletions).toEqual([]);
@@ -256,7 +256,7 @@ it('removes an idea that is deleted for good', async () => {
   const { runtime, idea } = await launchBackedUpPhone();
 
   deleteIdeasPermanently(runtime, [idea.id]);
-  await api.settle();
+  await api.waitUntilIdle();
 
   expect(await api.readDocuments(getUserId(runtime), 'backup')).toEqual([]);
 });

@@ -29,7 +29,7 @@ async function launchPhone(durationSec = 0.1) {
   const idea = storeIdea(services, { lanes: [{ clips: [{ samples }] }] });
   api.server.switches.isOffline = true;
   const { runtime } = await launchRuntime(services);
-  await api.settle();
+  await api.waitUntilIdle();
   api.server.switches.isOffline = false;
   api.takeRequests();
   return {
@@ -186,7 +186,7 @@ it('continues once the subscription is renewed', async () => {
 
   await api.server.setSyncActive(EMAIL, true);
   handleForeground(runtime);
-  await api.settle();
+  await api.waitUntilIdle();
 
   expect(await readRemoteNames()).toEqual(['Renamed']);
 });
@@ -234,7 +234,7 @@ describe('when another subscriber signs in', () => {
     const { runtime } = await switchUser();
 
     setSyncEnabled(runtime, true);
-    await api.settle();
+    await api.waitUntilIdle();
 
     const [document] = await api.readDocuments(getUserId(runtime), 'sync');
     expect(document.idea.audioFiles[0].remoteKey).toMatch(/-13274$/);

@@ -1,6 +1,6 @@
 import { findIdea, updateIdea } from '@/src/actions/library/updateIdea';
 import type { Runtime } from '@/src/state/runtime';
-import { getIdeaDirectory } from '@/src/storage/paths';
+import { getIdeaDirectory } from '@/src/storage/libraryLayout';
 import { removeAudioFile } from '@/src/storage/removeAudioFile';
 
 /** Only undo brings back an import that no clip plays, so it is removed with the undo history. */

@@ -12,7 +12,7 @@ import { getAudioFile } from '@/src/domain/idea';
 import { createUniqueName } from '@/src/domain/library/naming';
 import type { Runtime } from '@/src/state/runtime';
 import { waitForState } from '@/src/state/waitForState';
-import { getIdeaDirectory } from '@/src/storage/paths';
+import { getIdeaDirectory } from '@/src/storage/libraryLayout';
 import { removeAudioFile } from '@/src/storage/removeAudioFile';
 
 import { editIdea, getOpenIdea, replaceEdit, undoEdit } from './editIdea';

@@ -3,7 +3,7 @@ import { createLocalId } from '@/src/domain/ids';
 import { joinUri } from '@/src/services/FileSystem';
 import type { PhotoSource } from '@/src/services/Photos';
 import type { Runtime } from '@/src/state/runtime';
-import { getIdeaDirectory } from '@/src/storage/paths';
+import { getIdeaDirectory } from '@/src/storage/libraryLayout';
 
 import { getIdea, updateIdea } from './updateIdea';
 

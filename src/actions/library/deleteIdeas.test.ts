@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { subHours } from 'date-fns/subHours';
 
 import { closeIdea } from '@/src/actions/editor/openIdea';
-import { getIdeasDirectory } from '@/src/storage/paths';
+import { getIdeasDirectory } from '@/src/storage/libraryLayout';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { collectKillStates } from '@/test/utilities/copyStorage';
 import { createFreeTierServices } from '@/test/utilities/freeTier';

@@ -5,7 +5,7 @@ import { copyIdeaWithId } from '@/src/domain/library/ideaCopy';
 import { joinUri } from '@/src/services/FileSystem';
 import type { Runtime } from '@/src/state/runtime';
 import { copyIdeaMedia } from '@/src/storage/copyIdeaMedia';
-import { getStagingDirectory } from '@/src/storage/paths';
+import { getStagingDirectory } from '@/src/storage/libraryLayout';
 
 import { addStagedIdea, createUniqueIdeaName } from './createIdea';
 import { getIdea } from './updateIdea';

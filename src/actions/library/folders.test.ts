@@ -1,21 +1,21 @@
 import { createUuid } from '@/src/domain/ids';
 import { readText, writeText } from '@/src/storage/files';
-import { readFolders } from '@/src/storage/folderFile';
+import { readFolderFile } from '@/src/storage/folderFile';
 import { collectKillStates } from '@/test/utilities/copyStorage';
 import { launchRuntime } from '@/test/utilities/launchRuntime';
 
-import { createFolder, mergeFolders, renameFolder } from './folders';
+import { addFolder, mergeFolders, setFolderName } from './folders';
 
 async function launchWithFolder() {
   const { runtime, services } = await launchRuntime();
-  return { runtime, fileSystem: services.fileSystem, folderId: createFolder(runtime, 'Mixtape')! };
+  return { runtime, fileSystem: services.fileSystem, folderId: addFolder(runtime, 'Mixtape')! };
 }
 
 it('leaves the old or the new folders after a kill at any write', async () => {
   const { runtime, fileSystem, folderId } = await launchWithFolder();
   const killStates = collectKillStates(fileSystem);
-  renameFolder(runtime, folderId, 'Album');
-  const names = new Set(killStates.map((state) => readFolders(state)[0]?.name));
+  setFolderName(runtime, folderId, 'Album');
+  const names = new Set(killStates.map((state) => readFolderFile(state)[0]?.name));
   expect(names).toEqual(new Set(['Mixtape', 'Album']));
 });
 
@@ -23,7 +23,7 @@ it('reports a change that does not fit on the disk, and does not show it', async
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   const { runtime, fileSystem, folderId } = await launchWithFolder();
   fileSystem.setAvailableBytes(0);
-  renameFolder(runtime, folderId, 'Album');
+  setFolderName(runtime, folderId, 'Album');
   expect(runtime.libraryStore.getState().folders).toMatchObject([{ name: 'Mixtape' }]);
   expect(runtime.noticeStore.getState().notice?.kind).toBe('error');
 });
@@ -33,7 +33,7 @@ it('does not replace folders that have a newer format', async () => {
   const { runtime, services } = await launchRuntime();
   const { fileSystem } = services;
   writeText(fileSystem, `${fileSystem.documentDirectory}/folders.1.json`, '{"formatVersion":99}');
-  createFolder(runtime, 'Mixtape');
+  addFolder(runtime, 'Mixtape');
   const folderUris = fileSystem.listFileUris().filter((uri) => uri.includes('folders'));
   expect(folderUris.map((uri) => readText(fileSystem, uri))).toEqual(['{"formatVersion":99}']);
 });
@@ -43,7 +43,7 @@ describe('mergeFolders', () => {
     const { runtime, fileSystem } = await launchWithFolder();
     const restored = { id: createUuid(new Date()), name: 'Hooks' };
     mergeFolders(runtime, [restored]);
-    expect(readFolders(fileSystem)).toMatchObject([{ name: 'Mixtape' }, restored]);
+    expect(readFolderFile(fileSystem)).toMatchObject([{ name: 'Mixtape' }, restored]);
   });
 
   it('maps a folder with a known name to the existing one', async () => {
@@ -55,6 +55,6 @@ describe('mergeFolders', () => {
   it('keeps the current name of a folder with a known id', async () => {
     const { runtime, fileSystem, folderId } = await launchWithFolder();
     mergeFolders(runtime, [{ id: folderId, name: 'Old name' }]);
-    expect(readFolders(fileSystem)).toEqual([{ id: folderId, name: 'Mixtape' }]);
+    expect(readFolderFile(fileSystem)).toEqual([{ id: folderId, name: 'Mixtape' }]);
   });
 });

@@ -3,12 +3,12 @@ import { reportError, showNotice } from '@/src/actions/notices';
 import { createUuid } from '@/src/domain/ids';
 import { findFolderByName } from '@/src/domain/library/folders';
 import type { Runtime } from '@/src/state/runtime';
-import { writeFolders } from '@/src/storage/folderFile';
+import { writeFolderFile } from '@/src/storage/folderFile';
 
 import { getIdea, updateIdea } from './updateIdea';
 
 function saveFolders(runtime: Runtime, folders: readonly Folder[]): void {
-  writeFolders(runtime.services.fileSystem, folders);
+  writeFolderFile(runtime.services.fileSystem, folders);
   runtime.libraryStore.setState({ folders });
 }
 
@@ -27,12 +27,12 @@ function updateFolders(
 }
 
 /** Returns the folder's id, or null if it could not be saved. */
-export function createFolder(runtime: Runtime, name: string): string | null {
+export function addFolder(runtime: Runtime, name: string): string | null {
   const id = createUuid(new Date());
   return updateFolders(runtime, (folders) => [...folders, { id, name }]) ? id : null;
 }
 
-export function renameFolder(runtime: Runtime, folderId: string, name: string): void {
+export function setFolderName(runtime: Runtime, folderId: string, name: string): void {
   updateFolders(runtime, (folders) =>
     folders.map((folder) => (folder.id === folderId ? { ...folder, name } : folder)),
   );
@@ -43,7 +43,7 @@ export function selectFolder(runtime: Runtime, selectedFolderId: string | null):
 }
 
 /** Changes no idea: a `folderId` that matches no folder means the same as null. */
-export function deleteFolder(runtime: Runtime, folderId: string): void {
+export function removeFolder(runtime: Runtime, folderId: string): void {
   if (runtime.libraryStore.getState().selectedFolderId === folderId) selectFolder(runtime, null);
   updateFolders(runtime, (folders) => folders.filter((folder) => folder.id !== folderId));
 }

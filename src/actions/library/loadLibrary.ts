@@ -1,7 +1,7 @@
 import { indexIdea } from '@/src/domain/library/search';
 import { yieldToEventLoop } from '@/src/domain/tasks/yieldToEventLoop';
 import type { Runtime } from '@/src/state/runtime';
-import { readFolders } from '@/src/storage/folderFile';
+import { readFolderFile } from '@/src/storage/folderFile';
 
 const PAGE_IDEA_COUNT = 10;
 
@@ -38,7 +38,7 @@ export function loadIdeas(runtime: LibraryRuntime, ideaIds: readonly string[]): 
 
 /** Loads the folders and the newest ideas. Returns the ids of the other ideas, newest first. */
 export function loadFirstPage(runtime: LibraryRuntime): string[] {
-  runtime.libraryStore.setState({ folders: readFolders(runtime.services.fileSystem) });
+  runtime.libraryStore.setState({ folders: readFolderFile(runtime.services.fileSystem) });
   const pendingIds = runtime.ideaRepository.listIdeaIds();
   loadIdeas(runtime, pendingIds.splice(0, PAGE_IDEA_COUNT));
   return pendingIds;

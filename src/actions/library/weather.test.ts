@@ -20,14 +20,14 @@ async function createIdea({ isOffline }) {
   api.server.switches.isOffline = isOffline;
   const ideaId = createDraftIdea(runtime, 90);
   updateIdea(runtime, ideaId, (idea) => ({ ...idea, note: { ideaId, body: 'A line' } }));
-  await api.settle();
+  await api.waitUntilIdle();
   api.server.switches.isOffline = false;
   return { runtime, services, ideaId, readIdea: () => readStoredIdeas(services)[0] };
 }
 
 async function returnToApp(runtime) {
   handleForeground(runtime);
-  await api.settle();
+  await api.waitUntilIdle();
 }
 
 it('stores the weather of a new idea beside an edit made meanwhile', async () => {
@@ -49,7 +49,7 @@ describe('after a failed request', () => {
     const { services, readIdea } = await createIdea({ isOffline: true });
 
     await launchRuntime(createFakeServices(services));
-    await api.settle();
+    await api.waitUntilIdle();
 
     expect(decodeURIComponent(api.takeRequests().at(-1))).toContain(`at=${readIdea().createdAt}`);
     expect(readIdea().weather).toEqual(WEATHER);

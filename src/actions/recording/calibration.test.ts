@@ -2,7 +2,7 @@ import { toggleMetronome } from '@/src/actions/audio/playback';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { SPEAKER_ROUTE } from '@/test/fakes/FakeAudioSession';
 import { advanceAudio, IO_BUFFER_FRAME_COUNT } from '@/test/utilities/advanceAudio';
-import { flushPromises } from '@/test/utilities/background';
+import { flushPromises } from '@/test/utilities/flushPromises';
 import { launchWithOpenIdea } from '@/test/utilities/launchRuntime';
 import { connectNoisyLoopback, UNREPORTED_ROUTE } from '@/test/utilities/noisyLoopback';
 import { connectLoopback, recordTake } from '@/test/utilities/recordTake';

@@ -3,7 +3,7 @@ import { isRecorderBusy } from '@/src/actions/audio/playback';
 import { requireIdeaCapacity } from '@/src/actions/billing/entitlementGates';
 import { openIdea } from '@/src/actions/editor/openIdea';
 import { createDraftIdea } from '@/src/actions/library/createIdea';
-import { createIdeaFromImport, discardImport } from '@/src/actions/transfer/importAudio';
+import { createIdeaFromImport, discardImport } from '@/src/actions/transfer/audioImport';
 import type { CountInBars } from '@/src/domain/settings';
 import type { Runtime } from '@/src/state/runtime';
 

@@ -1,7 +1,7 @@
 import { setIdeaInMemory, updateIdea } from '@/src/actions/library/updateIdea';
 import { reportError } from '@/src/actions/notices';
 import { completeTake } from '@/src/recording/completeTake';
-import { cleanUpRecording, hasRecording } from '@/src/recording/recordingFile';
+import { cleanUpRecording, includesRecording } from '@/src/recording/recordingFile';
 import { listJournalUris, readJournal, type TakeJournal } from '@/src/recording/takeJournal';
 import type { Runtime } from '@/src/state/runtime';
 
@@ -11,12 +11,12 @@ function recoverTake(runtime: Runtime, journal: TakeJournal): void {
   const stored = runtime.ideaRepository.loadIdea(plan.idea.id);
   if (stored.status === 'newerFormat') return;
   const storedIdea = stored.status === 'valid' ? stored.value : plan.idea;
-  if (hasRecording(storedIdea, plan)) return cleanUpRecording(fileSystem, plan, storedIdea);
+  if (includesRecording(storedIdea, plan)) return cleanUpRecording(fileSystem, plan, storedIdea);
 
   const { ideas, recoveredIdeaIds } = runtime.libraryStore.getState();
   const idea = ideas[storedIdea.id] ?? storedIdea;
   // The take is in memory, but saving it has failed, so the journal is still needed.
-  if (hasRecording(idea, plan)) return;
+  if (includesRecording(idea, plan)) return;
 
   const recoveredIdea = completeTake(runtime.services, idea, journal);
   if (!recoveredIdea) return cleanUpRecording(fileSystem, plan, idea);

@@ -6,7 +6,7 @@ import {
   seekTo,
 } from '@/src/actions/audio/playback';
 import { getOpenIdea } from '@/src/actions/editor/editIdea';
-import { getCountInStartFrame } from '@/src/audio/metronome';
+import { getCountInStartFrame } from '@/src/audio/clickSchedule';
 import { hasHeadphones } from '@/src/domain/audioRoutes';
 import { createLocalId } from '@/src/domain/ids';
 import type { CountInBars } from '@/src/domain/settings';
@@ -19,7 +19,7 @@ import { TakeRecorder } from '@/src/recording/TakeRecorder';
 import type { RecordingProblemKind } from '@/src/state/recordingStore';
 import type { Runtime } from '@/src/state/runtime';
 import { hasFreeSpace } from '@/src/storage/files';
-import { getIdeaDirectory } from '@/src/storage/paths';
+import { getIdeaDirectory } from '@/src/storage/libraryLayout';
 
 import { classifyWriteError, handleInputBuffer } from './handleInputBuffer';
 import { startCapture } from './microphoneCapture';

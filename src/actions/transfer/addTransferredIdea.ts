@@ -3,8 +3,8 @@ import { addStagedIdea } from '@/src/actions/library/createIdea';
 import { createUniqueName } from '@/src/domain/library/naming';
 import { listActiveIdeas } from '@/src/state/libraryStore';
 import type { Runtime } from '@/src/state/runtime';
+import { createStagingUri } from '@/src/storage/libraryLayout';
 import { loadPeaks } from '@/src/storage/loadPeaks';
-import { createStagingUri } from '@/src/storage/paths';
 
 /** Returns `idea` under a name that no idea in the feed has. */
 export function assignUniqueName(runtime: Runtime, idea: Idea): Idea {

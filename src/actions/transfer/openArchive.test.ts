@@ -1,4 +1,4 @@
-import { createFolder, selectFolder } from '@/src/actions/library/folders';
+import { addFolder, selectFolder } from '@/src/actions/library/folders';
 import { readBytes, STORAGE_RESERVE_BYTES } from '@/src/storage/files';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import {
@@ -114,7 +114,7 @@ describe('a valid pack', () => {
 
   it('goes into the selected folder', async () => {
     const phone = await launchPhone();
-    const folderId = createFolder(phone.runtime, 'Features');
+    const folderId = addFolder(phone.runtime, 'Features');
     selectFolder(phone.runtime, folderId);
 
     await openBytes(phone, pack);

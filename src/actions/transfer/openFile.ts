@@ -7,7 +7,7 @@ import type { FileHandle } from '@/src/services/FileSystem';
 import type { Runtime } from '@/src/state/runtime';
 import { withFile } from '@/src/storage/files';
 
-import { createIdeaFromImport, importPickedFile, pickFile } from './importAudio';
+import { createIdeaFromImport, importPickedFile, pickFile } from './audioImport';
 import { openArchive, type ArchiveKind } from './openArchive';
 import { runTransferFlow } from './runTransfer';
 

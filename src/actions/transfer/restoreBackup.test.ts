@@ -1,9 +1,9 @@
 import { duplicateIdea } from '@/src/actions/library/duplicateIdea';
-import { createFolder } from '@/src/actions/library/folders';
+import { addFolder } from '@/src/actions/library/folders';
 import { updateIdea } from '@/src/actions/library/updateIdea';
 import { readBytes, readText, STORAGE_RESERVE_BYTES, writeText } from '@/src/storage/files';
-import { writeFolders } from '@/src/storage/folderFile';
-import { getIdeasDirectory } from '@/src/storage/paths';
+import { writeFolderFile } from '@/src/storage/folderFile';
+import { getIdeasDirectory } from '@/src/storage/libraryLayout';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import {
   COVER_BYTES,
@@ -35,7 +35,7 @@ let backup: Uint8Array;
 
 beforeAll(async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
-  writeFolders(source.fileSystem, [FOLDER]);
+  writeFolderFile(source.fileSystem, [FOLDER]);
   backup = await createBackupBytes(await launchPhone(copySource()));
 });
 
@@ -91,7 +91,7 @@ describe('on a new phone', () => {
 
   it('uses an existing folder of the same name', async () => {
     const phone = await launchPhone();
-    const folderId = createFolder(phone.runtime, 'mixtape');
+    const folderId = addFolder(phone.runtime, 'mixtape');
 
     await restoreBytes(phone);
 

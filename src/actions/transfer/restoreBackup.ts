@@ -12,7 +12,7 @@ import { forEachWeighted } from '@/src/domain/tasks/weightedSteps';
 import { formatCount } from '@/src/domain/text/quantities';
 import type { Runtime } from '@/src/state/runtime';
 import type { RestoreOutcome, RestoreSummary } from '@/src/state/transferStore';
-import { getIdeaDirectory } from '@/src/storage/paths';
+import { getIdeaDirectory } from '@/src/storage/libraryLayout';
 
 import { addTransferredIdea, assignUniqueName } from './addTransferredIdea';
 import { runTransfer, runTransferFlow, type TransferOptions } from './runTransfer';

@@ -4,7 +4,7 @@ import type { AudioFormat, DecodedAudio } from '@/src/services/AudioDecoder';
 import { joinUri, type FileHandle, type FileSystem } from '@/src/services/FileSystem';
 import type { Services } from '@/src/services/Services';
 import { hasFreeSpace, withFile } from '@/src/storage/files';
-import { createStagingUri } from '@/src/storage/paths';
+import { createStagingUri } from '@/src/storage/libraryLayout';
 import { getFrameByteOffset } from '@/src/storage/wavFormat';
 
 import { copyAudioStream, type AudioStream } from './audioStream';

@@ -1,10 +1,10 @@
 import { createStepControl, type TaskControl } from '@/src/domain/tasks/blockTask';
 import type { SoundRange } from '@/src/services/BeatAnalyzer';
 import type { PickedFile } from '@/src/services/FilePicker';
-import { createStagingUri } from '@/src/storage/paths';
+import { createStagingUri } from '@/src/storage/libraryLayout';
 
 import { detectTempo } from '../tempo/detectTempo';
-import { importAudioFile, type ImportedAudio, type ImportServices } from './importAudioFile';
+import { convertAudioFile, type ImportedAudio, type ImportServices } from './convertAudioFile';
 
 /** Imported audio in a staging directory, before it belongs to an idea. */
 export type StagedAudio = ImportedAudio & {
@@ -26,7 +26,12 @@ export async function stageAudio(
   const conversionControl = createStepControl(control, 0, CONVERSION_STEP_END);
   const tempoControl = createStepControl(control, CONVERSION_STEP_END, 1);
   try {
-    const { audioFile, gain } = await importAudioFile(services, file, directory, conversionControl);
+    const { audioFile, gain } = await convertAudioFile(
+      services,
+      file,
+      directory,
+      conversionControl,
+    );
     const { soundRange, ...tempo } = await detectTempo(
       services,
       directory,

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import type { Clip } from '@/common/arrangementSchemas';
 import { sliceClip } from '@/src/domain/arrangement/clipRanges';
 import { readBytes, writeBytes } from '@/src/storage/files';
-import { getAudioUri } from '@/src/storage/paths';
+import { getAudioUri } from '@/src/storage/libraryLayout';
 import {
   changeClips,
   createConstant,

@@ -3,7 +3,7 @@ import { MAX_LANE_COUNT } from '@/common/limits';
 import { ScratchBuffer } from '@/src/domain/tasks/ScratchBuffer';
 import type { LaneBlock, Segment } from '@/src/services/AudioMixer';
 import type { FileHandle, FileSystem } from '@/src/services/FileSystem';
-import { getAudioUri } from '@/src/storage/paths';
+import { getAudioUri } from '@/src/storage/libraryLayout';
 import { BYTES_PER_SAMPLE, getFrameByteOffset } from '@/src/storage/wavFormat';
 
 import type { LanePlan } from './LanePlanner';

@@ -3,7 +3,7 @@ import { forEachBlock, type TaskControl } from '@/src/domain/tasks/blockTask';
 import { toFrames } from '@/src/domain/units';
 import type { BeatAnalysis, SoundRange } from '@/src/services/BeatAnalyzer';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
-import { getAudioUri } from '@/src/storage/paths';
+import { getAudioUri } from '@/src/storage/libraryLayout';
 import { readPcmChunks } from '@/src/storage/wavFormat';
 
 import { roundBpm } from './roundBpm';

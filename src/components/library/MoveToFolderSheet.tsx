@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Idea } from '@/common/ideaSchema';
-import { createFolder, moveIdeas } from '@/src/actions/library/folders';
+import { addFolder, moveIdeas } from '@/src/actions/library/folders';
 import { formatCount } from '@/src/domain/text/quantities';
 import { useRuntime } from '@/src/hooks/useRuntime';
 
@@ -29,7 +29,7 @@ export function MoveToFolderSheet({ ideas, onMoved, onClose }: Props): ReactNode
   }
 
   function moveToNewFolder(name: string): void {
-    const folderId = createFolder(runtime, name);
+    const folderId = addFolder(runtime, name);
     if (folderId !== null) moveToFolder(folderId);
   }
 

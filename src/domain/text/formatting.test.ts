@@ -1,8 +1,8 @@
 import {
   formatBpm,
   formatDecibels,
-  formatDuration,
   formatRelativeDate,
+  formatShortTimecode,
   formatTimecode,
 } from './formatting';
 
@@ -12,7 +12,7 @@ it.each([
   [84, '1:24'],
   [3723, '1:02:03'],
 ])('formats a duration of %d s as %s', (durationSec, expectedText) => {
-  expect(formatDuration(durationSec)).toBe(expectedText);
+  expect(formatShortTimecode(durationSec)).toBe(expectedText);
 });
 
 it.each([

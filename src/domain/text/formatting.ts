@@ -9,7 +9,7 @@ function padTwoDigits(value: number): string {
 }
 
 /** "1:24", or "1:02:03" from one hour. Rounds down, and shows a negative time as zero. */
-export function formatDuration(durationSec: number): string {
+export function formatShortTimecode(durationSec: number): string {
   'worklet';
   const totalSec = Math.floor(Math.max(0, durationSec) + TIME_EPSILON_SEC);
   const hours = Math.floor(totalSec / 3600);

@@ -1,7 +1,7 @@
 import { ScratchBuffer } from '@/src/domain/tasks/ScratchBuffer';
 import type { StereoBlock } from '@/src/services/AudioOutput';
 import { joinUri, type FileHandle, type FileSystem } from '@/src/services/FileSystem';
-import { createStagingUri } from '@/src/storage/paths';
+import { createStagingUri } from '@/src/storage/libraryLayout';
 
 const SAMPLE_BYTES = Float32Array.BYTES_PER_ELEMENT;
 const CHANNEL_NAMES = ['left', 'right'] as const;

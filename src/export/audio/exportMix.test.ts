@@ -67,7 +67,7 @@ describe.each([false, true])('exportMix as a task (mastered: %s)', (mastered) =>
     return {
       fileSystem,
       initialUris: fileSystem.listFileUris(),
-      runExport: (control = {}) => exportMix(fixture.services, request, control),
+      exportAudio: (control = {}) => exportMix(fixture.services, request, control),
     };
   }
 
@@ -81,7 +81,7 @@ describe.each([false, true])('exportMix as a task (mastered: %s)', (mastered) =>
   it('reports progress that rises to 1', async () => {
     const values: number[] = [];
 
-    await prepareExport().runExport({ onProgress: (value: number) => values.push(value) });
+    await prepareExport().exportAudio({ onProgress: (value: number) => values.push(value) });
 
     expect(new Set(values).size).toBeGreaterThan(5);
     expect(values).toEqual([...values].sort((a, b) => a - b));
@@ -89,30 +89,30 @@ describe.each([false, true])('exportMix as a task (mastered: %s)', (mastered) =>
   });
 
   it('leaves no file when a timer aborts it', async () => {
-    const { fileSystem, initialUris, runExport } = prepareExport();
+    const { fileSystem, initialUris, exportAudio } = prepareExport();
     const controller = new AbortController();
     const onProgress = (value: number) => value > 0.3 && setTimeout(() => controller.abort());
 
-    await expect(runExport({ signal: controller.signal, onProgress })).rejects.toThrow('aborted');
+    await expect(exportAudio({ signal: controller.signal, onProgress })).rejects.toThrow('aborted');
 
     expect(fileSystem.listFileUris()).toEqual(initialUris);
   });
 
   it('does not start without enough storage', async () => {
-    const { fileSystem, runExport } = prepareExport();
+    const { fileSystem, exportAudio } = prepareExport();
     const onProgress = jest.fn();
     fileSystem.setAvailableBytes(9_000_000);
 
-    await expect(runExport({ onProgress })).rejects.toThrow(InsufficientStorageError);
+    await expect(exportAudio({ onProgress })).rejects.toThrow(InsufficientStorageError);
 
     expect(onProgress).not.toHaveBeenCalled();
   });
 
   it('leaves no file when the storage fills meanwhile', async () => {
-    const { fileSystem, initialUris, runExport } = prepareExport();
+    const { fileSystem, initialUris, exportAudio } = prepareExport();
     const onProgress = () => fileSystem.setAvailableBytes(1000);
 
-    await expect(runExport({ onProgress })).rejects.toThrow(InsufficientStorageError);
+    await expect(exportAudio({ onProgress })).rejects.toThrow(InsufficientStorageError);
 
     expect(fileSystem.listFileUris()).toEqual(initialUris);
   });

@@ -9,7 +9,7 @@ import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
 import { ICONS } from '@/src/components/icons';
 import { getIdeaDurationSec } from '@/src/domain/idea';
-import { formatDuration } from '@/src/domain/text/formatting';
+import { formatShortTimecode } from '@/src/domain/text/formatting';
 import { formatCount } from '@/src/domain/text/quantities';
 import { SIZES } from '@/src/theme/metrics';
 
@@ -21,7 +21,7 @@ export function IdeaHeading({ idea, onRename }: Props): ReactNode {
   const day = isToday(idea.createdAt) ? 'Today' : format(idea.createdAt, 'd MMM yyyy');
   const facts = [
     `${day} at ${format(idea.createdAt, 'HH:mm')}`,
-    formatDuration(getIdeaDurationSec(idea)),
+    formatShortTimecode(getIdeaDurationSec(idea)),
     formatCount(idea.lanes.length, 'lane'),
   ];
   return (

@@ -9,9 +9,9 @@ import { ProBadge } from '@/src/components/ProBadge';
 import { Row, type RowProps } from '@/src/components/Row';
 import { RowGroup } from '@/src/components/RowGroup';
 import { findRequiredFeature } from '@/src/domain/entitlement';
-import type { ExportFormat } from '@/src/export/ExportFormat';
 import { EXPORT_FORMATS, EXPORT_KINDS, type ExportKind } from '@/src/export/exportFormats';
 import type { ExportOptions } from '@/src/export/ExportRequest';
+import type { FormatDefinition } from '@/src/export/FormatDefinition';
 import { useIsProLocked } from '@/src/hooks/useEntitlement';
 
 import { VideoFormatCard } from './video/VideoFormatCard';
@@ -59,7 +59,7 @@ export function FormatList({ idea, options, selectedKind, disabled, onSelect }: 
     );
   }
 
-  function renderGroup(group: ExportFormat['group']): ReactNode {
+  function renderGroup(group: FormatDefinition['group']): ReactNode {
     return EXPORT_KINDS.filter((kind) => EXPORT_FORMATS[kind].group === group).map(renderFormat);
   }
 

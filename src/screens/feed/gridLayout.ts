@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { applyOpacity, DARK_COLORS } from '@/src/theme/colors';
+import { addAlpha, DARK_COLORS } from '@/src/theme/colors';
 import { RADII, SCREEN_MARGIN } from '@/src/theme/metrics';
 
 const COLUMN_GAP = 12;
@@ -8,7 +8,7 @@ const TABLET_WIDTH = 768;
 const TABLET_COLUMN_WIDTH = 190;
 
 /** Behind a control on a cover, which is the same in both themes. */
-export const COVER_CONTROL_COLOR = applyOpacity(DARK_COLORS.background, 0.45);
+export const COVER_CONTROL_COLOR = addAlpha(DARK_COLORS.background, 0.45);
 
 export function getColumnCount(windowWidth: number): number {
   return windowWidth < TABLET_WIDTH ? 2 : Math.floor(windowWidth / TABLET_COLUMN_WIDTH);

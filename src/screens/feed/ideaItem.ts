@@ -2,7 +2,7 @@ import type { Idea } from '@/common/ideaSchema';
 import type { ButtonProps } from '@/src/components/AppPressable';
 import { ICONS } from '@/src/components/icons';
 import { getIdeaDurationSec } from '@/src/domain/idea';
-import { formatBpm, formatDuration, formatRelativeDate } from '@/src/domain/text/formatting';
+import { formatBpm, formatRelativeDate, formatShortTimecode } from '@/src/domain/text/formatting';
 
 import type { Badge } from './BadgeLabel';
 import type { IdeaStatus } from './feedEntries';
@@ -28,7 +28,7 @@ export function listIdeaFacts(idea: Idea): string[] {
   return [
     formatBpm(idea.bpm),
     formatRelativeDate(new Date(idea.createdAt)),
-    formatDuration(getIdeaDurationSec(idea)),
+    formatShortTimecode(getIdeaDurationSec(idea)),
   ];
 }
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { deleteFolder, renameFolder } from '@/src/actions/library/folders';
+import { removeFolder, setFolderName } from '@/src/actions/library/folders';
 import { ActionMenu } from '@/src/components/ActionMenu';
 import { ConfirmDialog } from '@/src/components/ConfirmDialog';
 import { ICONS } from '@/src/components/icons';
@@ -51,7 +51,7 @@ export function FolderRow({ folder, onOpen }: Props): ReactNode {
       {overlay === 'rename' && (
         <FolderNameDialog
           folder={folder}
-          onSubmit={(name) => renameFolder(runtime, folder.id, name)}
+          onSubmit={(name) => setFolderName(runtime, folder.id, name)}
           onClose={closeOverlay}
         />
       )}
@@ -61,7 +61,7 @@ export function FolderRow({ folder, onOpen }: Props): ReactNode {
           message="Only the folder is deleted. Its ideas stay in All Ideas."
           confirmLabel="Delete"
           isDestructive
-          onConfirm={() => deleteFolder(runtime, folder.id)}
+          onConfirm={() => removeFolder(runtime, folder.id)}
           onClose={closeOverlay}
         />
       )}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { createFolder, selectFolder } from '@/src/actions/library/folders';
+import { addFolder, selectFolder } from '@/src/actions/library/folders';
 import { EmptyState } from '@/src/components/EmptyState';
 import { ICONS } from '@/src/components/icons';
 import { LargeTitleScreen } from '@/src/components/LargeTitleScreen';
@@ -73,7 +73,7 @@ export function FoldersScreen(): ReactNode {
       </LargeTitleScreen>
       {isNaming && (
         <FolderNameDialog
-          onSubmit={(name) => createFolder(runtime, name)}
+          onSubmit={(name) => addFolder(runtime, name)}
           onClose={() => setIsNaming(false)}
         />
       )}

@@ -19,7 +19,7 @@ import { TextField } from '@/src/components/TextField';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { LineInputFilter } from '@/src/lyrics/LineInputFilter';
 import { splitAtRhymeWord } from '@/src/lyrics/rhymeScheme';
-import { applyOpacity } from '@/src/theme/colors';
+import { addAlpha } from '@/src/theme/colors';
 import { SIZES } from '@/src/theme/metrics';
 import { createThemedStyles } from '@/src/theme/useTheme';
 
@@ -41,7 +41,7 @@ export type LineInputProps = {
 /** Android ignores `textDecorationColor`, so only the background shows there. */
 function createRhymeStyle(colour: string): TextStyle {
   return {
-    backgroundColor: applyOpacity(colour, 0.2),
+    backgroundColor: addAlpha(colour, 0.2),
     textDecorationLine: 'underline',
     textDecorationColor: colour,
   };
@@ -131,7 +131,7 @@ const useStyles = createThemedStyles((colors) => ({
   copy: {
     paddingVertical: VERTICAL_PADDING,
     // Android reads the value of `transparent` as no colour, and would draw the text.
-    color: applyOpacity(colors.surface, 0),
+    color: addAlpha(colors.surface, 0),
     // An input and a text distribute a line height differently.
     lineHeight: undefined,
   },

@@ -7,7 +7,7 @@ import { seekToLine, selectLine } from '@/src/actions/lyrics/lyricsCursor';
 import { AppPressable } from '@/src/components/AppPressable';
 import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
-import { formatDuration } from '@/src/domain/text/formatting';
+import { formatShortTimecode } from '@/src/domain/text/formatting';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { RADII, SIZES } from '@/src/theme/metrics';
 import { createThemedStyles } from '@/src/theme/useTheme';
@@ -35,7 +35,7 @@ export const LineRow = memo(function LineRow({
     <View ref={viewRef} collapsable={false} style={[styles.row, isActive && styles.activeRow]}>
       <AppPressable
         accessibilityLabel={
-          stampSec === null ? `Select line: ${text}` : `Go to ${formatDuration(stampSec)}`
+          stampSec === null ? `Select line: ${text}` : `Go to ${formatShortTimecode(stampSec)}`
         }
         onPress={() =>
           stampSec === null ? selectLine(runtime, lineId) : seekToLine(runtime, lineId, stampSec)
@@ -52,7 +52,7 @@ export const LineRow = memo(function LineRow({
               isCompact
               style={styles.number}
             >
-              {stampSec === null ? '–' : formatDuration(stampSec)}
+              {stampSec === null ? '–' : formatShortTimecode(stampSec)}
             </AppText>
           )}
         </View>

@@ -3,7 +3,7 @@ import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { stampCurrentLine } from '@/src/actions/lyrics/editLyrics';
-import { formatDuration } from '@/src/domain/text/formatting';
+import { formatShortTimecode } from '@/src/domain/text/formatting';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { usePlayhead } from '@/src/screens/editor/usePlayhead';
 
@@ -14,9 +14,9 @@ import { ToolbarButton } from './ToolbarButton';
 export function StampButton(): ReactNode {
   const runtime = useRuntime();
   const { positionSec } = usePlayhead();
-  const [timeText, setTimeText] = useState(formatDuration(0));
+  const [timeText, setTimeText] = useState(formatShortTimecode(0));
   useAnimatedReaction(
-    () => formatDuration(positionSec.get()),
+    () => formatShortTimecode(positionSec.get()),
     (text, previousText) => {
       if (text !== previousText) scheduleOnRN(setTimeText, text);
     },

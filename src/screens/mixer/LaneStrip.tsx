@@ -14,7 +14,7 @@ import { PillSelector } from '@/src/components/PillSelector';
 import { isLaneAudible } from '@/src/domain/arrangement/lanes';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';
-import { applyOpacity } from '@/src/theme/colors';
+import { addAlpha } from '@/src/theme/colors';
 import { SCREEN_MARGIN } from '@/src/theme/metrics';
 import { createThemedStyles, useTheme } from '@/src/theme/useTheme';
 
@@ -55,9 +55,7 @@ export function LaneStrip({ laneId, levels }: Props): ReactNode {
 
   const color = isAudible ? lane.colour : colors.secondaryText;
   return (
-    <View
-      style={[styles.strip, isSelected && { backgroundColor: applyOpacity(lane.colour, 0.08) }]}
-    >
+    <View style={[styles.strip, isSelected && { backgroundColor: addAlpha(lane.colour, 0.08) }]}>
       <View style={styles.header}>
         <AppPressable
           accessibilityLabel={`${lane.name}, preset ${PRESET_LABELS[lane.preset]}`}

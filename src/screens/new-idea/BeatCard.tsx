@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { discardImport } from '@/src/actions/transfer/importAudio';
+import { discardImport } from '@/src/actions/transfer/audioImport';
 import { AppPressable } from '@/src/components/AppPressable';
 import { AppText } from '@/src/components/AppText';
 import { Banner } from '@/src/components/Banner';
@@ -11,7 +11,7 @@ import { Icon } from '@/src/components/Icon';
 import { ICONS } from '@/src/components/icons';
 import { ImportProgress } from '@/src/components/ImportProgress';
 import { RoundButton } from '@/src/components/RoundButton';
-import { formatDuration } from '@/src/domain/text/formatting';
+import { formatShortTimecode } from '@/src/domain/text/formatting';
 import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import type { ImportState, StagedAudio } from '@/src/state/importStore';
@@ -26,7 +26,7 @@ type PickedBeatProps = { state: Extract<ImportState, { status: 'importing' | 're
 
 function describeBeat({ audioFile, detectedBpm }: StagedAudio): string {
   const tempoStatus = detectedBpm === null ? 'no steady tempo' : 'tempo detected';
-  return `${formatDuration(audioFile.durationSec)} · ${tempoStatus}`;
+  return `${formatShortTimecode(audioFile.durationSec)} · ${tempoStatus}`;
 }
 
 function PickedBeat({ state }: PickedBeatProps): ReactNode {

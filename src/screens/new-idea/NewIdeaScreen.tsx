@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { setCountInBars } from '@/src/actions/editor/openIdea';
 import { recordNewIdea } from '@/src/actions/recording/recordNewIdea';
-import { discardImport, pickAndImportAudio } from '@/src/actions/transfer/importAudio';
+import { discardImport, pickAndImportAudio } from '@/src/actions/transfer/audioImport';
 import { Card } from '@/src/components/Card';
 import { CountInSelector } from '@/src/components/CountInSelector';
 import { ICONS } from '@/src/components/icons';

@@ -12,7 +12,7 @@ import { PlayIdeaButton } from '@/src/components/library/PlayIdeaButton';
 import { RoundButton } from '@/src/components/RoundButton';
 import { getIdeaDurationSec } from '@/src/domain/idea';
 import { countRemainingDays } from '@/src/domain/library/retention';
-import { formatDuration } from '@/src/domain/text/formatting';
+import { formatShortTimecode } from '@/src/domain/text/formatting';
 import { formatCount } from '@/src/domain/text/quantities';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import type { DeletedIdea } from '@/src/state/libraryStore';
@@ -25,7 +25,10 @@ export function DeletedIdeaRow({ idea, canExpire, onPress }: Props): ReactNode {
   const restoreBlockedAt = useStore(runtime.libraryStore, (library) => library.restoreBlockedAt);
   const dayCount = countRemainingDays(idea.deletedAt, restoreBlockedAt);
   const expiryText = dayCount > 0 ? `${formatCount(dayCount, 'day')} left` : 'Last chance';
-  const facts = [canExpire ? expiryText : 'Kept for you', formatDuration(getIdeaDurationSec(idea))];
+  const facts = [
+    canExpire ? expiryText : 'Kept for you',
+    formatShortTimecode(getIdeaDurationSec(idea)),
+  ];
 
   return (
     <View style={[styles.container, styles.row]}>

@@ -12,7 +12,7 @@ import { Pill } from '@/src/components/Pill';
 import { RoundButton } from '@/src/components/RoundButton';
 import { getTakeEndSec, isTakeUsed } from '@/src/domain/arrangement/takes';
 import { getAudioFile } from '@/src/domain/idea';
-import { formatDuration, formatRelativeDate } from '@/src/domain/text/formatting';
+import { formatRelativeDate, formatShortTimecode } from '@/src/domain/text/formatting';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { SIZES } from '@/src/theme/metrics';
 import { createThemedStyles, useTheme } from '@/src/theme/useTheme';
@@ -52,7 +52,7 @@ export function TakeRow({ idea, take, onRestore, onDelete }: Props): ReactNode {
           tintColor={lane?.colour ?? colors.secondaryText}
         />
         <AppText variant="micro" color="secondaryText">
-          {formatDuration(take.startSec)} to {formatDuration(getTakeEndSec(take))} ·{' '}
+          {formatShortTimecode(take.startSec)} to {formatShortTimecode(getTakeEndSec(take))} ·{' '}
           {formatRelativeDate(recordedAt)} {format(recordedAt, 'HH:mm')}
         </AppText>
       </View>

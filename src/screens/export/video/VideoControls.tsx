@@ -6,7 +6,7 @@ import { AppPressable } from '@/src/components/AppPressable';
 import { AppText } from '@/src/components/AppText';
 import { PillSelector } from '@/src/components/PillSelector';
 import { SwitchRow } from '@/src/components/SwitchRow';
-import { formatDuration } from '@/src/domain/text/formatting';
+import { formatShortTimecode } from '@/src/domain/text/formatting';
 import { formatByteCount } from '@/src/domain/text/quantities';
 import { toFrames } from '@/src/domain/units';
 import { getEncodedByteCount } from '@/src/export/encodeMedia';
@@ -19,7 +19,7 @@ import {
   type VideoOptions,
 } from '@/src/export/video/videoScene';
 import { useRuntime } from '@/src/hooks/useRuntime';
-import { getIdeaDirectory } from '@/src/storage/paths';
+import { getIdeaDirectory } from '@/src/storage/libraryLayout';
 import { SCREEN_MARGIN } from '@/src/theme/metrics';
 
 import { VideoPreview } from './VideoPreview';
@@ -53,7 +53,7 @@ export function VideoControls({ idea, shape, watermark, options, onChange }: Pro
   const hasStamps = getCaptions(idea, scene.range).length > 0;
   const durationSec = scene.range.endSec - scene.range.startSec;
   const byteCount = getEncodedByteCount(toFrames(durationSec), VIDEO_SHAPES[shape].bitRate);
-  const summary = `${formatDuration(durationSec)} · about ${formatByteCount(byteCount)}`;
+  const summary = `${formatShortTimecode(durationSec)} · about ${formatByteCount(byteCount)}`;
 
   return (
     <View style={styles.row}>

@@ -11,7 +11,7 @@ import { LIBRARY_ICONS } from '@/src/components/library/libraryIcons';
 import { PlayIdeaButton } from '@/src/components/library/PlayIdeaButton';
 import { RoundButton } from '@/src/components/RoundButton';
 import { getIdeaDurationSec } from '@/src/domain/idea';
-import { formatDuration } from '@/src/domain/text/formatting';
+import { formatShortTimecode } from '@/src/domain/text/formatting';
 import { useEntranceProgress } from '@/src/hooks/useEntranceProgress';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { createAdjustableProps } from '@/src/screens/editor/adjustableProps';
@@ -40,7 +40,7 @@ export function RowPlayer({ idea, onOpen }: Props): ReactNode {
   const entranceStyle = useAnimatedStyle(() => ({ opacity: entranceProgress.get() }));
   const timeProps = useAnimatedProps(() => {
     const elapsedSec = Math.min(positionSec.get(), durationSec);
-    const text = `${formatDuration(elapsedSec)} / ${formatDuration(durationSec)}`;
+    const text = `${formatShortTimecode(elapsedSec)} / ${formatShortTimecode(durationSec)}`;
     return { text, defaultValue: text };
   });
 
@@ -50,7 +50,7 @@ export function RowPlayer({ idea, onOpen }: Props): ReactNode {
 
   const adjustableProps = createAdjustableProps({
     label: 'Position',
-    valueText: formatDuration(storedSec),
+    valueText: formatShortTimecode(storedSec),
     onAdjust: skipPlayhead,
   });
 

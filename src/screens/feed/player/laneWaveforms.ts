@@ -4,8 +4,8 @@ import { getIdeaDurationSec } from '@/src/domain/idea';
 import { computeIdeaWaveform } from '@/src/domain/waveforms/ideaWaveform';
 import { createOverviewPeaks } from '@/src/domain/waveforms/peaks';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
+import { getIdeaDirectory } from '@/src/storage/libraryLayout';
 import { loadPeaks } from '@/src/storage/loadPeaks';
-import { getIdeaDirectory } from '@/src/storage/paths';
 
 const MAX_WAVEFORM_COUNT = 4;
 const PEAK_COUNT = 256;

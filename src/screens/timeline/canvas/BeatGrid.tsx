@@ -2,11 +2,11 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
-import { formatDuration } from '@/src/domain/text/formatting';
+import { formatShortTimecode } from '@/src/domain/text/formatting';
 import { getGridLines } from '@/src/domain/timing/grid';
 import type { Meter } from '@/src/domain/timing/tempo';
 import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';
-import { applyOpacity } from '@/src/theme/colors';
+import { addAlpha } from '@/src/theme/colors';
 import { createThemedStyles } from '@/src/theme/useTheme';
 
 import { LOOP_STRIP_HEIGHT, RULER_HEIGHT } from './canvasMetrics';
@@ -35,7 +35,7 @@ const GridTile = memo(function GridTile({ tileIndex, pointsPerSecond, ...meter }
           <AppText variant="micro" isCompact style={styles.barNumber}>
             {line.barNumber}
           </AppText>{' '}
-          {formatDuration(line.positionSec)}
+          {formatShortTimecode(line.positionSec)}
         </AppText>
       )}
     </View>
@@ -71,9 +71,9 @@ const useStyles = createThemedStyles((colors) => ({
     bottom: RULER_HEIGHT,
     width: 1,
     marginLeft: -0.5,
-    backgroundColor: applyOpacity(colors.separator, 0.35),
+    backgroundColor: addAlpha(colors.separator, 0.35),
   },
-  barLine: { backgroundColor: applyOpacity(colors.separator, 0.9) },
+  barLine: { backgroundColor: addAlpha(colors.separator, 0.9) },
   labelledLine: { bottom: 5 },
   label: { position: 'absolute', left: 5, bottom: 0, minWidth: 96 },
   barNumber: { fontWeight: '700' },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { importBeat } from '@/src/actions/transfer/importAudio';
+import { importBeat } from '@/src/actions/transfer/audioImport';
 import { AppText } from '@/src/components/AppText';
 import { ICONS } from '@/src/components/icons';
 import { TextButton } from '@/src/components/TextButton';

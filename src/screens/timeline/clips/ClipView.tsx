@@ -12,7 +12,7 @@ import { getSnapOriginSec, snapStart } from '@/src/domain/timing/grid';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { createAdjustableProps } from '@/src/screens/editor/adjustableProps';
 import { EDITOR_ICONS } from '@/src/screens/editor/editorIcons';
-import { applyOpacity } from '@/src/theme/colors';
+import { addAlpha } from '@/src/theme/colors';
 import { useTheme } from '@/src/theme/useTheme';
 
 import { UNSNAPPED_STEP_SEC } from '../canvas/createEdgeProps';
@@ -61,9 +61,9 @@ export const ClipView = memo(function ClipView(props: Props) {
     <ClipShape
       {...shapeProps}
       {...adjustableProps}
-      tintColor={isAudible ? lane.colour : applyOpacity(colors.secondaryText, 0.4)}
-      backgroundColor={applyOpacity(lane.colour, isAudible ? 0.14 : 0.09)}
-      style={[styles.outline, { borderColor: applyOpacity(lane.colour, isAudible ? 0.45 : 0.2) }]}
+      tintColor={isAudible ? lane.colour : addAlpha(colors.secondaryText, 0.4)}
+      backgroundColor={addAlpha(lane.colour, isAudible ? 0.14 : 0.09)}
+      style={[styles.outline, { borderColor: addAlpha(lane.colour, isAudible ? 0.45 : 0.2) }]}
     >
       <View style={styles.badges}>
         {clip.muted && <Icon icon={EDITOR_ICONS.mute} size={14} />}

@@ -5,7 +5,7 @@ import type { AudioFile, Clip } from '@/common/arrangementSchemas';
 import { getClipRange } from '@/src/domain/arrangement/clipRanges';
 import { getUntrimmedClip } from '@/src/domain/arrangement/clipTrim';
 import type { TimeRange } from '@/src/domain/timing/timeRanges';
-import { applyOpacity } from '@/src/theme/colors';
+import { addAlpha } from '@/src/theme/colors';
 import { createThemedStyles, useTheme } from '@/src/theme/useTheme';
 
 import { CLIP_MARGIN, LANE_HEADER_HEIGHT } from '../canvas/canvasMetrics';
@@ -80,6 +80,6 @@ const useStyles = createThemedStyles((colors) => ({
   scrim: {
     top: LANE_HEADER_HEIGHT,
     bottom: CLIP_MARGIN,
-    backgroundColor: applyOpacity(colors.inset, 0.72),
+    backgroundColor: addAlpha(colors.inset, 0.72),
   },
 }));

@@ -9,7 +9,7 @@ import { createLiveClip } from '@/src/recording/liveTake';
 import type { TakeRecorder } from '@/src/recording/TakeRecorder';
 import { usePlayhead } from '@/src/screens/editor/usePlayhead';
 import { useRecorderPolling } from '@/src/screens/editor/useRecorderPolling';
-import { applyOpacity } from '@/src/theme/colors';
+import { addAlpha } from '@/src/theme/colors';
 import { SIZES } from '@/src/theme/metrics';
 import { createThemedStyles, useTheme } from '@/src/theme/useTheme';
 
@@ -95,7 +95,7 @@ const useStyles = createThemedStyles((colors) => ({
   background: {
     borderTopLeftRadius: CLIP_RADIUS,
     borderBottomLeftRadius: CLIP_RADIUS,
-    backgroundColor: applyOpacity(colors.record, 0.14),
+    backgroundColor: addAlpha(colors.record, 0.14),
   },
   tile: { position: 'absolute', top: WAVEFORM_PADDING },
 }));

@@ -8,7 +8,7 @@ import { Icon } from '@/src/components/Icon';
 import type { TimeRange } from '@/src/domain/timing/timeRanges';
 import { EDITOR_ICONS } from '@/src/screens/editor/editorIcons';
 import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';
-import { applyOpacity } from '@/src/theme/colors';
+import { addAlpha } from '@/src/theme/colors';
 
 import { CLIP_RADIUS, LANE_HEADER_HEIGHT } from '../canvas/canvasMetrics';
 import { RangeView } from '../canvas/RangeView';
@@ -48,7 +48,7 @@ export function SelectionFrame({ clip, lane, range, laneHeight }: Props): ReactN
         range={range}
         style={[styles.frame, { borderColor: lane.colour }]}
       >
-        <View style={{ backgroundColor: applyOpacity(lane.colour, 0.42) }}>
+        <View style={{ backgroundColor: addAlpha(lane.colour, 0.42) }}>
           <Animated.View style={[styles.title, titleStyle]}>
             <AppText variant="micro" isCompact style={[styles.text, styles.name]}>
               {title}

@@ -4,8 +4,8 @@ import type { AudioFile } from '@/common/arrangementSchemas';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';
 import type { AudioStorageServices } from '@/src/storage/AudioFileWriter';
+import { getIdeaDirectory } from '@/src/storage/libraryLayout';
 import { loadPeaks } from '@/src/storage/loadPeaks';
-import { getIdeaDirectory } from '@/src/storage/paths';
 
 export type PeaksGetter = (audioFile: AudioFile) => Uint8Array;
 

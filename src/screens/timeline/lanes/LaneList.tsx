@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';
-import { applyOpacity } from '@/src/theme/colors';
+import { addAlpha } from '@/src/theme/colors';
 import { createThemedStyles } from '@/src/theme/useTheme';
 
 import { ClipLayer } from '../clips/ClipLayer';
@@ -66,7 +66,7 @@ export function LaneList(): ReactNode {
                 style={[
                   styles.lane,
                   { height: layouts[lane.index]!.height },
-                  lane === selectedLane && { backgroundColor: applyOpacity(lane.colour, 0.07) },
+                  lane === selectedLane && { backgroundColor: addAlpha(lane.colour, 0.07) },
                 ]}
               />
             ))}

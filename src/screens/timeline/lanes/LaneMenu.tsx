@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Lane } from '@/common/arrangementSchemas';
 import { removeLane, reorderLane, updateLane } from '@/src/actions/editor/editLanes';
-import { importAudioOntoLane } from '@/src/actions/transfer/importAudio';
+import { importAudioOntoLane } from '@/src/actions/transfer/audioImport';
 import { ICONS } from '@/src/components/icons';
 import { PromptDialog } from '@/src/components/PromptDialog';
 import { Row } from '@/src/components/Row';

@@ -8,7 +8,7 @@ import { LOOP_REGION_LIMITS } from '@/src/domain/arrangement/loopRegion';
 import { getEdgeSec, moveEdge, RANGE_EDGES } from '@/src/domain/timing/timeRanges';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';
-import { applyOpacity } from '@/src/theme/colors';
+import { addAlpha } from '@/src/theme/colors';
 import { createThemedStyles } from '@/src/theme/useTheme';
 
 import { LOOP_STRIP_HEIGHT, RULER_HEIGHT } from '../canvas/canvasMetrics';
@@ -91,7 +91,7 @@ const useStyles = createThemedStyles((colors) => ({
   loopMarkers: {
     borderLeftWidth: 1,
     borderRightWidth: 1,
-    borderColor: applyOpacity(colors.highlight, 0.45),
+    borderColor: addAlpha(colors.highlight, 0.45),
   },
   punchMarkers: { borderLeftWidth: 2, borderRightWidth: 2, borderColor: colors.record },
 }));

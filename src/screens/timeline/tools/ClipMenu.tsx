@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Clip } from '@/common/arrangementSchemas';
 import { Sheet } from '@/src/components/Sheet';
 import { getClipEndSec } from '@/src/domain/arrangement/clips';
-import { formatDuration } from '@/src/domain/text/formatting';
+import { formatShortTimecode } from '@/src/domain/text/formatting';
 import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';
 
 import { getClipTitle } from '../clips/clipTitle';
@@ -17,7 +17,7 @@ type Props = { clip: Clip; onClose: () => void };
 export function ClipMenu({ clip, onClose }: Props): ReactNode {
   const title = useOpenIdea((idea) => getClipTitle(idea, clip));
   const actions = useClipActions(clip);
-  const subtitle = `${formatDuration(clip.startSec)} to ${formatDuration(getClipEndSec(clip))}`;
+  const subtitle = `${formatShortTimecode(clip.startSec)} to ${formatShortTimecode(getClipEndSec(clip))}`;
 
   function selectAction(action: ClipAction): void {
     onClose();

@@ -12,7 +12,7 @@ import { getAudioFile } from '@/src/domain/idea';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { TakeWaveform } from '@/src/screens/editor/takes/TakeWaveform';
 import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';
-import { applyOpacity } from '@/src/theme/colors';
+import { addAlpha } from '@/src/theme/colors';
 import { RADII } from '@/src/theme/metrics';
 import { createThemedStyles, useTheme } from '@/src/theme/useTheme';
 
@@ -27,7 +27,7 @@ export function TakesTool({ clip }: { clip: Clip }): ReactNode {
   const idea = useOpenIdea((openIdea) => openIdea);
   const takes = findAlternativeTakes(idea, clip);
   const { colour } = idea.lanes.find(({ id }) => id === clip.laneId)!;
-  const currentStyle = { borderColor: colour, backgroundColor: applyOpacity(colour, 0.14) };
+  const currentStyle = { borderColor: colour, backgroundColor: addAlpha(colour, 0.14) };
   const currentIndex = takes.findIndex((take) => take.audioFileId === clip.audioFileId);
   const scrollRef = useRef<ScrollView>(null);
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { findClicks, getCountInStartFrame } from './metronome';
+import { findClicks, getCountInStartFrame } from './clickSchedule';
 
 it('puts beat 400 of 130 BPM at frame 8,141,538', () => {
   const span = { timelineFrame: 0, blockOffset: 0, frameCount: 190 * 44_100 };

@@ -12,7 +12,7 @@ import {
   discardImport,
   importAudioOntoLane,
   pickAndImportAudio,
-} from './importAudio';
+} from './audioImport';
 
 const sampleWav = encodeWav([createConstant(0.25, 0.5)]);
 const beatWav = encodeWav([synthesizeBeat({ bpm: 104, rootNote: 45 }, 'boomBap')]);

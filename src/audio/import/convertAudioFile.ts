@@ -20,7 +20,7 @@ const PEAK_STEP_END = 0.1;
  * Converts `file` to a stored audio file in `directory`, scaled down if it exceeds full scale.
  * After a rejection, `directory` can hold a partial file.
  */
-export async function importAudioFile(
+export async function convertAudioFile(
   services: ImportServices,
   file: PickedFile,
   directory: string,

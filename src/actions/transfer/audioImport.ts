@@ -13,7 +13,7 @@ import type { PickedFile } from '@/src/services/FilePicker';
 import { joinUri } from '@/src/services/FileSystem';
 import type { Runtime } from '@/src/state/runtime';
 import { hasFreeSpace } from '@/src/storage/files';
-import { getIdeaDirectory } from '@/src/storage/paths';
+import { getIdeaDirectory } from '@/src/storage/libraryLayout';
 
 /** Cancels the import, and removes its staged files and the picker's copy. */
 export function discardImport(runtime: Runtime): void {

@@ -27,7 +27,7 @@ import { DeletedIdeaRow } from './DeletedIdeaRow';
 const EXPLANATION = `Deleted ideas stay here for ${RETENTION_DAYS} days.`;
 const LIMIT_EXPLANATION = 'Nothing expires while the free limit keeps you from restoring it.';
 
-export function RecentlyDeletedScreen(): ReactNode {
+export function DeletedIdeasScreen(): ReactNode {
   const runtime = useRuntime();
   const ideas = listDeletedIdeas(useStore(runtime.libraryStore));
   const canExpire = useRemainingIdeaCount() > 0;

@@ -2,13 +2,13 @@ import type { AndroidSymbol, SFSymbol } from 'expo-symbols';
 
 import type { Idea } from '@/common/ideaSchema';
 import type { TaskControl } from '@/src/domain/tasks/blockTask';
+import type { VideoShape } from '@/src/export/video/videoLayouts';
 import type { Services } from '@/src/services/Services';
 import type { FileType } from '@/src/services/ShareSheet';
 
 import type { ExportOptions, ExportRequest } from './ExportRequest';
-import type { VideoShape } from './video/videoLayouts';
 
-export type ExportFormat = {
+export type FormatDefinition = {
   group: 'audio' | 'video' | 'idea';
   title: string;
   /** Completes "Export …" and "Making your …". */
