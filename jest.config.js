@@ -18,6 +18,8 @@ function createPlatformProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     testMatch,
     setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
+    // Globals are slow in Jest's sandbox, and generated test audio calls Math for each sample.
+    sandboxInjectedGlobals: ['Math'],
     transformIgnorePatterns: [
       `/node_modules/(?!${transformedPackages.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
