@@ -41,7 +41,6 @@ const IO_LIBRARIES = {
     'axios',
     'expo-audio',
     'expo-clipboard',
-    'expo-crypto',
     'expo-document-picker',
     'expo-file-system',
     'expo-haptics',
