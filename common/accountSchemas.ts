@@ -7,7 +7,6 @@ export const accountSchema = z.object({
   email: z.email(),
   createdAt: dateTimeSchema,
 });
-export type Account = z.infer<typeof accountSchema>;
 
 export const entitlementSchema = z.object({
   installAt: dateTimeSchema,

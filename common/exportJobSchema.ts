@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { localIdSchema } from './fieldSchemas';
 
-export const exportJobSchema = z.object({
+const exportJobSchema = z.object({
   id: localIdSchema,
   ideaId: z.uuid(),
   kind: z.enum([

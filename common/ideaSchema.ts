@@ -15,12 +15,11 @@ import { lyricLineSchema, lyricsLanguageSchema, noteSchema, sectionSchema } from
 export const folderSchema = z.object({ id: z.uuid(), name: z.string().min(1) });
 export type Folder = z.infer<typeof folderSchema>;
 
-export const weatherStampSchema = z.object({
+const weatherStampSchema = z.object({
   tempC: z.number(),
   condition: z.string(),
   fetchedAt: dateTimeSchema,
 });
-export type WeatherStamp = z.infer<typeof weatherStampSchema>;
 
 const ideaFieldsSchema = z.object({
   id: z.uuid(),

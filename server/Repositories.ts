@@ -15,7 +15,7 @@ export interface UserRepository {
 
 export type CodeRecord = { email: string; codeHash: string; guessCount: number; expiresAt: Date };
 
-export interface CodeRepository {
+interface CodeRepository {
   /** Replaces the address's previous code. */
   save(code: CodeRecord): Promise<void>;
   /** Increments `guessCount` atomically and returns the updated record. */
@@ -28,7 +28,7 @@ export interface CodeRepository {
 
 export type SessionRecord = { tokenHash: string; userId: string; expiresAt: Date };
 
-export interface SessionRepository {
+interface SessionRepository {
   insert(session: SessionRecord): Promise<void>;
   findByHash(tokenHash: string): Promise<SessionRecord | null>;
   setExpiry(tokenHash: string, expiresAt: Date): Promise<void>;
@@ -38,7 +38,7 @@ export interface SessionRepository {
 
 export type CollectionKey = { userId: string; collection: Collection };
 export type IdeaKey = CollectionKey & { id: string };
-export type IdeaSummary = IdeaKey & {
+type IdeaSummary = IdeaKey & {
   /** The idea's own `updatedAt`, as the client wrote it. */
   updatedAt: string;
   folderId: string | null;
@@ -57,7 +57,7 @@ export interface IdeaRepository {
   getUsage(userId: string): Promise<Usage>;
 }
 
-export interface FolderListRepository {
+interface FolderListRepository {
   save(userId: string, json: string): Promise<void>;
   findJson(userId: string): Promise<string | null>;
 }
@@ -90,7 +90,7 @@ export interface MediaRepository {
   getUsage(userId: string): Promise<Usage>;
 }
 
-export type PurchaseKey = {
+type PurchaseKey = {
   store: Store;
   /** Constant across renewals: Apple's `originalTransactionId` or Google's purchase token. */
   purchaseId: string;
@@ -108,7 +108,7 @@ export type PurchaseState = PurchaseKey & {
 
 export type PurchaseRecord = PurchaseState & { userId: string | null };
 
-export interface PurchaseRepository {
+interface PurchaseRepository {
   save(purchase: PurchaseRecord): Promise<void>;
   findByKey(key: PurchaseKey): Promise<PurchaseRecord | null>;
   listByUser(userId: string): Promise<PurchaseRecord[]>;

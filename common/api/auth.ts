@@ -20,7 +20,6 @@ export const codeSchema = z
 
 /** Body of `POST /auth/request-code`. */
 export const codeRequestSchema = z.object({ email: emailSchema });
-export type CodeRequest = z.infer<typeof codeRequestSchema>;
 
 /** Body of `POST /auth/verify`. */
 export const verifyRequestSchema = z.object({ email: emailSchema, code: codeSchema });

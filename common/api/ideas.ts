@@ -7,8 +7,8 @@ import { errorResponseSchema } from './errors';
 import { remoteKeySchema } from './media';
 
 export const MAX_DOCUMENT_BYTES = 2 * 2 ** 20;
-export const MAX_PAGE_SIZE = 1000;
-export const MAX_FOLDER_COUNT = 1000;
+const MAX_PAGE_SIZE = 1000;
+const MAX_FOLDER_COUNT = 1000;
 
 /** Cloud Sync and cloud backup are independent collections with the same routes. */
 export const COLLECTION_PATHS = { sync: '/ideas', backup: '/backup/ideas' } as const;
@@ -45,7 +45,6 @@ export type IdeaDeletionQuery = z.infer<typeof ideaDeletionQuerySchema>;
 export const missingMediaResponseSchema = errorResponseSchema.extend({
   missingKeys: z.array(remoteKeySchema),
 });
-export type MissingMediaResponse = z.infer<typeof missingMediaResponseSchema>;
 
 /** Response of `GET {collection}/versions`: the whole collection, for finding what changed. */
 export const versionListSchema = z.object({ versions: z.array(ideaVersionSchema) });

@@ -1,6 +1,6 @@
 import licenceTexts from './generated/licences.json';
 
-export type RhymeDataCredit = {
+type RhymeDataCredit = {
   name: string;
   licence: string;
   url: string;

@@ -15,7 +15,7 @@ export type RhymeIndex = {
 };
 
 /** Lines of a spelling and its pronunciations, sharded by the first two letters. */
-export type PronunciationTable = Record<string, string>;
+type PronunciationTable = Record<string, string>;
 
 export type BucketEntry = Ending & { word: string };
 

@@ -25,7 +25,7 @@ const CHORDS = [
   [-7, 0, 3, 8],
   [-5, 2, 5, 10],
 ] as const;
-export const BEAT_BAR_COUNT = CHORDS.length;
+const BEAT_BAR_COUNT = CHORDS.length;
 
 /** A parabolic approximation of `sin(2π · cycleCount)`. Its overtones are soft, and it is fast. */
 function getWave(cycleCount: number): number {

@@ -44,7 +44,7 @@ export async function ensureDatabase(name: string): Promise<string> {
 }
 
 export type Storage = { databaseUrl: string; mediaDirectory: string };
-export type TemporaryStorage = Storage & { remove(): Promise<void> };
+type TemporaryStorage = Storage & { remove(): Promise<void> };
 
 export async function createTemporaryStorage(): Promise<TemporaryStorage> {
   const databaseName = `sixteens_temporary_${randomUUID().replaceAll('-', '')}`;

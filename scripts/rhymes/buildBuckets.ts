@@ -9,7 +9,7 @@ import {
 import { getVowels, type Pronunciation } from '../../common/rhymes/phonemes';
 import { readWordPattern } from './sources';
 
-export type Suggestion = { word: string; rank: number; pronunciations: Pronunciation[] };
+type Suggestion = { word: string; rank: number; pronunciations: Pronunciation[] };
 
 /** Ranks well below this cost about the same, so function words do not outrank everything. */
 const RANK_SCALE = 1500;

@@ -20,7 +20,7 @@ const TYPICAL_RANKS = new Map([
 const MAX_SUGGESTED_RANK = 32_000;
 const COMMON_SURNAME_COUNT = 1500;
 
-export type EnglishVocabulary = {
+type EnglishVocabulary = {
   /** Lower-case words whose pronunciation the index provides. Includes names. */
   knownWords: Set<string>;
   /** The words to suggest, as displayed, with their frequency rank. */

@@ -13,7 +13,7 @@ const CONNECTION_TIMEOUT_MS = 5000;
 /** Without it, a database that stops answering holds every pooled connection until TCP times out. */
 const QUERY_TIMEOUT_MS = 12_000;
 
-export type PostgresDatabase = Database & { close(): Promise<void> };
+type PostgresDatabase = Database & { close(): Promise<void> };
 
 function runLockedTransaction<Result>(
   sequelize: Sequelize,

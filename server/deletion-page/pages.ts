@@ -5,7 +5,7 @@ import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '../../common/api/auth';
 import { STYLE } from './style';
 
 export type FormValues = { email: string; code: string; confirmation: string };
-export type FormState = {
+type FormState = {
   values: FormValues;
   error?: { field: keyof FormValues; message: string };
 };

@@ -9,7 +9,7 @@ const IDLE_TIMEOUT_MS = 120_000;
 /** Longer than the 60 s for which load balancers commonly reuse a connection. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
-export type HttpServer = {
+type HttpServer = {
   port: number;
   /** Refuses new connections, and closes the open ones after their response or `timeoutMs`. */
   stop(timeoutMs: number): Promise<void>;

@@ -12,7 +12,7 @@ import {
   type VerifiedPurchase,
 } from './PurchaseVerifiers';
 
-export type AppleOptions = {
+type AppleOptions = {
   /** DER or PEM. */
   rootCertificate: Buffer;
   bundleId: string;

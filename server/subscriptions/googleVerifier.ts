@@ -32,7 +32,7 @@ const subscriptionSchema = z.object({
 });
 type Subscription = z.infer<typeof subscriptionSchema>;
 
-export type GoogleOptions = {
+type GoogleOptions = {
   packageName: string;
   serviceAccount: { client_email: string; private_key: string };
   allowTestPurchases: boolean;

@@ -9,7 +9,7 @@ import { countAudioBytes, listIntactFileNames } from './mediaFiles';
 import { createPackIdea } from './packIdea';
 import { validateIdea } from './validateIdea';
 
-export type PackRequest = {
+type PackRequest = {
   idea: Idea;
   /** Holds the idea's media. */
   directory: string;

@@ -5,7 +5,7 @@ import { RecordingNotificationManager } from 'react-native-audio-api';
 const NOTICE_ID = 'recording';
 
 /** The notification that says that the microphone is in use. */
-export type RecordingNotice = { show(ideaName: string): Promise<void>; hide(): Promise<void> };
+type RecordingNotice = { show(ideaName: string): Promise<void>; hide(): Promise<void> };
 
 /** It adds the microphone type to the foreground service. Without that, background input is zeros. */
 function createAndroidNotice(): RecordingNotice {

@@ -27,7 +27,7 @@ interface WebAudioGain extends WebAudioNode {
 }
 
 /** The part of the Web Audio API that the output uses. The context runs at `SAMPLE_RATE`. */
-export interface WebAudioContext {
+interface WebAudioContext {
   readonly currentTime: number;
   readonly destination: object;
   createBuffer(channelCount: number, frameCount: number, sampleRate: number): WebAudioBuffer;

@@ -51,7 +51,7 @@ export type LaneBlock = {
 };
 
 /** The peaks are linear. `lanePeaks` is in the order of the lanes, before the master gain. */
-export type MixedBlock = StereoBlock & { lanePeaks: Float32Array; masterPeak: number };
+type MixedBlock = StereoBlock & { lanePeaks: Float32Array; masterPeak: number };
 
 /** Sums lanes through their presets, and ramps each gain or preset that differs from the last. */
 export interface Mixer {

@@ -1,4 +1,4 @@
-export type Coordinates = { lat: number; lon: number };
+type Coordinates = { lat: number; lon: number };
 
 export type Address = Record<'district' | 'city' | 'region' | 'country', string | null>;
 

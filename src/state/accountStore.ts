@@ -3,8 +3,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { FileSystem } from '@/src/services/FileSystem';
 import { AccountFile, type AccountState } from '@/src/sync/accountFile';
 
-export type { AccountState };
-
 /** Whether the account has Cloud Sync and the user has turned it on for this phone. */
 export function isSyncRunning({ account, syncChoice }: AccountState): boolean {
   return account !== null && account.syncActive && syncChoice === 'on';

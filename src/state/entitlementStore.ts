@@ -6,7 +6,7 @@ import type { ProFeature } from '@/src/domain/entitlement';
 import type { Product } from '@/src/services/Billing';
 
 /** An action that is suspended until the Paywall closes. */
-export type PaywallRequest = { feature: ProFeature; resumeAction: () => void };
+type PaywallRequest = { feature: ProFeature; resumeAction: () => void };
 
 /** `key` identifies the account and the proof that were sent to the server. */
 export type ProofSubmission =

@@ -5,8 +5,9 @@ import { Transport } from '@/src/audio/Transport';
 import type { Settings } from '@/src/domain/settings';
 import type { Services } from '@/src/services/Services';
 import { IdeaRepository } from '@/src/storage/IdeaRepository';
+import type { AccountState } from '@/src/sync/accountFile';
 
-import { createAccountStore, type AccountState } from './accountStore';
+import { createAccountStore } from './accountStore';
 import { createBubbleStore, type BubbleState } from './bubbleStore';
 import { createCalibrationStore, type CalibrationState } from './calibrationStore';
 import { createDeviceStore, type DeviceState } from './deviceStore';

@@ -23,7 +23,7 @@ export type Question = DialogText & {
 };
 export type Answer = 'confirm' | 'alternative' | 'cancel';
 
-export type TransferDialog =
+type TransferDialog =
   /** `progress` is null until the task first reports it, then goes from 0 to 1. */
   | (DialogText & { kind: 'progress'; progress: number | null; cancelTask: () => void })
   | (Question & { kind: 'question'; submitAnswer: (answer: Answer) => void })

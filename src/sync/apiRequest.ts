@@ -6,7 +6,7 @@ const DEFAULT_TIMEOUT_MS = 15_000;
 export const TRANSFER_TIMEOUT_MS = 90_000;
 
 /** The server answered with an error status. `message` can be shown to the user. */
-export class RefusalError extends Error {
+class RefusalError extends Error {
   constructor(
     readonly status: number,
     readonly body: unknown,

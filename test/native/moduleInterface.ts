@@ -1,13 +1,13 @@
 import ts from 'typescript';
 
 /** What JavaScript sees of an Expo module. */
-export type ModuleInterface = {
+type ModuleInterface = {
   name: string | undefined;
   functions: Record<string, { isAsync: boolean; parameterCount: number }>;
   events: string[];
 };
 
-export type NativeLanguage = 'kotlin' | 'swift';
+type NativeLanguage = 'kotlin' | 'swift';
 
 /** Both match a function whose name is a literal and whose parameters have type annotations. */
 const FUNCTION_PATTERNS: Record<NativeLanguage, RegExp> = {

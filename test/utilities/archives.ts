@@ -81,7 +81,7 @@ export async function createPackBytes(
   return readBytes(fileSystem, outputUri);
 }
 
-export type ZipFiles = Record<string, Buffer>;
+type ZipFiles = Record<string, Buffer>;
 
 export async function unzipFiles(bytes: Uint8Array) {
   const files: ZipFiles = {};

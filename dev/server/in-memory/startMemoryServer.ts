@@ -11,7 +11,7 @@ import { createMemoryDatabase } from './memoryDatabase';
 import { createMemoryMediaStore } from './memoryMediaStore';
 
 /** A test may change these at any time. They apply to every route. */
-export type Switches = {
+type Switches = {
   /** Delays each request. It uses the global timer, so Jest's fake timers control it. */
   delayMs: number;
   /** Resets each connection, so the client sees a network error. */

@@ -5,7 +5,7 @@ import type { Runtime } from '@/src/state/runtime';
 import { describeApiError } from '@/src/sync/apiRequest';
 
 /** Sends the store's proof of Cloud Sync for the signed-in account, unless the server has it. */
-export async function submitSyncProof(runtime: Runtime): Promise<void> {
+async function submitSyncProof(runtime: Runtime): Promise<void> {
   const { accountStore, entitlementStore } = runtime;
   const { account } = accountStore.getState();
   const { syncProof, proofSubmission } = entitlementStore.getState();

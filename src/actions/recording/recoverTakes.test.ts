@@ -14,7 +14,7 @@ import { startRecording } from './startRecording';
 const PRE_ROLL_FRAMES = 2205;
 const MIN_CLIP_FRAMES = 2205;
 
-const relaunch = (fileSystem) => launchRuntime(createFakeServices({ fileSystem }));
+const launchOnStorage = (fileSystem) => launchRuntime(createFakeServices({ fileSystem }));
 
 function countWrittenTakeFrames(fileSystem) {
   const uri = fileSystem.listFileUris().find((fileUri) => fileUri.endsWith('.wav'));
@@ -39,7 +39,7 @@ it('recovers every written frame, in its lane and position, after a kill at any 
   expect(killStates.length).toBeGreaterThan(30);
   for (const fileSystem of killStates) {
     const frameCount = countWrittenTakeFrames(fileSystem);
-    const { services } = await relaunch(fileSystem);
+    const { services } = await launchOnStorage(fileSystem);
     const [idea] = readStoredIdeas(services);
     const clips = idea.clips.map((clip) => {
       const samples = readCoveredSamples(services, idea, clip);
@@ -64,7 +64,7 @@ it('creates the idea of a first take, or leaves nothing, after a kill at any wri
 
   for (const fileSystem of killStates) {
     const hasTake = countWrittenTakeFrames(fileSystem) >= MIN_CLIP_FRAMES;
-    const { runtime, services } = await relaunch(fileSystem);
+    const { runtime, services } = await launchOnStorage(fileSystem);
 
     expect(readStoredIdeas(services)).toMatchObject(hasTake ? [{ bpm: 93, takes: [{}] }] : []);
     expect(runtime.libraryStore.getState().unreadableIdeas).toEqual({});
@@ -77,10 +77,10 @@ it('recovers every pass after a kill at any write that completes a loop recordin
   advanceStream(app.services, 1.6);
   const killedStorage = copyStorage(app.services.fileSystem);
   const killStates = collectKillStates(killedStorage);
-  await relaunch(killedStorage);
+  await launchOnStorage(killedStorage);
 
   for (const fileSystem of killStates) {
-    const { services } = await relaunch(fileSystem);
+    const { services } = await launchOnStorage(fileSystem);
 
     expect(readStoredIdeas(services)[0].takes).toHaveLength(3);
   }
@@ -89,16 +89,16 @@ it('recovers every pass after a kill at any write that completes a loop recordin
 it('reports the recovered idea', async () => {
   const { fileSystem, idea } = await killDuringTake();
 
-  const { runtime } = await relaunch(fileSystem);
+  const { runtime } = await launchOnStorage(fileSystem);
 
   expect(runtime.libraryStore.getState().recoveredIdeaIds).toEqual([idea.id]);
 });
 
 it('recovers a take only once', async () => {
   const { fileSystem } = await killDuringTake();
-  await relaunch(fileSystem);
+  await launchOnStorage(fileSystem);
 
-  const { services } = await relaunch(fileSystem);
+  const { services } = await launchOnStorage(fileSystem);
 
   expect(readStoredIdeas(services)[0].takes).toHaveLength(1);
 });
@@ -107,7 +107,7 @@ it('reports nothing after a normal stop', async () => {
   const app = await launchWithOpenIdea();
   await recordTake(app, 1);
 
-  const { runtime } = await relaunch(app.services.fileSystem);
+  const { runtime } = await launchOnStorage(app.services.fileSystem);
 
   expect(runtime.libraryStore.getState().recoveredIdeaIds).toEqual([]);
 });
@@ -122,7 +122,7 @@ it('recovers a saved take whose manifest a power loss cut short', async () => {
     100,
   );
 
-  const { services } = await relaunch(fileSystem);
+  const { services } = await launchOnStorage(fileSystem);
 
   expect(readStoredIdeas(services)[0].takes).toHaveLength(1);
 });

@@ -57,7 +57,7 @@ function shiftIdea(idea: Idea, offsetSec: number): Idea {
   };
 }
 
-export type TrimResult = {
+type TrimResult = {
   idea: Idea;
   /** How much later everything has moved, in whole bars, to make room for audio before 0:00. */
   shiftSec: number;

@@ -17,7 +17,7 @@ export function getGridStepSec(meter: Meter, pointsPerSecond: number): number {
   return stepsSec.find(isLegible) ?? getBarDurationSec(meter);
 }
 
-export type GridLine = {
+type GridLine = {
   positionSec: number;
   /** Counts from 1. Null for a line inside a bar. */
   barNumber: number | null;

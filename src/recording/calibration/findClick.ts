@@ -13,7 +13,7 @@ const FRAMES_PER_LEVEL = 16;
 /** The peak of Gaussian noise is under 4 times its median level. */
 const MIN_PROMINENCE = 6;
 
-export type ClickSearch = {
+type ClickSearch = {
   /** From the start of the buffer to the start of the click. Null if no click stands out. */
   onsetSec: number | null;
   /** The median linear peak of the unfiltered signal. */
