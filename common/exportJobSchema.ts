@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { localIdSchema } from './fieldSchemas';
 
-const exportJobSchema = z.object({
+export const exportJobSchema = z.object({
   id: localIdSchema,
   ideaId: z.uuid(),
   kind: z.enum([
