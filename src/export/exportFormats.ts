@@ -41,7 +41,7 @@ function createVideoFormat(
     title,
     noun: 'video',
     videoShape,
-    fileSuffix: '.mp4',
+    fileSuffix: videoShape === 'square' ? ' square.mp4' : '.mp4',
     fileType: { mimeType: 'video/mp4', uti: 'public.mpeg-4' },
     getSummary: () => summary,
     writeFile: (services, request, control) => writeVideo(services, request, videoShape, control),
