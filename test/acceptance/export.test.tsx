@@ -1,7 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 import JSZip from 'jszip';
 
-import { STORAGE_RESERVE_BYTES } from '@/src/storage/files';
+import { readBytes, STORAGE_RESERVE_BYTES, writeBytes } from '@/src/storage/files';
+import { getAudioUri, getIdeaDirectory } from '@/src/storage/libraryLayout';
 
 import { createFakeServices } from '../fakes/createFakeServices';
 import {
@@ -43,6 +44,23 @@ describe('opening', () => {
     await openExportScreen({ lanes: [{ name: 'Hook', solo: true, clips: [TONE_CLIP] }, {}] });
 
     expect(screen.getByText('Hook is soloed')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['missing', (fileSystem, uri) => fileSystem.remove(uri)],
+    [
+      'truncated',
+      (fileSystem, uri) => writeBytes(fileSystem, uri, readBytes(fileSystem, uri).subarray(0, 999)),
+    ],
+  ])('warns of a clip whose file is %s', async (_, damageFile) => {
+    const services = createFakeServices();
+    const idea = storeIdea(services, { lanes: [{ clips: [TONE_CLIP] }] });
+    const directory = getIdeaDirectory(services.fileSystem, idea.id);
+    damageFile(services.fileSystem, getAudioUri(directory, idea.audioFiles[0]));
+
+    await renderApp(services, `/export/${idea.id}`);
+
+    expect(screen.getByText('Some audio is missing')).toBeOnTheScreen();
   });
 
   it('says that an empty idea has nothing to export', async () => {

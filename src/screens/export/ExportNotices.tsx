@@ -1,17 +1,27 @@
-import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
+import { useMemo, type ReactNode } from 'react';
 
 import type { Idea } from '@/common/ideaSchema';
+import { listIntactFileNames } from '@/src/archive/mediaFiles';
 import { getMixEndFrame } from '@/src/audio/render/mixEnd';
 import { Banner } from '@/src/components/Banner';
 import { useRuntime } from '@/src/hooks/useRuntime';
+import type { FileSystem } from '@/src/services/FileSystem';
+import { getIdeaDirectory } from '@/src/storage/libraryLayout';
 
 type Props = { idea: Idea };
 
+/** Whether the file of a clip is missing or truncated. */
+function hasDamagedClip(fileSystem: FileSystem, idea: Idea): boolean {
+  const intactNames = listIntactFileNames(fileSystem, getIdeaDirectory(fileSystem, idea.id), idea);
+  return idea.audioFiles
+    .filter((audioFile) => !intactNames.includes(audioFile.localPath))
+    .some((audioFile) => idea.clips.some((clip) => clip.audioFileId === audioFile.id));
+}
+
 /** Says why the export would hold less than the idea does. */
 export function ExportNotices({ idea }: Props): ReactNode {
-  const { libraryStore } = useRuntime();
-  const missingIds = useStore(libraryStore, (state) => state.missingAudioFileIds[idea.id]);
+  const { fileSystem } = useRuntime().services;
+  const isAudioMissing = useMemo(() => hasDamagedClip(fileSystem, idea), [fileSystem, idea]);
   const soloNames = idea.lanes.filter((lane) => lane.solo).map((lane) => lane.name);
 
   return (
@@ -34,7 +44,7 @@ export function ExportNotices({ idea }: Props): ReactNode {
           message="Unmute a lane or a clip to export a mix or a video."
         />
       )}
-      {idea.clips.some((clip) => missingIds?.includes(clip.audioFileId)) && (
+      {isAudioMissing && (
         <Banner
           tone="warning"
           title="Some audio is missing"
