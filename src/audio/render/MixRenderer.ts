@@ -42,7 +42,8 @@ export class MixRenderer {
     const missingFrames = frameCount + LIMITER_LOOKAHEAD_FRAMES - this.bufferedFrames;
     if (missingFrames > 0) this.mixFrames(roundUpToQuanta(missingFrames));
     this.bufferedFrames -= frameCount;
-    return { ...this.limiter.read(frameCount), ...this.peaks };
+    const { left, right } = this.limiter.read(frameCount);
+    return { left, right, ...this.peaks };
   }
 
   dispose(): void {

@@ -26,10 +26,11 @@ export class SegmentReader {
   /** The next call overwrites the PCM of the result. */
   readLanes(plans: LanePlan[]): LaneBlock[] {
     this.scratch.reset();
-    return plans.map((plan) => ({
-      ...plan,
-      segments: plan.regions.map((region) => this.readSegment(region)),
-    }));
+    // No spread: adding a field to a spread copy gives each object a hidden class of its own in V8.
+    return plans.map(({ key, presetIndex, leftGain, rightGain, regions }) => {
+      const segments = regions.map((region) => this.readSegment(region));
+      return { key, presetIndex, leftGain, rightGain, segments };
+    });
   }
 
   dispose(): void {

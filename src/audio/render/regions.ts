@@ -89,7 +89,7 @@ function addEdgeFades(region: Region): void {
 /** Sorts one lane's regions, joins split parts, and fades the other edges. Mutates `regions`. */
 export function joinRegions(regions: Region[]): Region[] {
   const joined: Region[] = [];
-  for (const region of regions.sort((a, b) => a.startFrame - b.startFrame)) {
+  for (const region of regions.sort((first, second) => first.startFrame - second.startFrame)) {
     const previous = joined.at(-1);
     if (previous && isContinuation(previous, region)) {
       previous.endFrame = region.endFrame;
