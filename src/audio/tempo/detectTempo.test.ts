@@ -47,6 +47,12 @@ it.each([
   expect(Math.abs(audioFile.firstBeatSec! - expectedFirstBeatSec)).toBeLessThan(0.01);
 });
 
+it('finds the grid of a beat so long that the search reads only parts of it', async () => {
+  const { audioFile } = await importSamples(...Array(10).fill(loop));
+
+  expect(audioFile).toMatchObject({ bpm: 96, firstBeatSec: 0 });
+});
+
 it('finds the beats of a loop that is cropped at both ends', async () => {
   const { audioFile } = await importSamples(loop.subarray(toFrames(0.4), toFrames(9.1)));
 
