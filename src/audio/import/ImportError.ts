@@ -10,7 +10,7 @@ const MESSAGES = {
   unexpected: "This file couldn't be imported. Choose it again to retry.",
 };
 
-export type ImportErrorReason = keyof typeof MESSAGES;
+type ImportErrorReason = keyof typeof MESSAGES;
 
 /** A file that cannot be imported. `message` is for the user. */
 export class ImportError extends Error {

@@ -4,7 +4,7 @@ import { createDataView, readAscii } from '@/src/storage/bytes';
 import type { ByteRange } from './audioStream';
 
 /** WAV and AIFF files are both a list of chunks, and differ in byte order and in chunk ids. */
-export type ChunkLayout = {
+type ChunkLayout = {
   isLittleEndian: boolean;
   containerId: string;
   formatId: string;

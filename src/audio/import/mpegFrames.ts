@@ -1,7 +1,7 @@
 import { createDataView } from '@/src/storage/bytes';
 
 /** The header of one MPEG Layer III frame. */
-export type MpegFrameHeader = {
+type MpegFrameHeader = {
   byteCount: number;
   sampleRate: number;
   /** Samples of each channel that the frame decodes to. */

@@ -9,7 +9,7 @@ import { readPcmChunks } from '@/src/storage/wavFormat';
 import { roundBpm } from './roundBpm';
 
 /** `bpm` and `firstBeatSec` are null for audio without a steady beat. */
-export type DetectedTempo = Pick<AudioFile, 'bpm' | 'firstBeatSec'> & { soundRange: SoundRange };
+type DetectedTempo = Pick<AudioFile, 'bpm' | 'firstBeatSec'> & { soundRange: SoundRange };
 
 const MIN_SOUND_AFTER_DOWNBEAT_SEC = 0.5;
 const MIN_CONFIDENCE = 0.06;

@@ -18,7 +18,7 @@ const LOWERED_PEAK_DB = -0.1;
 /** The rest of the progress is for a second pass, which only stems that would clip need. */
 const FIRST_PASS_END = 0.8;
 
-export type Stem = { lane: Lane; fileName: string; uri: string };
+type Stem = { lane: Lane; fileName: string; uri: string };
 
 /** Returns the idea whose mix is the sum of the stems: unmuted lanes, no solo, no master gain. */
 export function createStemsIdea(idea: Idea): Idea {

@@ -14,7 +14,7 @@ const SMALL_TITLE_HEIGHT = 72;
 const CAPTION_OFFSET = 88;
 
 export type VideoOptions = { style: VideoStyle; hasCaptions: boolean; isLoopOnly: boolean };
-export type SceneOptions = VideoOptions & { shape: VideoShape; watermark: boolean };
+type SceneOptions = VideoOptions & { shape: VideoShape; watermark: boolean };
 
 /** A part of the video that a view draws, and that is captured once as an image. */
 export type Still = { imageName: string; bounds: Bounds } & (
@@ -45,7 +45,7 @@ export function getExportableLoop(idea: Idea): TimeRange | undefined {
     : undefined;
 }
 
-export function getVideoRange(idea: Idea, { isLoopOnly }: VideoOptions): TimeRange {
+function getVideoRange(idea: Idea, { isLoopOnly }: VideoOptions): TimeRange {
   const loop = isLoopOnly ? getExportableLoop(idea) : undefined;
   return loop ?? { startSec: 0, endSec: toSeconds(getMixEndFrame(idea)) };
 }

@@ -14,7 +14,7 @@ import { EntryStream } from './EntryStream';
 
 export const ZIP_FILE_TYPE: FileType = { mimeType: 'application/zip', uti: 'public.zip-archive' };
 /** jszip writes no ZIP64 records. */
-export const MAX_ZIP_BYTES = 0xffff_fffe;
+const MAX_ZIP_BYTES = 0xffff_fffe;
 export const MAX_ZIP_ENTRY_COUNT = 0xfffe;
 
 /** An upper bound for an entry's headers, with a name of up to 200 bytes. */
