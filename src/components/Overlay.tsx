@@ -6,7 +6,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 
 import { createThemedStyles } from '@/src/theme/useTheme';
 
-import { ToastLayer } from './ToastHost';
+import { OverlayToasts } from './ToastHost';
 
 type Props = {
   /** From 0 (hidden) to 1 (shown). */
@@ -29,7 +29,7 @@ export function Overlay({ progress, onRequestClose, onScrimPress, children }: Pr
       <KeyboardAvoidingView behavior="padding" style={styles.content}>
         {children}
       </KeyboardAvoidingView>
-      <ToastLayer />
+      <OverlayToasts />
     </GestureHandlerRootView>
   );
 

@@ -1,8 +1,8 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useId, useRef, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { useStore } from 'zustand';
+import { createStore, useStore } from 'zustand';
 
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { RADII, READABLE_WIDTH, SCREEN_MARGIN, SHADOWS } from '@/src/theme/metrics';
@@ -16,18 +16,8 @@ const VISIBILITY_MS = { info: 3000, error: 6000 };
 
 type MessageProps = { kind: 'info' | 'error'; message?: string; isVisible: boolean };
 
-function showToast(kind: MessageProps['kind'], message?: string): void {
-  Toast.show({ type: kind, text1: message, visibilityTime: VISIBILITY_MS[kind] });
-}
-
 function ToastMessage({ kind, message, isVisible }: MessageProps): ReactNode {
   const styles = useStyles();
-  // A toast outlives the overlay that it first appears in.
-  const moveToLowerLayer = useEffectEvent(() => {
-    if (isVisible) showToast(kind, message);
-  });
-  useEffect(() => () => moveToLowerLayer(), []);
-
   return (
     <View accessible accessibilityRole="alert" aria-hidden={!isVisible} style={styles.toast}>
       <Icon icon={ICONS[kind]} size={20} color={kind === 'error' ? 'destructive' : 'accent'} />
@@ -47,23 +37,54 @@ const TOAST_CONFIG: ToastConfig = {
   ),
 };
 
-/** Toasts appear in the layer that was mounted last. Each overlay has one, as it covers the rest. */
-export function ToastLayer(): ReactNode {
+/** The ids of the mounted overlays, lowest first. Only the top one renders toasts. */
+const overlayStore = createStore<{ ids: string[] }>(() => ({ ids: [] }));
+
+function useTopOverlayId(): string | undefined {
+  return useStore(overlayStore, ({ ids }) => ids.at(-1));
+}
+
+function ToastLayer(): ReactNode {
   const topOffset = useSafeAreaInsets().top + 8;
   return <Toast config={TOAST_CONFIG} type="info" topOffset={topOffset} />;
+}
+
+/** Renders the toasts inside an overlay, which covers `ToastHost`. */
+export function OverlayToasts(): ReactNode {
+  const overlayId = useId();
+  useEffect(() => {
+    overlayStore.setState(({ ids }) => ({ ids: [...ids, overlayId] }));
+    return () =>
+      overlayStore.setState(({ ids }) => ({ ids: ids.filter((id) => id !== overlayId) }));
+  }, [overlayId]);
+  return useTopOverlayId() === overlayId && <ToastLayer />;
 }
 
 /** Shows each notice of `noticeStore` as a toast. */
 export function ToastHost(): ReactNode {
   const notice = useStore(useRuntime().noticeStore, (state) => state.notice);
+  const topOverlayId = useTopOverlayId();
+  const hideAtMs = useRef(0);
 
   useEffect(() => {
     if (!notice) return;
-    showToast(notice.kind, notice.message);
+    hideAtMs.current = Date.now() + VISIBILITY_MS[notice.kind];
     AccessibilityInfo.announceForAccessibility(notice.message);
   }, [notice]);
 
-  return <ToastLayer />;
+  // When an overlay opens or closes, a visible toast continues in the new top layer.
+  useEffect(() => {
+    const remainingMs = hideAtMs.current - Date.now();
+    if (!notice || remainingMs <= 0) return;
+    Toast.show({
+      type: notice.kind,
+      text1: notice.message,
+      visibilityTime: remainingMs,
+      onHide: () => (hideAtMs.current = 0),
+    });
+  }, [notice, topOverlayId]);
+
+  return topOverlayId === undefined && <ToastLayer />;
 }
 
 const useStyles = createThemedStyles((colors) => ({
