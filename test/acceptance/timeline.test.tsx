@@ -158,6 +158,18 @@ it('clicks at the tempo that the tempo sheet sets', async () => {
   expect(clickFrames).toEqual([expect.closeTo(0, -1), expect.closeTo(44_100, -1)]);
 });
 
+it.each([
+  ['Hook', 'Hook'],
+  ['Verse', 'Verse (2)'],
+])('applies the suggestion %s as the lane name %s', async (suggestion, expectedName) => {
+  const { readIdea } = await renderEditor({ lanes: [{ name: 'Lane 1' }, { name: 'Verse' }] });
+
+  await pressButton('Lane 1, selected');
+  await pressButton(`Rename to ${suggestion}`);
+
+  expect(readIdea().lanes[0].name).toBe(expectedName);
+});
+
 it('renames the idea after a tap on its name', async () => {
   const { readIdea } = await renderEditor(SIXTEEN_SECONDS);
 

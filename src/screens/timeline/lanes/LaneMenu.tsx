@@ -13,6 +13,7 @@ import { EDITOR_ICONS } from '@/src/screens/editor/editorIcons';
 import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';
 
 import { LaneColourSelector } from './LaneColourSelector';
+import { LaneNameSuggestions } from './LaneNameSuggestions';
 
 const MAX_NAME_LENGTH = 40;
 
@@ -23,6 +24,11 @@ export function LaneMenu({ lane, onClose }: Props): ReactNode {
   const runtime = useRuntime();
   const laneCount = useOpenIdea((idea) => idea.lanes.length);
   const [isRenaming, setIsRenaming] = useState(false);
+
+  function handleSuggestion(name: string): void {
+    onClose();
+    updateLane(runtime, lane.id, { name });
+  }
 
   function handleImport(): void {
     onClose();
@@ -54,6 +60,9 @@ export function LaneMenu({ lane, onClose }: Props): ReactNode {
       onClose={onClose}
       contentStyle={styles.content}
     >
+      {lane.kind === 'vocal' && (
+        <LaneNameSuggestions laneId={lane.id} onSelect={handleSuggestion} />
+      )}
       <LaneColourSelector
         value={lane.colour}
         onChange={(colour) => updateLane(runtime, lane.id, { colour })}

@@ -29,7 +29,7 @@ export type ClipAction = {
   onPress: () => void;
 };
 
-/** The actions that the clip toolbar and the long-press menu both offer. */
+/** The actions that the clip toolbar and the long-press menu both offer, most used first. */
 export function useClipActions(clip: Clip): ClipAction[] {
   const runtime = useRuntime();
   const isTake = useOpenIdea((idea) => findClipTake(idea, clip) !== undefined);
@@ -44,6 +44,13 @@ export function useClipActions(clip: Clip): ClipAction[] {
   return [
     createToolAction('Trim', 'trim'),
     { title: 'Split', icon: EDITOR_ICONS.split, onPress: () => splitClipAtPlayhead(runtime, clip) },
+    {
+      title: 'Double',
+      icon: EDITOR_ICONS.double,
+      disabled: !hasRoomForLane || permission === 'denied',
+      onPress: () => void recordDouble(runtime, clip.id),
+    },
+    ...(isTake ? [createToolAction('Takes', 'takes')] : []),
     createToolAction('Fade', 'fade', clip.fadeInSec + clip.fadeOutSec > 0 && 'On'),
     {
       title: 'Reverse',
@@ -52,7 +59,6 @@ export function useClipActions(clip: Clip): ClipAction[] {
       onPress: () => updateClip(runtime, clip.id, { reversed: !clip.reversed }),
     },
     createToolAction('Loop', 'loop', clip.loopCount > 1 && `${clip.loopCount}×`),
-    ...(isTake ? [createToolAction('Takes', 'takes')] : []),
     {
       title: 'Mute',
       icon: EDITOR_ICONS.mute,
@@ -65,12 +71,6 @@ export function useClipActions(clip: Clip): ClipAction[] {
       title: 'Duplicate',
       icon: ICONS.duplicate,
       onPress: () => duplicateClip(runtime, clip),
-    },
-    {
-      title: 'Double',
-      icon: EDITOR_ICONS.double,
-      disabled: !hasRoomForLane || permission === 'denied',
-      onPress: () => void recordDouble(runtime, clip.id),
     },
     {
       title: 'Delete',
