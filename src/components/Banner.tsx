@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADII } from '@/src/theme/metrics';
+import { MAX_CONTROL_FONT_SCALE, MAX_FONT_SCALE } from '@/src/theme/typography';
 import { createThemedStyles } from '@/src/theme/useTheme';
 
 import { AppText } from './AppText';
@@ -34,6 +35,8 @@ export function Banner({
   style,
 }: BannerProps): ReactNode {
   const styles = useStyles();
+  // Beside an action, larger text would break within words.
+  const maxFontScale = action ? MAX_CONTROL_FONT_SCALE : MAX_FONT_SCALE;
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
@@ -42,9 +45,11 @@ export function Banner({
     <View style={[styles.banner, style]}>
       <Icon icon={icon} size={22} color={TONE_COLORS[tone]} />
       <View accessible accessibilityRole="alert" style={styles.texts}>
-        <AppText variant="label">{title}</AppText>
+        <AppText variant="label" maxFontSizeMultiplier={maxFontScale}>
+          {title}
+        </AppText>
         {message !== undefined && (
-          <AppText variant="caption" style={styles.message}>
+          <AppText variant="caption" maxFontSizeMultiplier={maxFontScale} style={styles.message}>
             {message}
           </AppText>
         )}

@@ -44,21 +44,23 @@ export function Row({
       {icon && (
         <Icon icon={icon} size={ICON_SIZE} color={isDestructive ? 'destructive' : 'accent'} />
       )}
-      <View style={styles.titles}>
-        <AppText color={isDestructive ? 'destructive' : 'text'} numberOfLines={2}>
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
-          <AppText variant="caption" color="secondaryText">
-            {subtitle}
+      <View style={styles.texts}>
+        <View style={styles.titles}>
+          <AppText color={isDestructive ? 'destructive' : 'text'} numberOfLines={2}>
+            {title}
+          </AppText>
+          {subtitle !== undefined && (
+            <AppText variant="caption" color="secondaryText">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {value !== undefined && (
+          <AppText color="secondaryText" numberOfLines={1}>
+            {value}
           </AppText>
         )}
       </View>
-      {value !== undefined && (
-        <AppText color="secondaryText" numberOfLines={1} style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {accessory}
       {hasChevron && <Icon icon={ICONS.chevronRight} size={18} color="secondaryText" />}
     </>
@@ -82,6 +84,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: 7,
   },
-  titles: { flex: 1 },
-  value: { maxWidth: '45%' },
+  // A value that does not fit beside the titles wraps below them.
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP },
+  titles: { flexGrow: 1, flexShrink: 1 },
 });

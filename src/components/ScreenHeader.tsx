@@ -78,7 +78,13 @@ const styles = StyleSheet.create({
   trailing: { justifyContent: 'flex-end' },
   titles: { flex: 1, justifyContent: 'center', minHeight: SIZES.touchTarget },
   pressed: { opacity: PRESSED_OPACITY },
-  titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 3 },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    paddingHorizontal: 2,
+  },
   title: { flexShrink: 1 },
   subtitle: { textAlign: 'center' },
 });

@@ -53,6 +53,15 @@ describe('cards', () => {
     );
   });
 
+  it('counts a second tag that does not fit beside the first', async () => {
+    const services = createFakeServices();
+    storeIdea(services, { name: 'Slow Burn', tags: ['needsabridge', 'demo'] });
+    await renderApp(services);
+    expect(screen.getByRole('button', { name: /^Slow Burn/ })).toHaveTextContent(
+      /#needsabridge\+1$/,
+    );
+  });
+
   it('lists the newest idea first', async () => {
     const services = createFakeServices();
     storeIdea(services, { name: 'Song B', createdAt: '2020-02-01T12:00:00.000Z' });

@@ -1,24 +1,36 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { MAX_CONTROL_FONT_SCALE } from '@/src/theme/typography';
 
 import { AppText } from '../AppText';
 import { TagChip } from '../TagChip';
 
-const VISIBLE_TAG_COUNT = 2;
+/** Two tags of this combined length fit on a card at the default text size. */
+const MAX_PAIR_LENGTH = 14;
 
 type Props = { tags: readonly string[]; style?: StyleProp<ViewStyle> };
 
 /** The first tags on one line, and the number of the others. Renders nothing without tags. */
 export function TagSummary({ tags, style }: Props): ReactNode {
+  const { fontScale } = useWindowDimensions();
   if (tags.length === 0) return null;
-  const hiddenTagCount = tags.length - VISIBLE_TAG_COUNT;
+  const pairLength = tags.slice(0, 2).join('').length * Math.min(fontScale, MAX_CONTROL_FONT_SCALE);
+  const visibleTagCount = pairLength <= MAX_PAIR_LENGTH ? 2 : 1;
+  const hiddenTagCount = tags.length - visibleTagCount;
   return (
     <View style={[styles.tags, style]}>
-      {tags.slice(0, VISIBLE_TAG_COUNT).map((tag, index) => (
+      {tags.slice(0, visibleTagCount).map((tag, index) => (
         <TagChip key={index} label={`#${tag}`} />
       ))}
       {hiddenTagCount > 0 && (
-        <AppText variant="micro" color="secondaryText" isCompact>
+        <AppText variant="micro" color="secondaryText" isCompact style={styles.count}>
           +{hiddenTagCount}
         </AppText>
       )}
@@ -26,4 +38,7 @@ export function TagSummary({ tags, style }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ tags: { flexDirection: 'row', alignItems: 'center', gap: 5 } });
+const styles = StyleSheet.create({
+  tags: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  count: { flexShrink: 0 },
+});

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { duplicateIdea } from '@/src/actions/library/duplicateIdea';
@@ -36,6 +37,7 @@ export function IdeaDetailsScreen(): ReactNode {
   const runtime = useRuntime();
   const goBack = useGoBack();
   const runAction = useExclusiveAction();
+  const paddingBottom = useSafeAreaInsets().bottom + SCREEN_MARGIN;
   const { id: ideaId } = useLocalSearchParams<{ id: string }>();
   const { ideas, folders, draftIdeaId } = useStore(runtime.libraryStore);
   const [overlay, setOverlay] = useState<OverlayName | null>(null);
@@ -44,7 +46,7 @@ export function IdeaDetailsScreen(): ReactNode {
   const idea = ideas[ideaId]!;
 
   return (
-    <Screen background="groupedBackground">
+    <Screen background="groupedBackground" hasBottomInset={false}>
       <ScreenHeader
         title="Idea Details"
         leading={
@@ -56,7 +58,7 @@ export function IdeaDetailsScreen(): ReactNode {
           />
         }
       />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
         <SaveFailedBanner />
         <IdeaHeading idea={idea} onRename={() => setOverlay('rename')} />
         <RowGroup>
@@ -124,8 +126,8 @@ const styles = StyleSheet.create({
     gap: 18,
     width: '100%',
     maxWidth: READABLE_WIDTH,
-    padding: SCREEN_MARGIN,
+    paddingHorizontal: SCREEN_MARGIN,
     paddingTop: 6,
   },
-  tags: { maxWidth: '55%' },
+  tags: { maxWidth: '46%' },
 });

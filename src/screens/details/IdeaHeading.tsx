@@ -32,7 +32,7 @@ export function IdeaHeading({ idea, onRename }: Props): ReactNode {
         onPress={onRename}
         style={styles.button}
       >
-        <AppText variant="heading" style={styles.text}>
+        <AppText variant="heading" isCompact numberOfLines={3} style={styles.text}>
           {idea.name}
         </AppText>
         <Icon icon={ICONS.rename} size={20} color="secondaryText" />

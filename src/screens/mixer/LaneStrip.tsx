@@ -73,7 +73,7 @@ export function LaneStrip({ laneId, levels }: Props): ReactNode {
             {lane.name}
           </AppText>
           {lane.preset !== 'none' && (
-            <AppText variant="caption" color="secondaryText" isCompact>
+            <AppText variant="caption" color="secondaryText" isCompact style={styles.preset}>
               {PRESET_LABELS[lane.preset]}
             </AppText>
           )}
@@ -134,5 +134,6 @@ const useStyles = createThemedStyles((colors) => ({
   title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 7 },
   dot: { width: 9, height: 9, borderRadius: 4.5 },
   name: { flexShrink: 1 },
+  preset: { flexShrink: 0 },
   details: { marginTop: -6, paddingBottom: 6 },
 }));
