@@ -78,7 +78,7 @@ describe('folders', () => {
   it('moves an idea to a new folder that outlasts a restart', async () => {
     const { services } = await renderLibrary();
     await selectMenuItem('Slow Burn', 'Move to Folder');
-    await pressButton('New folder');
+    await pressButton('New Folder');
     await enterText('Folder name', 'Ballads');
     await pressButton('Create');
     await restartApp(services);
@@ -96,7 +96,7 @@ describe('folders', () => {
   it('refuses the name of another folder', async () => {
     await renderLibrary();
     await pressButton('Folders');
-    await pressButton('New Folder');
+    await pressButton('New folder');
     await enterText('Folder name', 'mixtape');
     expect(screen.getByRole('button', { name: 'Create' })).toBeDisabled();
   });

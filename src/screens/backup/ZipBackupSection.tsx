@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import { Row } from '@/src/components/Row';
 import { RowGroup } from '@/src/components/RowGroup';
 import { useExclusiveAction } from '@/src/hooks/useExclusiveAction';
 import { useRuntime } from '@/src/hooks/useRuntime';
+import { describeLastBackup } from '@/src/screens/account/describeLastBackup';
 import { listStoredIdeas } from '@/src/state/libraryStore';
 import { SCREEN_MARGIN } from '@/src/theme/metrics';
 import { useTheme } from '@/src/theme/useTheme';
@@ -44,11 +44,7 @@ export function ZipBackupSection(): ReactNode {
       <RowGroup title="Zip backup">
         <Row
           title="Create zip"
-          subtitle={
-            lastBackupAt
-              ? `Last made ${format(lastBackupAt, 'd MMM yyyy, HH:mm')}`
-              : 'None made yet'
-          }
+          subtitle={describeLastBackup(lastBackupAt)}
           icon={{ ios: 'doc.zipper', android: 'folder_zip' }}
           disabled={!hasIdeas}
           onPress={() => runAction(createBackup)}

@@ -31,7 +31,7 @@ export function TempoSheet({ onClose }: Props): ReactNode {
   }
 
   return (
-    <Sheet title="Tempo" onClose={onClose}>
+    <Sheet title="Tempo and Count-in" onClose={onClose}>
       <TempoControl bpmText={bpmText} onChange={handleBpmChange} />
       <AppText variant="caption" color="secondaryText" style={styles.note}>
         Moves the grid and the click, not your audio.

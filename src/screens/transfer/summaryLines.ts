@@ -15,7 +15,7 @@ const LINES: Record<RestoreOutcome | 'folders' | 'remaining', SummaryLine> = {
     text: 'restored',
   },
   copied: {
-    icon: { ios: 'plus.square.on.square', android: 'content_copy' },
+    icon: ICONS.duplicate,
     color: 'accent',
     text: 'added as a copy',
   },
