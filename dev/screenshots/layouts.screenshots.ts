@@ -1,6 +1,8 @@
 import path from 'node:path';
 
 import { getSeededIdeaId } from '@/dev/scenarios/IdeaDescription';
+import type { ScenarioName } from '@/dev/scenarios/scenarios';
+import { tapButton } from '@/test/e2e/support/buttons';
 import { emulatePhone, REGULAR_PHONE, SMALL_PHONE, type Phone } from '@/test/e2e/support/phones';
 
 import { writeContactSheet, type Screenshot } from './support/contactSheet';
@@ -20,9 +22,10 @@ const LAYOUTS = [
   { phone: TABLET, fontScale: 1 },
 ];
 
-const STATES: Record<string, { route: string; buttonName?: string }> = {
+const STATES: Record<string, { route: string; scenario?: ScenarioName; buttonName?: string }> = {
   'feed-grid': { route: '/' },
   'feed-list': { route: '/', buttonName: 'Show as list' },
+  'feed-banners': { route: '/', scenario: 'microphone-denied' },
   'new-idea': { route: '/new-idea' },
   timeline: { route: `/idea/${IDEA_ID}` },
   mixer: { route: `/idea/${IDEA_ID}/mixer` },
@@ -33,10 +36,10 @@ const STATES: Record<string, { route: string; buttonName?: string }> = {
   settings: { route: '/settings' },
 };
 
-for (const [stateName, { route, buttonName }] of Object.entries(STATES)) {
-  test(stateName, async ({ browser, page, devToolsSession, openScenario }) => {
-    await openScenario('long-names', route);
-    if (buttonName) await page.getByRole('button', { name: buttonName, exact: true }).tap();
+for (const [stateName, { route, scenario = 'long-names', buttonName }] of Object.entries(STATES)) {
+  test(stateName, async ({ sheetPage, page, devToolsSession, openScenario }) => {
+    await openScenario(scenario, route);
+    if (buttonName) await tapButton(page, buttonName);
 
     const screenshots: Screenshot[] = [];
     for (const { phone, fontScale } of LAYOUTS) {
@@ -47,6 +50,6 @@ for (const [stateName, { route, buttonName }] of Object.entries(STATES)) {
       screenshots.push({ png: await page.screenshot(), widthPoints: phone.viewport.width });
     }
     const outputPath = path.join(OUTPUT_DIRECTORY, 'layouts', `${stateName}.png`);
-    await writeContactSheet(browser, screenshots, outputPath);
+    await writeContactSheet(sheetPage, screenshots, outputPath);
   });
 }

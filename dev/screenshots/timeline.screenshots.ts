@@ -20,7 +20,11 @@ test.describe('at the hook', () => {
     await timeline.tapLane(HOOK_LANE_INDEX, HOOK_SEC);
   });
 
-  test('clip selected', ({ captureState }) => captureState('clip-selected'));
+  test('clip selected and rename', async ({ page, captureState }) => {
+    await captureState('clip-selected');
+    await page.getByRole('button', { name: 'Rename idea' }).tap();
+    await captureState('rename');
+  });
 
   test('tools', async ({ timeline, captureState }) => {
     test.slow();

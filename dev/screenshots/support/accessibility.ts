@@ -9,6 +9,8 @@ const BROWSER_ONLY_RULES = ['document-title', 'meta-viewport', 'scrollable-regio
 /** Returns one line for each element that breaks a WCAG A or AA rule. */
 export async function findAccessibilityViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
+    // The default mode opens another page for each check, which only cross-origin frames need.
+    .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .withTags(WCAG_TAGS)
     .disableRules(BROWSER_ONLY_RULES)

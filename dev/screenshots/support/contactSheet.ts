@@ -1,4 +1,4 @@
-import type { Browser } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 export type Screenshot = { png: Buffer; widthPoints: number };
 
@@ -6,9 +6,9 @@ const SHEET_STYLE = `
   body { display: inline-flex; align-items: start; gap: 16px; margin: 0; padding: 16px; background: #555 }
   img { border-radius: 24px }`;
 
-/** Writes the screenshots side by side into one image. */
+/** Writes the screenshots side by side into one image. Replaces the content of `page`. */
 export async function writeContactSheet(
-  browser: Browser,
+  page: Page,
   screenshots: Screenshot[],
   outputPath: string,
 ): Promise<void> {
@@ -16,12 +16,6 @@ export async function writeContactSheet(
     ({ png, widthPoints }) =>
       `<img width="${widthPoints}" src="data:image/png;base64,${png.toString('base64')}">`,
   );
-  const page = await browser.newPage({
-    viewport: { width: 1600, height: 900 },
-    deviceScaleFactor: 1,
-    isMobile: false,
-  });
   await page.setContent(`<!doctype html><style>${SHEET_STYLE}</style>${images.join('')}`);
   await page.locator('body').screenshot({ path: outputPath });
-  await page.close();
 }

@@ -1,5 +1,7 @@
 import path from 'node:path';
 
+import type { Page } from '@playwright/test';
+
 import { test as previewTest, expect } from '@/test/e2e/support/fixtures';
 import { emulatePhone, REGULAR_PHONE, SMALL_PHONE } from '@/test/e2e/support/phones';
 
@@ -19,8 +21,23 @@ type Fixtures = {
   captureState: (stateName: string) => Promise<void>;
 };
 
-export const test = previewTest.extend<Fixtures>({
-  captureState: async ({ browser, page, devToolsSession }, provide, testInfo) => {
+type WorkerFixtures = {
+  /** Lays out the contact sheets. Tests share it, because opening a page is slow. */
+  sheetPage: Page;
+};
+
+export const test = previewTest.extend<Fixtures, WorkerFixtures>({
+  sheetPage: [
+    async ({ browser }, provide) => {
+      const viewport = { width: 1600, height: 900 };
+      const page = await browser.newPage({ viewport, deviceScaleFactor: 1, isMobile: false });
+      await provide(page);
+      await page.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  captureState: async ({ sheetPage, page, devToolsSession }, provide, testInfo) => {
     const screenName = path.basename(testInfo.file, '.screenshots.ts');
 
     await provide(async (stateName) => {
@@ -42,7 +59,7 @@ export const test = previewTest.extend<Fixtures>({
         const violations = await findAccessibilityViolations(page);
         expect.soft(violations, `accessibility of ${stateName} in ${colorScheme}`).toEqual([]);
       }
-      await writeContactSheet(browser, screenshots, `${statePath}.png`);
+      await writeContactSheet(sheetPage, screenshots, `${statePath}.png`);
     });
   },
 });
