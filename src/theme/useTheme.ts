@@ -5,7 +5,7 @@ import type { Settings } from '@/src/domain/settings';
 
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
 
-export type Theme = { isDark: boolean; colors: Colors };
+type Theme = { isDark: boolean; colors: Colors };
 
 const DARK_THEME: Theme = { isDark: true, colors: DARK_COLORS };
 const LIGHT_THEME: Theme = { isDark: false, colors: LIGHT_COLORS };

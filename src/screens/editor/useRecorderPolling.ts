@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 /** About the duration of one microphone buffer. */
-export const RECORDER_POLL_INTERVAL_MS = 50;
+const RECORDER_POLL_INTERVAL_MS = 50;
 
 /** Calls `onPoll` on mount and at an interval, for recorder values that no store holds. */
 export function useRecorderPolling(onPoll: () => void): void {

@@ -10,7 +10,7 @@ import { loadPeaks } from '@/src/storage/loadPeaks';
 const MAX_WAVEFORM_COUNT = 4;
 const PEAK_COUNT = 256;
 
-export type LaneWaveform = { laneId: string; colour: string; peaks: number[] };
+type LaneWaveform = { laneId: string; colour: string; peaks: number[] };
 
 /** The manifest's peaks are too coarse for the width of a row. */
 function loadFinerPeaks(services: AudioStorageServices, idea: Idea): Idea {

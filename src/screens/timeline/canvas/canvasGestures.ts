@@ -3,7 +3,7 @@ import type { PanGesture, PinchGesture } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 
 /** The gestures of the whole canvas, with which each drag inside it competes. */
-export type CanvasGestures = {
+type CanvasGestures = {
   scrubGesture: PanGesture;
   zoomGesture: PinchGesture;
   /** Counts the fingers on the whole canvas, while a drag sees only those on its own view. */

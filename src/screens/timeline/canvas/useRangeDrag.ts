@@ -16,7 +16,7 @@ import { toPositionSec, useViewport } from './viewport';
 /** In points. Shorter than the distance at which scrubbing or scrolling starts. */
 const ACTIVATION_DISTANCE = 6;
 
-export type DragTarget = RangeEdge | 'body';
+type DragTarget = RangeEdge | 'body';
 
 /** `y` is in the gesture's view. An edge within `toleranceSec` of `positionSec` is touched. */
 type Touch = { positionSec: number; y: number; toleranceSec: number };
