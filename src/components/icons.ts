@@ -19,6 +19,7 @@ export const ICONS = {
   rename: { ios: 'pencil', android: 'edit' },
   share: { ios: 'square.and.arrow.up', android: 'share' },
   subtract: { ios: 'minus', android: 'remove' },
+  success: { ios: 'checkmark.circle', android: 'check_circle' },
   warning: { ios: 'exclamationmark.triangle', android: 'warning' },
   // Material symbols are outlines only, so the filled transport icons are paths.
   play: {

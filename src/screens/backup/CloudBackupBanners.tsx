@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { CloudBackupResult } from '@/src/actions/cloud/cloudBackup';
 import { Banner } from '@/src/components/Banner';
+import { ICONS } from '@/src/components/icons';
 import { formatNameList } from '@/src/domain/text/nameList';
 import { formatCount } from '@/src/domain/text/quantities';
 
@@ -21,7 +22,7 @@ export function CloudBackupBanners({ result }: Props): ReactNode {
         />
       ) : (
         <Banner
-          icon={{ ios: 'checkmark.circle', android: 'check_circle' }}
+          icon={ICONS.success}
           title="Backed up"
           message={uploadedCount > 0 ? uploadText : 'Nothing has changed since the last backup'}
         />

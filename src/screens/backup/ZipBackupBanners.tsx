@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { shareBackupPart, type ZipBackupResult } from '@/src/actions/transfer/createZipBackup';
 import { Banner } from '@/src/components/Banner';
+import { ICONS } from '@/src/components/icons';
 import { formatNameList } from '@/src/domain/text/nameList';
 import { formatByteCount, formatCount } from '@/src/domain/text/quantities';
 import { useRuntime } from '@/src/hooks/useRuntime';
@@ -14,7 +15,7 @@ export function ZipBackupBanners({ result }: Props): ReactNode {
   return (
     <>
       <Banner
-        icon={{ ios: 'checkmark.circle', android: 'check_circle' }}
+        icon={ICONS.success}
         title={partCount > 1 ? `Last of ${partCount} parts ready` : 'Backup ready'}
         message={`${formatCount(ideaCount, 'idea')} · ${formatByteCount(byteCount)}`}
         action={{ label: 'Share again', onPress: () => void shareBackupPart(runtime, lastPartUri) }}

@@ -29,7 +29,7 @@ export function ExportAction({ kind, onStart }: Props): ReactNode {
     return (
       <>
         <Banner
-          icon={{ ios: 'checkmark.circle', android: 'check_circle' }}
+          icon={ICONS.success}
           title="Ready to share"
           message={`${output.fileName} · ${formatByteCount(output.byteCount)}`}
         />

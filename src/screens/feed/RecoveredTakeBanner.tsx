@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { dismissRecoveredTakes } from '@/src/actions/recording/recoverTakes';
 import { Banner } from '@/src/components/Banner';
+import { ICONS } from '@/src/components/icons';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import type { LibraryState } from '@/src/state/libraryStore';
 
@@ -20,7 +21,7 @@ export function RecoveredTakeBanner(): ReactNode {
   if (message === null) return null;
   return (
     <Banner
-      icon={{ ios: 'checkmark.circle', android: 'check_circle' }}
+      icon={ICONS.success}
       title="Take recovered"
       message={message}
       onDismiss={() => dismissRecoveredTakes(runtime)}

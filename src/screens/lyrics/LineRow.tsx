@@ -8,6 +8,7 @@ import { AppPressable } from '@/src/components/AppPressable';
 import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
 import { formatShortTimecode } from '@/src/domain/text/formatting';
+import { formatCount } from '@/src/domain/text/quantities';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { RADII, SIZES } from '@/src/theme/metrics';
 import { createThemedStyles } from '@/src/theme/useTheme';
@@ -62,7 +63,7 @@ export const LineRow = memo(function LineRow({
         {syllableCount > 0 && (
           <AppText
             role="note"
-            accessibilityLabel={syllableCount === 1 ? '1 syllable' : `${syllableCount} syllables`}
+            accessibilityLabel={formatCount(syllableCount, 'syllable')}
             variant="caption"
             color={isActive ? 'accentOnTint' : 'secondaryText'}
             isCompact

@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/AppText';
 import { Card } from '@/src/components/Card';
 import { Icon } from '@/src/components/Icon';
+import { ICONS } from '@/src/components/icons';
 import { SCREEN_MARGIN } from '@/src/theme/metrics';
-
-import { SUCCESS_ICON } from './paywallTexts';
 
 type Props = {
   title: string;
@@ -23,7 +22,7 @@ export function OfferCard({ title, detail, isOwned, children }: Props): ReactNod
         <AppText accessibilityRole="header" variant="title" style={styles.title}>
           {title}
         </AppText>
-        {isOwned && <Icon icon={SUCCESS_ICON} size={18} color="success" />}
+        {isOwned && <Icon icon={ICONS.success} size={18} color="success" />}
         <AppText variant="secondary" color="secondaryText">
           {detail}
         </AppText>

@@ -2,11 +2,11 @@ import { Platform } from 'react-native';
 
 import type { StoreOutcome } from '@/src/actions/billing/purchases';
 import type { BannerProps } from '@/src/components/Banner';
+import { ICONS } from '@/src/components/icons';
 import { FREE_IDEA_LIMIT, type ProFeature, type Tier } from '@/src/domain/entitlement';
 import { formatCount } from '@/src/domain/text/quantities';
 
 export const STORE_NAME = Platform.OS === 'android' ? 'Google Play' : 'the App Store';
-export const SUCCESS_ICON = { ios: 'checkmark.circle', android: 'check_circle' } as const;
 
 export type Heading = { title: string; message: string };
 
@@ -72,12 +72,12 @@ export const OUTCOME_BANNERS = {
     message: 'Check your connection and try again.',
   },
   proRestored: {
-    icon: SUCCESS_ICON,
+    icon: ICONS.success,
     title: 'Purchases restored',
     message: 'Sixteens Pro is unlocked on this phone.',
   },
   syncRestored: {
-    icon: SUCCESS_ICON,
+    icon: ICONS.success,
     title: 'Subscription restored',
     message: 'This store account has Cloud Sync, but not Pro.',
   },

@@ -10,7 +10,7 @@ type SummaryLine = { icon: IconSource; color: ColorName; text: string; detail?: 
 /** A count goes before each `text`. */
 const LINES: Record<RestoreOutcome | 'folders' | 'remaining', SummaryLine> = {
   added: {
-    icon: { ios: 'checkmark.circle', android: 'check_circle' },
+    icon: ICONS.success,
     color: 'success',
     text: 'restored',
   },
