@@ -33,6 +33,19 @@ it.each([
   expect(mediaEncoder.frames).toHaveLength(30);
 });
 
+it('gives the two shapes different file names', async () => {
+  const { shareSheet } = await openVideoOptions();
+
+  await pressExport();
+  await pressControl('radio', /^1:1/);
+  await pressExport();
+
+  expect(shareSheet.sharedFiles.map((file) => file.name)).toEqual([
+    'Night Drive 120bpm.mp4',
+    'Night Drive 120bpm square.mp4',
+  ]);
+});
+
 it("check 8: puts the watermark on every frame of a free user's video", async () => {
   const services = await openVideoOptions({}, await createFreeTierServices());
 
