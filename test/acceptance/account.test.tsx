@@ -1,7 +1,9 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
+
+import { Dialog } from '@/src/components/Dialog';
 
 import { createFakeServices } from '../fakes/createFakeServices';
-import { pressButton, renderApp, restartApp } from '../utilities/renderApp';
+import { advanceTimers, pressButton, renderApp, restartApp } from '../utilities/renderApp';
 import { createConstant } from '../utilities/renderedMix';
 import { storeIdea } from '../utilities/storedIdeas';
 import { EMAIL, SERVER_ERROR, setUpTestServer } from '../utilities/testServer';
@@ -108,7 +110,10 @@ it('revokes the token on sign-out', async () => {
   const { secureStore } = await openApp(await api.createSignedInPhone(), '/account');
 
   await pressButton('Sign out');
-  await pressAndWait('Sign Out');
+  const dialog = within(screen.UNSAFE_getByType(Dialog));
+  fireEvent.press(dialog.getByRole('button', { name: 'Sign out' }));
+  await advanceTimers();
+  await api.waitUntilIdle();
 
   expect(api.takeRequests()).toContain('POST /auth/sign-out');
   expect(await secureStore.getItem('session-token')).toBeNull();

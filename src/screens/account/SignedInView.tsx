@@ -46,7 +46,7 @@ export function SignedInView({ account }: Props): ReactNode {
         <ConfirmDialog
           title="Sign out?"
           message="Your ideas stay on this phone, and your backup stays in the cloud."
-          confirmLabel="Sign Out"
+          confirmLabel="Sign out"
           onConfirm={() => runAction(() => signOut(runtime))}
           onClose={() => setDialog(null)}
         />
