@@ -1,4 +1,8 @@
-import { deleteIdeasPermanently } from '@/src/actions/library/deleteIdeas';
+import {
+  deleteIdeas,
+  deleteIdeasPermanently,
+  restoreDeletedIdea,
+} from '@/src/actions/library/deleteIdeas';
 import { addFolder, moveIdeas, removeFolder } from '@/src/actions/library/folders';
 import { updateIdea } from '@/src/actions/library/updateIdea';
 import { joinUri } from '@/src/services/FileSystem';
@@ -244,6 +248,7 @@ it('does not send an outdated idea whose folder was deleted', async () => {
 it("keeps another phone's later version of an idea that is deleted for good", async () => {
   const { runtime, idea } = await launchBackedUpPhone();
   await backUpEditOnNewPhone();
+  deleteIdeas(runtime, [idea.id]);
 
   deleteIdeasPermanently(runtime, [idea.id]);
   await api.waitUntilIdle();
@@ -252,8 +257,30 @@ it("keeps another phone's later version of an idea that is deleted for good", as
   expect(runtime.accountStore.getState().pendingDeletions).toEqual([]);
 });
 
+it('does not send an outdated idea that was deleted and restored', async () => {
+  const oldPhone = await launchBackedUpPhone();
+  await backUpEditOnNewPhone();
+  deleteIdeas(oldPhone.runtime, [oldPhone.idea.id]);
+  await restoreDeletedIdea(oldPhone.runtime, oldPhone.idea.id);
+
+  const result = await runBackup(oldPhone);
+
+  expect(result.uploadedCount).toBe(0);
+});
+
+it('backs up a move to Recently Deleted', async () => {
+  const phone = await launchBackedUpPhone();
+  deleteIdeas(phone.runtime, [phone.idea.id]);
+
+  await runBackup(phone);
+
+  const [{ idea }] = await api.readDocuments(getUserId(phone.runtime), 'backup');
+  expect(idea.deletedAt).not.toBeNull();
+});
+
 it('removes an idea that is deleted for good', async () => {
   const { runtime, idea } = await launchBackedUpPhone();
+  deleteIdeas(runtime, [idea.id]);
 
   deleteIdeasPermanently(runtime, [idea.id]);
   await api.waitUntilIdle();

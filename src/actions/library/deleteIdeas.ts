@@ -1,3 +1,4 @@
+import type { Idea } from '@/common/ideaSchema';
 import { pausePlayback } from '@/src/actions/audio/playback';
 import { canAddIdeas, requireIdeaCapacity } from '@/src/actions/billing/entitlementGates';
 import { queueRemoteDeletions } from '@/src/actions/cloud/remoteDeletions';
@@ -30,17 +31,23 @@ function removeJournals(fileSystem: FileSystem, ideaIds: readonly string[]): voi
   }
 }
 
+/** Dated at the last edit, so that the server does not rank it above another phone's later edit. */
+function updateWithoutEdit(runtime: Runtime, ideaId: string, fields: Partial<Idea>): void {
+  const lastEditTimeMs = Date.parse(getIdea(runtime, ideaId).updatedAt);
+  updateIdea(runtime, ideaId, (idea) => ({ ...idea, ...fields }), lastEditTimeMs);
+}
+
 /** Moves the ideas to Recently Deleted. */
 export function deleteIdeas(runtime: Runtime, ideaIds: readonly string[]): void {
   unloadPlayback(runtime, ideaIds);
   const deletedAt = new Date().toISOString();
-  for (const ideaId of ideaIds) updateIdea(runtime, ideaId, (idea) => ({ ...idea, deletedAt }));
+  for (const ideaId of ideaIds) updateWithoutEdit(runtime, ideaId, { deletedAt });
 }
 
 export async function restoreDeletedIdea(runtime: Runtime, ideaId: string): Promise<void> {
   if (!(await requireIdeaCapacity(runtime))) return;
   unloadPlayback(runtime, [ideaId]);
-  updateIdea(runtime, ideaId, (idea) => ({ ...idea, deletedAt: null }));
+  updateWithoutEdit(runtime, ideaId, { deletedAt: null });
   showNotice(runtime, `“${getIdea(runtime, ideaId).name}” is back in your ideas`);
 }
 

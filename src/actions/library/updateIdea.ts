@@ -41,10 +41,11 @@ export function updateIdea(
   runtime: Runtime,
   ideaId: string,
   update: (idea: Idea) => Idea,
+  editTimeMs = Date.now(),
 ): boolean {
   const previous = getIdea(runtime, ideaId);
   // The server orders versions by updatedAt, so it grows even if the phone's clock goes back.
-  const updatedAtMs = Math.max(Date.now(), Date.parse(previous.updatedAt) + 1);
+  const updatedAtMs = Math.max(editTimeMs, Date.parse(previous.updatedAt) + 1);
   const idea: Idea = {
     ...update(previous),
     updatedAt: new Date(updatedAtMs).toISOString(),
