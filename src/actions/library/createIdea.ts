@@ -1,28 +1,32 @@
 import type { Idea } from '@/common/ideaSchema';
 import { createEmptyIdea } from '@/src/domain/idea';
 import { createUniqueName, formatIdeaName } from '@/src/domain/library/naming';
+import { listActiveIdeas } from '@/src/state/libraryStore';
 import type { Runtime } from '@/src/state/runtime';
 
 import { loadIdeas } from './loadLibrary';
 import { tagIdeaWithPlace } from './placeTagging';
 import { setIdeaInMemory } from './updateIdea';
 
-/** The result also differs from the names in Recently Deleted. */
-export function createUniqueIdeaName(runtime: Runtime, name: string): string {
-  const names = Object.values(runtime.libraryStore.getState().ideas).map((idea) => idea.name);
-  return createUniqueName(name, names);
+/** Returns `idea` under a name that no other idea in the feed has. */
+export function assignUniqueName(runtime: Runtime, idea: Idea): Idea {
+  const otherNames = listActiveIdeas(runtime.libraryStore.getState())
+    .filter(({ id }) => id !== idea.id)
+    .map(({ name }) => name);
+  return { ...idea, name: createUniqueName(idea.name, otherNames) };
 }
 
 /** Returns an empty, automatically named idea that is not in the library yet. */
 export function buildNewIdea(runtime: Runtime, bpm: number): Idea {
   const createdAt = new Date();
   const idea = createEmptyIdea({
-    name: createUniqueIdeaName(runtime, formatIdeaName(createdAt)),
+    name: formatIdeaName(createdAt),
     bpm,
     lyricsLanguage: runtime.settingsStore.getState().rhymeLanguage,
     createdAt,
   });
-  return { ...idea, folderId: runtime.libraryStore.getState().selectedFolderId };
+  const folderId = runtime.libraryStore.getState().selectedFolderId;
+  return assignUniqueName(runtime, { ...idea, folderId });
 }
 
 export function discardDraftIdea(runtime: Runtime): void {

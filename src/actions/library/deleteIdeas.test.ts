@@ -10,7 +10,12 @@ import { launchRuntime, launchWithOpenIdea } from '@/test/utilities/launchRuntim
 import { recordTake } from '@/test/utilities/recordTake';
 import { readStoredIdeas, storeIdea } from '@/test/utilities/storedIdeas';
 
-import { deleteExpiredIdeas, deleteIdeas, deleteIdeasPermanently } from './deleteIdeas';
+import {
+  deleteExpiredIdeas,
+  deleteIdeas,
+  deleteIdeasPermanently,
+  restoreDeletedIdea,
+} from './deleteIdeas';
 
 function describeDeletedIdea(ageHours: number) {
   return { deletedAt: subHours(new Date(), ageHours).toISOString() };
@@ -50,6 +55,18 @@ it.each([
     expect(readStoredIdeas(services).some(({ id }) => id === oldIdea.id)).toBe(isExpected);
   },
 );
+
+it.each([
+  ['Uptown', 'Night Drive'],
+  ['Night Drive', 'Night Drive (2)'],
+])('beside "%s", restores "Night Drive" as "%s"', async (otherName, expectedName) => {
+  const services = createFakeServices();
+  storeIdea(services, { name: otherName });
+  const { id } = storeIdea(services, describeDeletedIdea(1));
+  const { runtime } = await launchRuntime(services);
+  await restoreDeletedIdea(runtime, id);
+  expect(readStoredIdeas(services).find((idea) => idea.id === id).name).toBe(expectedName);
+});
 
 it("does not bring back a deleted idea from its take's journal", async () => {
   const app = await launchWithOpenIdea();

@@ -9,6 +9,7 @@ import type { FileSystem } from '@/src/services/FileSystem';
 import { listDeletedIdeas, omitIdeas } from '@/src/state/libraryStore';
 import type { Runtime } from '@/src/state/runtime';
 
+import { assignUniqueName } from './createIdea';
 import { findIdea, getIdea, updateIdea } from './updateIdea';
 
 const RESTORE_BLOCKED_AT_KEY = 'restore-blocked-at';
@@ -47,8 +48,9 @@ export function deleteIdeas(runtime: Runtime, ideaIds: readonly string[]): void 
 export async function restoreDeletedIdea(runtime: Runtime, ideaId: string): Promise<void> {
   if (!(await requireIdeaCapacity(runtime))) return;
   unloadPlayback(runtime, [ideaId]);
-  updateWithoutEdit(runtime, ideaId, { deletedAt: null });
-  showNotice(runtime, `“${getIdea(runtime, ideaId).name}” is back in your ideas`);
+  const { name } = assignUniqueName(runtime, getIdea(runtime, ideaId));
+  updateWithoutEdit(runtime, ideaId, { name, deletedAt: null });
+  showNotice(runtime, `“${name}” is back in your ideas`);
 }
 
 /** Removes every file of the ideas, which can be unreadable ones. */

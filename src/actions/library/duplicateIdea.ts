@@ -7,7 +7,7 @@ import type { Runtime } from '@/src/state/runtime';
 import { copyIdeaMedia } from '@/src/storage/copyIdeaMedia';
 import { getStagingDirectory } from '@/src/storage/libraryLayout';
 
-import { addStagedIdea, createUniqueIdeaName } from './createIdea';
+import { addStagedIdea, assignUniqueName } from './createIdea';
 import { getIdea } from './updateIdea';
 
 /** Adds an independent copy with the same date, which the feed lists just before the original. */
@@ -22,9 +22,9 @@ export async function duplicateIdea(runtime: Runtime, ideaId: string): Promise<v
     await copyIdeaMedia(fileSystem, original, stagedDirectory);
     // Another idea can have reached the limit during the copy.
     if (!(await requireIdeaCapacity(runtime))) return fileSystem.remove(stagedDirectory);
-    const name = createUniqueIdeaName(runtime, original.name);
-    addStagedIdea(runtime, { ...copyIdeaWithId(original, copyId), name }, stagedDirectory);
-    showNotice(runtime, `Saved as “${name}”`);
+    const copy = assignUniqueName(runtime, copyIdeaWithId(original, copyId));
+    addStagedIdea(runtime, copy, stagedDirectory);
+    showNotice(runtime, `Saved as “${copy.name}”`);
   } catch (error) {
     fileSystem.remove(stagedDirectory);
     reportError(runtime, "This idea couldn't be duplicated. Free up space and try again.", error);

@@ -1,10 +1,10 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 
+import { assignUniqueName } from '@/src/actions/library/createIdea';
 import { tagIdeaWithPlace } from '@/src/actions/library/placeTagging';
 import { setIdeaInMemory, updateIdea } from '@/src/actions/library/updateIdea';
 import { reportError } from '@/src/actions/notices';
-import { assignUniqueName } from '@/src/actions/transfer/addTransferredIdea';
 import { createEmptyIdea } from '@/src/domain/idea';
 import { DEFAULT_BPM } from '@/src/domain/timing/tempo';
 import { importPendingTake, listPendingTakes, type PendingTake } from '@/src/recording/bubbleTakes';

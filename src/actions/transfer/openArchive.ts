@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 
 import { requireIdeaCapacity } from '@/src/actions/billing/entitlementGates';
+import { assignUniqueName } from '@/src/actions/library/createIdea';
 import { waitForLibrary } from '@/src/actions/library/waitForLibrary';
 import { extractMedia } from '@/src/archive/extractMedia';
 import { InvalidArchiveError } from '@/src/archive/InvalidArchiveError';
@@ -14,7 +15,7 @@ import { formatCount } from '@/src/domain/text/quantities';
 import type { Runtime } from '@/src/state/runtime';
 import type { DialogText } from '@/src/state/transferStore';
 
-import { addTransferredIdea, assignUniqueName } from './addTransferredIdea';
+import { addTransferredIdea } from './addTransferredIdea';
 import { restoreBackup } from './restoreBackup';
 import { askQuestion, runTransfer, showTransferFailure } from './runTransfer';
 import { describeTransferError } from './transferErrors';

@@ -1,4 +1,5 @@
 import type { Idea } from '@/common/ideaSchema';
+import { assignUniqueName } from '@/src/actions/library/createIdea';
 import { mergeFolders } from '@/src/actions/library/folders';
 import { waitForLibrary } from '@/src/actions/library/waitForLibrary';
 import { InvalidArchiveError } from '@/src/archive/InvalidArchiveError';
@@ -14,7 +15,7 @@ import type { Runtime } from '@/src/state/runtime';
 import type { RestoreOutcome, RestoreSummary } from '@/src/state/transferStore';
 import { getIdeaDirectory } from '@/src/storage/libraryLayout';
 
-import { addTransferredIdea, assignUniqueName } from './addTransferredIdea';
+import { addTransferredIdea } from './addTransferredIdea';
 import { runTransfer, runTransferFlow, type TransferOptions } from './runTransfer';
 import { describeTransferError } from './transferErrors';
 
