@@ -3,8 +3,9 @@ import { toFrames } from '@/src/domain/units';
 import { createMixFixture, createRamp, RAMP_STEP, renderMix } from '@/test/utilities/renderedMix';
 import { measureMaxDifference } from '@/test/utilities/signals';
 
-import { changeClip } from './clipEdits';
+import { changeClip, splitClip } from './clipEdits';
 import { getClipRange } from './clipRanges';
+import { getClipFrames } from './clips';
 import { trimClip } from './clipTrim';
 
 function createFixture(fields: Partial<Clip>) {
@@ -71,4 +72,15 @@ it('moves everything one bar later on revealing a pickup at 0:00', () => {
     loopRegion: { startSec: 2, endSec: 6 },
     lyricLines: [{ stampSec: 3 }],
   });
+});
+
+it('keeps the parts of a split adjacent when a pickup moves them', () => {
+  const { idea, clip } = createFixture({ inSec: 0.5 });
+  // 1.005 s is halfway between two frames.
+  const laterClip = { ...clip, id: 'later', startSec: 1.005 };
+  const splitIdea = splitClip({ ...idea, clips: [laterClip, clip] }, laterClip, 1.25);
+
+  const [first, second] = trimClip(splitIdea, clip, 'start', -0.25).idea.clips.map(getClipFrames);
+
+  expect(second.startFrame).toBe(first.endFrame);
 });

@@ -46,10 +46,13 @@ export function getTrimLimits(clip: Clip, audioFile: AudioFile): RangeLimits {
 function shiftIdea(idea: Idea, offsetSec: number): Idea {
   if (offsetSec === 0) return idea;
   const { loopRegion } = idea;
+  // A sum of seconds can round to the next frame, which would make adjacent clips overlap.
+  const shiftStart = (startSec: number): number =>
+    toSeconds(toFrames(startSec) + toFrames(offsetSec));
   return {
     ...idea,
-    clips: idea.clips.map((clip) => ({ ...clip, startSec: clip.startSec + offsetSec })),
-    takes: idea.takes.map((take) => ({ ...take, startSec: take.startSec + offsetSec })),
+    clips: idea.clips.map((clip) => ({ ...clip, startSec: shiftStart(clip.startSec) })),
+    takes: idea.takes.map((take) => ({ ...take, startSec: shiftStart(take.startSec) })),
     loopRegion: loopRegion && { ...loopRegion, ...shiftRange(loopRegion, offsetSec) },
     lyricLines: idea.lyricLines.map((line) =>
       line.stampSec === null ? line : { ...line, stampSec: line.stampSec + offsetSec },
