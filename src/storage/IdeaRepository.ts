@@ -27,7 +27,7 @@ export class IdeaRepository {
   }
 
   loadIdea(ideaId: string): ParseResult<Idea> {
-    const result = this.getManifestFile(ideaId).read((text) =>
+    const result = this.getRevisionedFile(ideaId).read((text) =>
       parseVersionedJson(text, manifestSchema),
     );
     if (result.status !== 'valid') return result;
@@ -40,7 +40,7 @@ export class IdeaRepository {
   }
 
   saveIdea(idea: Idea): void {
-    this.getManifestFile(idea.id).write(serializeManifest(idea));
+    this.getRevisionedFile(idea.id).write(serializeManifest(idea));
   }
 
   /** Adds a new idea whose media is in `stagedDirectory`. One rename adds all of it or nothing. */
@@ -70,7 +70,7 @@ export class IdeaRepository {
     return idea.audioFiles.filter(({ localPath }) => !names.has(localPath)).map(({ id }) => id);
   }
 
-  private getManifestFile(ideaId: string): RevisionedFile {
+  private getRevisionedFile(ideaId: string): RevisionedFile {
     const directory = getIdeaDirectory(this.fileSystem, ideaId);
     const file =
       this.manifestFiles.get(ideaId) ??

@@ -13,7 +13,7 @@ function stopAudio(runtime: Runtime, reason: 'interrupted' | 'routeChanged'): vo
   void stopRecording(runtime, reason);
 }
 
-function handleRouteChange(runtime: Runtime): void {
+function stopOnOutputChange(runtime: Runtime): void {
   const previousRoute = runtime.deviceStore.getState().route;
   if (isSameOutput(previousRoute, refreshRoute(runtime))) return;
   // Activating the session can itself change the route, before anything plays.
@@ -27,7 +27,7 @@ function handleRouteChange(runtime: Runtime): void {
 export function startInterruptionHandling(runtime: Runtime): Unsubscribe {
   const { audioSession } = runtime.services;
   return combineSubscriptions([
-    audioSession.addRouteChangeListener(() => handleRouteChange(runtime)),
+    audioSession.addRouteChangeListener(() => stopOnOutputChange(runtime)),
     audioSession.addInterruptionListener(() => stopAudio(runtime, 'interrupted')),
   ]);
 }

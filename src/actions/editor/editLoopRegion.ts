@@ -8,7 +8,7 @@ import type { Runtime } from '@/src/state/runtime';
 import { editIdea, getOpenIdea } from './editIdea';
 import { getSelectedClip } from './editorSelection';
 
-function setLoopRegion(runtime: Runtime, loopRegion: LoopRegion): void {
+function replaceLoopRegion(runtime: Runtime, loopRegion: LoopRegion): void {
   editIdea(runtime, (idea) => ({ ...idea, loopRegion }));
 }
 
@@ -31,7 +31,7 @@ function revealLoopRegion(runtime: Runtime): void {
 export function toggleLoop(runtime: Runtime): void {
   const { loopRegion } = getOpenIdea(runtime);
   const range = loopRegion ?? getInitialRange(runtime);
-  setLoopRegion(runtime, { ...range, enabled: !loopRegion?.enabled });
+  replaceLoopRegion(runtime, { ...range, enabled: !loopRegion?.enabled });
   if (!loopRegion?.enabled) revealLoopRegion(runtime);
 }
 
@@ -39,21 +39,21 @@ export function toggleLoop(runtime: Runtime): void {
 export function setLoopRange(runtime: Runtime, range: TimeRange): void {
   const { loopRegion } = getOpenIdea(runtime);
   if (loopRegion && isSameRange(loopRegion, range)) return;
-  setLoopRegion(runtime, { ...range, enabled: loopRegion?.enabled ?? true });
+  replaceLoopRegion(runtime, { ...range, enabled: loopRegion?.enabled ?? true });
 }
 
 /** Inside the region this switches looping. Elsewhere it loops the bars at `positionSec`. */
 export function toggleLoopAt(runtime: Runtime, positionSec: number): void {
   const idea = getOpenIdea(runtime);
   if (idea.loopRegion && containsPosition(idea.loopRegion, positionSec)) toggleLoop(runtime);
-  else setLoopRegion(runtime, { ...getDefaultLoopRange(idea, positionSec), enabled: true });
+  else replaceLoopRegion(runtime, { ...getDefaultLoopRange(idea, positionSec), enabled: true });
 }
 
 /** The punch markers are the loop region's edges, so an idea without a region gets one. */
 export function togglePunchIn(runtime: Runtime): void {
   const { loopRegion } = getOpenIdea(runtime);
   const isPunchInOn = !loopRegion || !runtime.editorStore.getState().isPunchInOn;
-  if (!loopRegion) setLoopRegion(runtime, { ...getInitialRange(runtime), enabled: false });
+  if (!loopRegion) replaceLoopRegion(runtime, { ...getInitialRange(runtime), enabled: false });
   runtime.editorStore.setState({ isPunchInOn });
   if (isPunchInOn) revealLoopRegion(runtime);
 }

@@ -102,7 +102,7 @@ function startMicrophone(runtime: Runtime, recorder: TakeRecorder): Promise<void
   });
 }
 
-async function beginRecording(
+async function startTake(
   runtime: Runtime,
   range: RecordingRange,
   countInBars: number,
@@ -130,7 +130,7 @@ async function beginRecording(
 
 /** Records between two positions on the selected lane, after at least a bar of lead-in. */
 export function recordRange(runtime: Runtime, range: RecordingRange): Promise<void> {
-  return beginRecording(runtime, range, Math.max(1, runtime.editorStore.getState().countInBars));
+  return startTake(runtime, range, Math.max(1, runtime.editorStore.getState().countInBars));
 }
 
 /**
@@ -146,8 +146,8 @@ export function startRecording(
     const { enabled: isLooping, ...markers } = loopRegion;
     const range = { ...markers, isLooping };
     if (runtime.editorStore.getState().isPunchInOn) return recordRange(runtime, range);
-    if (isLooping) return beginRecording(runtime, range, countInBars);
+    if (isLooping) return startTake(runtime, range, countInBars);
   }
   const startSec = getPlayheadSec(runtime);
-  return beginRecording(runtime, { startSec, endSec: null, isLooping: false }, countInBars);
+  return startTake(runtime, { startSec, endSec: null, isLooping: false }, countInBars);
 }

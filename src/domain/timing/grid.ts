@@ -5,7 +5,7 @@ import { getBarDurationSec, getBeatDurationSec, type Meter } from './tempo';
 
 /** Distances in points. */
 const MIN_LINE_SPACING = 20;
-const MIN_LABEL_SPACING = 64;
+const MIN_BAR_NUMBER_SPACING = 64;
 
 /** Sixteenths, eighths and beats. */
 const STEPS_PER_BEAT = [4, 2, 1];
@@ -35,7 +35,7 @@ export function getGridLines(
   const barSec = getBarDurationSec(meter);
   const stepsPerBar = Math.round(barSec / stepSec);
   const barWidth = barSec * pointsPerSecond;
-  const barsPerLabel = 2 ** Math.max(0, Math.ceil(Math.log2(MIN_LABEL_SPACING / barWidth)));
+  const barsPerLabel = 2 ** Math.max(0, Math.ceil(Math.log2(MIN_BAR_NUMBER_SPACING / barWidth)));
   const firstIndex = Math.max(0, Math.ceil(startSec / stepSec));
   const lineCount = Math.max(0, Math.ceil(endSec / stepSec) - firstIndex);
   return Array.from({ length: lineCount }, (_, offset) => {
