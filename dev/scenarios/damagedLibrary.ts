@@ -28,7 +28,8 @@ function seedInterruptedTake(services: AudioStorageServices, description: IdeaDe
   });
 }
 
-function overwriteManifest(fileSystem: FileSystem, idea: Idea, text: string): void {
+/** Replaces the manifest of an idea that has been saved once. */
+export function overwriteManifest(fileSystem: FileSystem, idea: Idea, text: string): void {
   writeText(fileSystem, joinUri(getIdeaDirectory(fileSystem, idea.id), 'idea.1.json'), text);
 }
 

@@ -3,21 +3,18 @@ import { fireEvent, screen, within } from 'expo-router/testing-library';
 import { Dialog } from '@/src/components/Dialog';
 
 import { createFakeServices } from '../fakes/createFakeServices';
+import { createOnlineInput } from '../utilities/onlineInput';
 import { advanceTimers, pressButton, renderApp, restartApp } from '../utilities/renderApp';
 import { createConstant } from '../utilities/renderedMix';
 import { storeIdea } from '../utilities/storedIdeas';
 import { EMAIL, SERVER_ERROR, setUpTestServer } from '../utilities/testServer';
 
 const api = setUpTestServer();
+const { pressAndWait, requestCode, enterCode } = createOnlineInput(api);
 
 const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 const listUsersWithFiles = () => api.server.dependencies.mediaStore.listUserIds();
-
-async function pressAndWait(name) {
-  await pressButton(name);
-  await api.waitUntilIdle();
-}
 
 /** Opens `url` on a phone that has the idea "Night Drive". */
 async function openApp(services, url) {
@@ -25,16 +22,6 @@ async function openApp(services, url) {
   await renderApp(services, url);
   await api.waitUntilIdle();
   return services;
-}
-
-async function requestCode(email = EMAIL) {
-  typeText('E-mail', email);
-  await pressAndWait('Send code');
-}
-
-async function enterCode(code = api.server.getCode(EMAIL)) {
-  typeText('6-digit code', code);
-  await api.waitUntilIdle();
 }
 
 async function deleteAccount(confirmation = 'DELETE') {

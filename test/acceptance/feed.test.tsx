@@ -1,11 +1,9 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import type { Idea } from '@/common/ideaSchema';
-import { joinUri } from '@/src/services/FileSystem';
-import { writeText } from '@/src/storage/files';
+import { overwriteManifest } from '@/dev/scenarios/damagedLibrary';
 import { getAudioUri, getIdeaDirectory } from '@/src/storage/libraryLayout';
 
-import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { createFakeServices } from '../fakes/createFakeServices';
 import { copyStorage } from '../utilities/copyStorage';
 import { queueTextFile, queueToneFile, stallDecoder } from '../utilities/pickedFiles';
 import {
@@ -19,10 +17,6 @@ import { createSineSignal, measurePeak, sampleSignal } from '../utilities/signal
 import { readStoredIdeas, storeIdea } from '../utilities/storedIdeas';
 
 const ONE_SECOND = sampleSignal(createSineSignal(220, 0.5), 1);
-
-function overwriteManifest({ fileSystem }: FakeServices, idea: Idea, text: string) {
-  writeText(fileSystem, joinUri(getIdeaDirectory(fileSystem, idea.id), 'idea.1.json'), text);
-}
 
 /** Returns the services with the storage that a kill during a first take leaves. */
 async function killDuringTake() {
@@ -95,7 +89,7 @@ describe('damage', () => {
   ])('lists an idea whose manifest %s beside the others', async (_, manifest, expectedText) => {
     const services = createFakeServices();
     storeIdea(services, { name: 'Intact' });
-    overwriteManifest(services, storeIdea(services), manifest);
+    overwriteManifest(services.fileSystem, storeIdea(services), manifest);
     await renderApp(services);
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(screen.getByText('Intact')).toBeOnTheScreen();

@@ -1,13 +1,15 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { AccountFile } from '@/src/sync/accountFile';
 
 import type { FakeServices } from '../fakes/createFakeServices';
+import { createOnlineInput } from '../utilities/onlineInput';
 import { pressButton, renderApp, restartApp } from '../utilities/renderApp';
 import { storeIdea } from '../utilities/storedIdeas';
 import { EMAIL, setUpTestServer } from '../utilities/testServer';
 
 const api = setUpTestServer();
+const { pressAndWait, requestCode, enterCode } = createOnlineInput(api);
 
 const EXPIRES_AT = '2100-01-01T00:00:00.000Z';
 const SUBSCRIPTION = { purchaseId: 'purchase-1', expiresAt: EXPIRES_AT, isTrial: false };
@@ -22,16 +24,9 @@ async function openPaywall(services: FakeServices) {
   return services;
 }
 
-async function pressAndWait(name: string) {
-  await pressButton(name);
-  await api.waitUntilIdle();
-}
-
 async function signIn() {
-  fireEvent.changeText(screen.getByLabelText('E-mail'), EMAIL);
-  await pressAndWait('Send code');
-  fireEvent.changeText(screen.getByLabelText('6-digit code'), api.server.getCode(EMAIL));
-  await api.waitUntilIdle();
+  await requestCode();
+  await enterCode();
 }
 
 async function subscribeWhileServerIsOffline() {

@@ -26,7 +26,7 @@ type Interceptor = (
 ) => Promise<HttpResponse>;
 
 /** Connects phones under fake timers to the in-memory server, through the app's own HTTP client. */
-class TestServer {
+export class TestServer {
   server!: MemoryServer;
   /** A test replaces it to fail or change chosen requests. */
   interceptRequest!: Interceptor;

@@ -1,10 +1,11 @@
+import { getMedian } from '@/src/domain/getMedian';
 import { toFrames, toSeconds } from '@/src/domain/units';
 import type { OutputStream } from '@/src/services/AudioOutput';
 import type { InputBuffer } from '@/src/services/Microphone';
 import type { Services } from '@/src/services/Services';
 
 import { CaptureClock } from '../CaptureClock';
-import { findClick, getMedian } from './findClick';
+import { findClick } from './findClick';
 
 export const CLICK_COUNT = 8;
 

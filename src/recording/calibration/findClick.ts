@@ -1,3 +1,4 @@
+import { getMedian } from '@/src/domain/getMedian';
 import type { AudioDsp } from '@/src/services/AudioDsp';
 import type { InputBuffer } from '@/src/services/Microphone';
 
@@ -19,10 +20,6 @@ type ClickSearch = {
   /** The median linear peak of the unfiltered signal. */
   noiseLevel: number;
 };
-
-export function getMedian(values: ArrayLike<number>): number {
-  return Float64Array.from(values).sort()[Math.floor(values.length / 2)]!;
-}
 
 /** A matched filter: its output peaks where a click starts, and other frequencies are attenuated. */
 function correlateWithClick(
