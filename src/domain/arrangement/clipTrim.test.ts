@@ -3,7 +3,7 @@ import { toFrames } from '@/src/domain/units';
 import { createMixFixture, createRamp, RAMP_STEP, renderMix } from '@/test/utilities/renderedMix';
 import { measureMaxDifference } from '@/test/utilities/signals';
 
-import { changeClip, splitClip } from './clipEdits';
+import { changeClip, createClipCopy } from './clipEdits';
 import { getClipRange } from './clipRanges';
 import { getClipFrames } from './clips';
 import { trimClip } from './clipTrim';
@@ -74,13 +74,13 @@ it('moves everything one bar later on revealing a pickup at 0:00', () => {
   });
 });
 
-it('keeps the parts of a split adjacent when a pickup moves them', () => {
+it('keeps clips adjacent when a pickup moves them', () => {
   const { idea, clip } = createFixture({ inSec: 0.5 });
   // 1.005 s is halfway between two frames.
   const laterClip = { ...clip, id: 'later', startSec: 1.005 };
-  const splitIdea = splitClip({ ...idea, clips: [laterClip, clip] }, laterClip, 1.25);
+  const arrangedIdea = { ...idea, clips: [laterClip, createClipCopy(laterClip, null), clip] };
 
-  const [first, second] = trimClip(splitIdea, clip, 'start', -0.25).idea.clips.map(getClipFrames);
+  const { clips } = trimClip(arrangedIdea, clip, 'start', -0.25).idea;
 
-  expect(second.startFrame).toBe(first.endFrame);
+  expect(getClipFrames(clips[1]).startFrame).toBe(getClipFrames(clips[0]).endFrame);
 });
