@@ -106,6 +106,16 @@ it('revokes the token on sign-out', async () => {
   expect(await secureStore.getItem('session-token')).toBeNull();
 });
 
+it('shows the feed while the server has not answered', async () => {
+  const services = await api.createSyncingPhone();
+  storeIdea(services);
+  api.interceptRequest = () => new Promise(() => {});
+
+  await renderApp(services);
+
+  expectText('Night Drive');
+});
+
 describe('deleting the account', () => {
   it('check 12: signs out, removes the remote data and keeps the local ideas', async () => {
     await openApp(await api.createSyncingPhone(), '/account');

@@ -93,6 +93,20 @@ describe('formats', () => {
     expect(services.shareSheet.sharedFiles).toMatchObject([{ name: 'AC-DC 92.5bpm.m4a' }]);
   });
 
+  it('shares a stereo WAV mix at 44.1 kHz and 24 bits', async () => {
+    const services = await openExportScreen();
+
+    await pressControl('radio', /^WAV mix/);
+    await pressExport();
+
+    const bytes = Buffer.from(services.shareSheet.sharedFiles[0].bytes);
+    expect({
+      channelCount: bytes.readUInt16LE(22),
+      sampleRate: bytes.readUInt32LE(24),
+      bitDepth: bytes.readUInt16LE(34),
+    }).toEqual({ channelCount: 2, sampleRate: 44_100, bitDepth: 24 });
+  });
+
   it('encodes the same samples as the WAV mix has', async () => {
     const services = await openExportScreen();
     await pressExport();

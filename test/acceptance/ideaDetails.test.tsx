@@ -73,6 +73,16 @@ describe('cover', () => {
     expect(readStoredIdeas(services)).toMatchObject([{ coverUri: expect.any(String), clips: [] }]);
   });
 
+  it('stores a photo from the camera', async () => {
+    const services = await renderDetails();
+    const pickPhoto = jest.spyOn(services.photos, 'pickPhoto');
+    services.photos.nextPhoto = 'booth';
+    await pressButton('Change cover');
+    await pressButton('Take Photo');
+    expect(pickPhoto).toHaveBeenCalledWith('camera');
+    expect(readPhotos(services)).toEqual(['booth at 1080']);
+  });
+
   it('links to the system settings when the camera is denied', async () => {
     const services = await renderDetails();
     services.photos.isCameraAllowed = false;

@@ -2,7 +2,7 @@ import { screen, within } from 'expo-router/testing-library';
 
 import { editLine, LYRICS_DELAY_MS, openTab, renderLyrics } from '../utilities/editorTabs';
 import { listSections } from '../utilities/lyrics';
-import { advanceTimers, pressButton, restartApp } from '../utilities/renderApp';
+import { advanceTimers, pressButton, pressControl, restartApp } from '../utilities/renderApp';
 
 // The fake services are offline, so these tests use the bundled search.
 
@@ -95,4 +95,18 @@ it('keeps the language setting after a restart', async () => {
   await pressButton('Rhymes');
 
   expect(screen.getByLabelText('Rhyme language, German')).toBeOnTheScreen();
+});
+
+it('uses the language from Settings in an older idea', async () => {
+  const { services, idea } = await renderLyrics({ Hook: ['Haus'] });
+  await restartApp(services, '/settings');
+  await pressButton(/^Rhyme language/);
+  await pressControl('radio', 'German');
+
+  await restartApp(services, `/idea/${idea.id}`);
+  await openTab('Lyrics');
+  await pressButton('Rhymes');
+  await advanceTimers(LYRICS_DELAY_MS);
+
+  expect(listSuggestions('Perfect')).toContain('Maus');
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { toFrames } from '@/src/domain/units';
 
@@ -140,6 +141,38 @@ it('adds lanes up to the sixteenth', async () => {
 
   expect(readIdea().lanes).toHaveLength(16);
   expect(screen.getByRole('button', { name: 'Add lane' })).toBeDisabled();
+});
+
+describe('the metronome', () => {
+  it('starts off', async () => {
+    await renderEditor();
+
+    expect(screen.getByRole('switch', { name: 'Metronome' })).not.toBeChecked();
+  });
+
+  it('pulses on a beat although it is off', async () => {
+    const { services } = await renderEditor({ ...SIXTEEN_SECONDS, bpm: 60 });
+    const getPulseOpacity = () => getAnimatedStyle(screen.getByTestId('metronome-pulse')).opacity;
+    await pressButton('Play');
+
+    await advanceTime(services, 1);
+    expect(getPulseOpacity()).toBeLessThan(0.05);
+
+    await advanceTime(services, 0.25);
+    expect(getPulseOpacity()).toBeGreaterThan(0.25);
+  });
+});
+
+it('moves no clip when the tempo changes', async () => {
+  const { idea, readIdea } = await renderEditor({
+    lanes: [{ clips: [{ samples: createRamp(1), startSec: 2 }] }],
+  });
+
+  await pressButton('Idea menu');
+  await pressButton(/^Tempo and Count-in/);
+  await pressButton('Halve the tempo');
+
+  expect(readIdea()).toMatchObject({ bpm: 60, clips: idea.clips });
 });
 
 it('clicks at the tempo that the tempo sheet sets', async () => {
