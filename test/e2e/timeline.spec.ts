@@ -10,6 +10,7 @@ import { pickFile } from './support/pickFile';
 import { copyFileSystem } from './support/previewFiles';
 import { test } from './support/timelineFixtures';
 import {
+  dragAndHold,
   dragFinger,
   moveFingers,
   pinchFingers,
@@ -66,7 +67,7 @@ test('follows the playhead again after a clip is deleted during its drag', async
   timeline,
 }) => {
   const from = await timeline.getLanePoint(BEAT_LANE_INDEX, 0.5);
-  await moveFingers(devToolsSession, [[from, await timeline.getLanePoint(BEAT_LANE_INDEX, 1.5)]]);
+  await dragAndHold(devToolsSession, from, await timeline.getLanePoint(BEAT_LANE_INDEX, 1.5));
   await timeline.getButton('Delete').dispatchEvent('click');
   await sendTouch(devToolsSession, 'touchEnd');
   await timeline.tapButton('Undo');

@@ -5,7 +5,7 @@ import type { CDPSession } from '@playwright/test';
 export type Point = { x: number; y: number };
 
 const MOVE_COUNT = 8;
-/** A finger that rests this long before it lifts leaves no momentum. */
+/** A finger that rests this long before it lifts starts no fling, which would cancel the next tap. */
 const REST_MS = 120;
 const LONG_PRESS_MS = 900;
 
@@ -29,10 +29,14 @@ export async function moveFingers(session: CDPSession, paths: [Point, Point][]):
   }
 }
 
-export async function dragFinger(session: CDPSession, from: Point, to: Point): Promise<void> {
+export async function dragAndHold(session: CDPSession, from: Point, to: Point): Promise<void> {
   await moveFingers(session, [[from, to]]);
   await setTimeout(REST_MS);
   await sendTouch(session, 'touchMove', [{ x: to.x, y: to.y + 1 }]);
+}
+
+export async function dragFinger(session: CDPSession, from: Point, to: Point): Promise<void> {
+  await dragAndHold(session, from, to);
   await sendTouch(session, 'touchEnd');
 }
 
