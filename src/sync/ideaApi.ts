@@ -54,13 +54,16 @@ export async function fetchBackupVersions(connection: Connection): Promise<IdeaV
 }
 
 /** The caller validates each document, because some can have a newer format. */
-export async function fetchBackupDocuments(connection: Connection): Promise<unknown[]> {
+export async function fetchDocuments(
+  connection: Connection,
+  collection: Collection,
+): Promise<unknown[]> {
   const documents: unknown[] = [];
   let cursor: string | undefined;
   do {
     const response = await sendApiRequest(connection, {
       method: 'GET',
-      url: COLLECTION_PATHS.backup,
+      url: COLLECTION_PATHS[collection],
       params: { cursor },
       timeoutMs: TRANSFER_TIMEOUT_MS,
     });

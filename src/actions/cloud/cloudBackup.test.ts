@@ -17,10 +17,11 @@ import {
   sampleSignal,
 } from '@/test/utilities/signals';
 import { readStoredIdeas, storeIdea } from '@/test/utilities/storedIdeas';
-import { setUpTestServer } from '@/test/utilities/testServer';
+import { EMAIL, setUpTestServer } from '@/test/utilities/testServer';
 
 import { createCloudBackup, restoreCloudBackup } from './cloudBackup';
 import { getUserId } from './session';
+import { setSyncEnabled } from './syncStates';
 
 const COVER_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 1, 2, 3);
 
@@ -70,6 +71,40 @@ async function backUpEditOnNewPhone() {
 }
 
 afterEach(() => jest.restoreAllMocks());
+
+describe("a subscriber's restore", () => {
+  async function launchSyncedPhone() {
+    await api.server.setSyncActive(EMAIL, true);
+    const phone = await launchPhone();
+    setSyncEnabled(phone.runtime, true);
+    await api.advanceTime(4);
+    return phone;
+  }
+
+  it('brings back an idea that was only synced', async () => {
+    await launchSyncedPhone();
+
+    expect(listNames(await restoreOnNewPhone())).toEqual(['Night Drive']);
+  });
+
+  it('takes a synced edit that is later than the backup', async () => {
+    const oldPhone = await launchSyncedPhone();
+    await runBackup(oldPhone);
+    renameIdea(oldPhone, oldPhone.idea, 'Renamed');
+    await api.advanceTime(4);
+
+    expect(listNames(await restoreOnNewPhone())).toEqual(['Renamed']);
+  });
+
+  it('takes a backed-up edit that is later than the synced copy', async () => {
+    const oldPhone = await launchSyncedPhone();
+    setSyncEnabled(oldPhone.runtime, false);
+    renameIdea(oldPhone, oldPhone.idea, 'Renamed');
+    await runBackup(oldPhone);
+
+    expect(listNames(await restoreOnNewPhone())).toEqual(['Renamed']);
+  });
+});
 
 describe('a restore on a new phone', () => {
   it('renders the same samples', async () => {

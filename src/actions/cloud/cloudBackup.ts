@@ -11,12 +11,8 @@ import { listStoredIdeas } from '@/src/state/libraryStore';
 import type { Runtime } from '@/src/state/runtime';
 import { hasStatus, isApiError, logApiFailure, type Connection } from '@/src/sync/apiRequest';
 import { createRestoreItem, downloadFiles, type RemoteFile } from '@/src/sync/cloudRestoreSource';
-import {
-  fetchBackupDocuments,
-  fetchBackupFolders,
-  fetchBackupVersions,
-  putBackupFolders,
-} from '@/src/sync/ideaApi';
+import { fetchBackupFolders, fetchBackupVersions, putBackupFolders } from '@/src/sync/ideaApi';
+import { fetchLatestDocuments } from '@/src/sync/latestDocuments';
 
 import { sendDeletions } from './remoteDeletions';
 import { sendIdea } from './sendIdea';
@@ -114,12 +110,12 @@ async function fetchRestoreSource(
     });
   }
 
-  const documents = await fetchBackupDocuments(connection);
+  const documents = await fetchLatestDocuments(connection);
   const items = documents.map((document) => createRestoreItem(document, stageFiles));
   return { folders: await fetchBackupFolders(connection), items };
 }
 
-/** Adds the cloud backup's ideas and folders by the rule of `restoreBackup`. */
+/** Adds the backed-up and the synced ideas, and the folders, by the rule of `restoreBackup`. */
 export function restoreCloudBackup(runtime: Runtime): Promise<void> {
   const titles = { title: 'Finding your backup', failureTitle: 'Restore failed' };
   return runTransferFlow(runtime, async () => {
