@@ -167,6 +167,19 @@ describe('a take without a clip', () => {
     expect(getOpenIdea(app.runtime).takes.map((take) => take.startSec)).toEqual([0, 4]);
   });
 
+  it("moves back with the beat when the reveal of the beat's opening is undone", async () => {
+    const beatLane = { clips: [{ samples: sampleSignal(() => 0.1, 1), inSec: 0.5 }] };
+    const app = await launchWithOpenIdea({ bpm: 120, lanes: [{}, beatLane] });
+    trimClipEdge(app.runtime, getOpenIdea(app.runtime).clips[0].id, 'start', -0.5);
+    seekTo(app.runtime, 6);
+    await recordTake(app, 0.5);
+
+    undoEdit(app.runtime);
+    undoEdit(app.runtime);
+
+    expect(getOpenIdea(app.runtime).takes.map((take) => take.startSec)).toEqual([4]);
+  });
+
   it('loses its audio when deleted', async () => {
     const { runtime, services, take } = await recordAndUndo();
 
