@@ -3,11 +3,9 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { normalizePeaks } from '@/src/domain/waveforms/ideaWaveform';
-import { SIZES } from '@/src/theme/metrics';
+import { BAR_PITCH, SIZES } from '@/src/theme/metrics';
 
 import { buildWaveformPath, computeMeanPeaks } from './waveformPath';
-
-const BAR_PITCH = SIZES.waveformBar + SIZES.waveformGap;
 
 type Props = {
   /** From 0 to 1. They are resampled to the number of bars that fit. */

@@ -19,6 +19,9 @@ export const SIZES = {
   waveformGap: 1,
 } as const;
 
+/** From one waveform bar to the next. */
+export const BAR_PITCH = SIZES.waveformBar + SIZES.waveformGap;
+
 export const MOTION_DURATION_MS = 200;
 
 export const PRESSED_OPACITY = 0.6;

@@ -13,7 +13,7 @@ import { useGoBack } from '@/src/hooks/useGoBack';
 import { EDITOR_ICONS } from './editorIcons';
 import { AllTakesSheet } from './takes/AllTakesSheet';
 import { TempoSheet } from './TempoSheet';
-import { useIsRecorderBusy } from './useIsRecorderBusy';
+import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
 import { useOpenIdea } from './useOpenIdea';
 
 export function EditorHeader(): ReactNode {

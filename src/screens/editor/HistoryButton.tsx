@@ -6,7 +6,7 @@ import { RoundButton } from '@/src/components/RoundButton';
 import { useRuntime } from '@/src/hooks/useRuntime';
 
 import { EDITOR_ICONS } from './editorIcons';
-import { useIsRecorderBusy } from './useIsRecorderBusy';
+import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
 
 const DIRECTIONS = {
   undo: { label: 'Undo', stackName: 'undoStack', applyStep: undoEdit },

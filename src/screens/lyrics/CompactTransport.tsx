@@ -5,7 +5,7 @@ import { ICONS } from '@/src/components/icons';
 import { RoundButton } from '@/src/components/RoundButton';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { PlayButton } from '@/src/screens/editor/transport/PlayButton';
-import { useIsRecorderBusy } from '@/src/screens/editor/useIsRecorderBusy';
+import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
 
 /** The one button that stands in for the transport bar while the keyboard is open. */
 export function CompactTransport(): ReactNode {

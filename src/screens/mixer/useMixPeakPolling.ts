@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import type { MixPeaks } from '@/src/audio/render/MixRenderer';
 import { useRuntime } from '@/src/hooks/useRuntime';
-import { useIsRecorderBusy } from '@/src/screens/editor/useIsRecorderBusy';
+import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
 
 /** Shorter than one rendered block, so that no block's peak is missed. */
 export const PEAK_POLL_INTERVAL_MS = 40;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsRecorderBusy } from '@/src/screens/editor/useIsRecorderBusy';
+import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
 import { LyricsPrompt } from '@/src/screens/lyrics/LyricsPrompt';
 
 import { TimelineCanvas } from './canvas/TimelineCanvas';

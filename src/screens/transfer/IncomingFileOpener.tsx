@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { openNextIncomingFile } from '@/src/actions/transfer/incomingFiles';
+import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
 import { useRuntime } from '@/src/hooks/useRuntime';
 
 /**
@@ -11,9 +12,9 @@ import { useRuntime } from '@/src/hooks/useRuntime';
  */
 export function IncomingFileOpener(): ReactNode {
   const runtime = useRuntime();
-  const { exportStore, importStore, recordingStore, transferStore } = runtime;
+  const { exportStore, importStore, transferStore } = runtime;
   const isOnFeed = usePathname() === '/';
-  const isRecording = useStore(recordingStore, (state) => state.status !== 'idle');
+  const isRecording = useIsRecorderBusy();
   const isExporting = useStore(exportStore, (state) => state.controller !== null);
   const hasImport = useStore(importStore, (state) => state.status !== 'idle');
   const nextFile = useStore(transferStore, ({ dialog, activeFlowCount, incomingFiles }) =>

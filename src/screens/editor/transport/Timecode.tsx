@@ -13,7 +13,7 @@ import { TYPOGRAPHY } from '@/src/theme/typography';
 import { createThemedStyles } from '@/src/theme/useTheme';
 
 import { createAdjustableProps } from '../adjustableProps';
-import { useIsRecorderBusy } from '../useIsRecorderBusy';
+import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
 import { useOpenIdea } from '../useOpenIdea';
 import { usePlayhead } from '../usePlayhead';
 

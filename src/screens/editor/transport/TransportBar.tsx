@@ -8,7 +8,7 @@ import { READABLE_WIDTH } from '@/src/theme/metrics';
 import { createThemedStyles } from '@/src/theme/useTheme';
 
 import { EDITOR_ICONS } from '../editorIcons';
-import { useIsRecorderBusy } from '../useIsRecorderBusy';
+import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
 import { IdleTransport } from './IdleTransport';
 import { MetronomeToggle } from './MetronomeToggle';
 import { RecordingTransport } from './RecordingTransport';

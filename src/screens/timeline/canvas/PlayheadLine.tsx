@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { useIsRecorderBusy } from '@/src/screens/editor/useIsRecorderBusy';
+import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
 import { usePlayhead } from '@/src/screens/editor/usePlayhead';
 import { useTheme } from '@/src/theme/useTheme';
 

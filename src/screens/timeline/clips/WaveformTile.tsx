@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { Clip } from '@/common/arrangementSchemas';
-import { SIZES } from '@/src/theme/metrics';
+import { BAR_PITCH, SIZES } from '@/src/theme/metrics';
 
 import { WAVEFORM_PADDING } from './clipLayout';
-import { BAR_PITCH, buildBarsPath, getBarHeights, getFirstBarX } from './waveformBars';
+import { buildBarsPath, getBarHeights, getFirstBarX } from './waveformBars';
 
 type Props = {
   clip: Clip;

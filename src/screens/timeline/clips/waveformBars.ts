@@ -2,11 +2,10 @@ import type { Clip } from '@/common/arrangementSchemas';
 import { buildWaveformPath } from '@/src/components/waveformPath';
 import { getClipEndSec } from '@/src/domain/arrangement/clips';
 import { getClipPeak } from '@/src/domain/waveforms/clipWaveform';
-import { SIZES } from '@/src/theme/metrics';
+import { BAR_PITCH, SIZES } from '@/src/theme/metrics';
 
 import { TILE_WIDTH } from '../canvas/tiles';
 
-export const BAR_PITCH = SIZES.waveformBar + SIZES.waveformGap;
 /** Under 1, so that quiet syllables stay visible beside loud ones. */
 const HEIGHT_EXPONENT = 0.75;
 

@@ -6,7 +6,7 @@ import { getOpenIdea } from '@/src/actions/editor/editIdea';
 import { selectClip, selectLane } from '@/src/actions/editor/editorSelection';
 import { findClipAt } from '@/src/domain/arrangement/clipRanges';
 import { useRuntime } from '@/src/hooks/useRuntime';
-import { useIsRecorderBusy } from '@/src/screens/editor/useIsRecorderBusy';
+import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
 import { SIZES } from '@/src/theme/metrics';
 
 import { toPositionSec, useViewport } from '../canvas/viewport';

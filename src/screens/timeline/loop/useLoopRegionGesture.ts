@@ -14,7 +14,7 @@ import {
   type TimeRange,
 } from '@/src/domain/timing/timeRanges';
 import { useRuntime } from '@/src/hooks/useRuntime';
-import { useIsRecorderBusy } from '@/src/screens/editor/useIsRecorderBusy';
+import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
 import { SIZES } from '@/src/theme/metrics';
 
 import { LOOP_STRIP_HEIGHT } from '../canvas/canvasMetrics';

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { useRuntime } from '@/src/hooks/useRuntime';
+import { useRuntime } from './useRuntime';
 
 /** True from the press on Record until the take is saved. */
 export function useIsRecorderBusy(): boolean {
