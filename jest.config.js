@@ -12,14 +12,28 @@ const transformedPackages = [
   'uuid',
 ];
 
+/** Reading a global is slow in Jest's sandbox, and React and generated audio do so in loops. */
+const injectedGlobals = [
+  'Array',
+  'Error',
+  'Float32Array',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Set',
+  'String',
+  'Symbol',
+  'Uint8Array',
+];
+
 function createPlatformProject(platform, testMatch) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
     setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
-    // Globals are slow in Jest's sandbox, and generated test audio calls Math for each sample.
-    sandboxInjectedGlobals: ['Math'],
+    sandboxInjectedGlobals: injectedGlobals,
     transformIgnorePatterns: [
       `/node_modules/(?!${transformedPackages.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
@@ -27,14 +41,14 @@ function createPlatformProject(platform, testMatch) {
   };
 }
 
-const platformTests = [
-  '<rootDir>/test/acceptance/**/*.test.{ts,tsx}',
-  '<rootDir>/src/device/**/*.test.{ts,tsx}',
-];
-// These suites do not depend on the platform, so one project runs them.
-const portableTests = [
+const appTests = [
   '<rootDir>/{src,common,dev}/**/*.test.{ts,tsx}',
-  '<rootDir>/test/contracts/**/*.test.ts',
+  '<rootDir>/test/{acceptance,contracts}/**/*.test.{ts,tsx}',
+];
+/** Recording, and the screens and services that branch on `Platform.OS`. */
+const androidTests = [
+  '<rootDir>/src/device/**/*.test.{ts,tsx}',
+  '<rootDir>/test/acceptance/{bubble,library,lyricsEditing,newIdea,paywall,recording}.test.tsx',
 ];
 
 const serverProject = {
@@ -57,9 +71,11 @@ const serverProject = {
 module.exports = {
   // The first render of the router transforms every screen.
   testTimeout: 120_000,
+  // The default leaves one core idle, which doubles the duration on two cores.
+  maxWorkers: '100%',
   projects: [
-    createPlatformProject('ios', [...platformTests, ...portableTests]),
-    createPlatformProject('android', platformTests),
+    createPlatformProject('ios', appTests),
+    createPlatformProject('android', androidTests),
     serverProject,
   ],
 };

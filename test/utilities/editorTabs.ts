@@ -25,7 +25,8 @@ export async function renderLyrics(
 }
 
 export function getLineInputs() {
-  return screen.getAllByLabelText(/^Lyric line/);
+  // The check for hidden elements takes quadratic time in a long list.
+  return screen.getAllByLabelText(/^Lyric line/, { includeHiddenElements: true });
 }
 
 /** Focuses a line, and reports each text as the native input does after an edit. */
