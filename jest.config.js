@@ -1,16 +1,13 @@
-/** Packages that ship ES modules or untranspiled source. A name also matches as a prefix. */
-const transformedPackages = [
+/** Packages that need Expo's Babel preset. A name also matches as a prefix. */
+const reactNativePackages = [
   '@react-native',
   'react-native',
   '@expo',
   'expo',
   'standard-navigation',
   '@shopify/flash-list',
-  '@audio/',
-  'mediabunny',
-  'nanoid',
-  'uuid',
 ];
+const esModulePackages = ['@audio', 'mediabunny', 'nanoid', 'uuid'];
 
 /** Reading a global is slow in Jest's sandbox, and React and generated audio do so in loops. */
 const injectedGlobals = [
@@ -34,8 +31,11 @@ function createPlatformProject(platform, testMatch) {
     testMatch,
     setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
     sandboxInjectedGlobals: injectedGlobals,
+    transform: {
+      [`/node_modules/(${esModulePackages.join('|')})/`]: '<rootDir>/test/commonJsTransformer.js',
+    },
     transformIgnorePatterns: [
-      `/node_modules/(?!${transformedPackages.join('|')})`,
+      `/node_modules/(?!${[...reactNativePackages, ...esModulePackages].join('|')})`,
       '/node_modules/@react-native/babel-preset/',
     ],
   };

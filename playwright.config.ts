@@ -12,8 +12,8 @@ export default defineConfig({
   testDir: 'test/e2e',
   outputDir: path.join(__dirname, 'test-results', process.env.PLAYWRIGHT_RUN_ID),
   globalSetup: process.env.PREVIEW_URL ? [] : require.resolve('./test/e2e/support/servePreview'),
-  // Audio runs in real time, so parallel tests would starve each other on a small machine.
-  workers: 1,
+  // Audio runs in real time, so more workers would starve each other on a small machine.
+  workers: 2,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   forbidOnly: Boolean(process.env.CI),

@@ -33,6 +33,8 @@ afterEach(async () => {
   isAppRendered = false;
   cleanup();
   await advanceTimers(FRAME_MS);
+  // React Native's mocks record each call, which would keep every rendered tree in memory.
+  jest.clearAllMocks();
 });
 
 /** Mounts the real routes on fake services, with fake timers. */

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 
 import sirv from 'sirv';
@@ -21,6 +21,7 @@ export default async function servePreview(): Promise<() => Promise<void>> {
     'web',
     // Without minification, the export is faster and stack traces are readable.
     '--no-minify',
+    `--max-workers=${availableParallelism()}`,
     '--output-dir',
     outputDirectory,
   ]);
