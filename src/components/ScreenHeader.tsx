@@ -9,7 +9,7 @@ import { Icon } from './Icon';
 import { ICONS } from './icons';
 
 /** A longer title does not fit between the two sides on a narrow phone. */
-const MAX_CENTRED_TITLE_LENGTH = 18;
+const MAX_CENTRED_TITLE_LENGTH = 17;
 
 type Props = {
   title: string;
