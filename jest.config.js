@@ -20,11 +20,12 @@ const injectedGlobals = [
   'Object',
   'Set',
   'String',
-  'Symbol',
   'Uint8Array',
 ];
 
 function createPlatformProject(platform, testMatch) {
+  // With `engine`, Expo's preset applies only the plugins that it applies for the phone.
+  const caller = { name: 'metro', bundler: 'jest', platform, engine: 'hermes' };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -33,6 +34,7 @@ function createPlatformProject(platform, testMatch) {
     sandboxInjectedGlobals: injectedGlobals,
     transform: {
       [`/node_modules/(${esModulePackages.join('|')})/`]: '<rootDir>/test/commonJsTransformer.js',
+      '\\.[jt]sx?$': ['babel-jest', { caller, inputSourceMap: false }],
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${[...reactNativePackages, ...esModulePackages].join('|')})`,
@@ -45,10 +47,10 @@ const appTests = [
   '<rootDir>/{src,common,dev}/**/*.test.{ts,tsx}',
   '<rootDir>/test/{acceptance,contracts}/**/*.test.{ts,tsx}',
 ];
-/** Recording, and the screens and services that branch on `Platform.OS`. */
+/** Recording, and the suites whose behaviour differs on Android. */
 const androidTests = [
   '<rootDir>/src/device/**/*.test.{ts,tsx}',
-  '<rootDir>/test/acceptance/{bubble,library,lyricsEditing,newIdea,paywall,recording}.test.tsx',
+  '<rootDir>/test/acceptance/{bubble,lyricsEditing,newIdea,recording}.test.tsx',
 ];
 
 const serverProject = {
