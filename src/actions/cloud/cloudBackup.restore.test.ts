@@ -1,12 +1,8 @@
+import { deleteIdeasPermanently } from '@/src/actions/library/deleteIdeas';
 import { addFolder, moveIdeas, removeFolder } from '@/src/actions/library/folders';
 import { joinUri } from '@/src/services/FileSystem';
 import { readBytes, STORAGE_RESERVE_BYTES } from '@/src/storage/files';
 import { getAudioUri } from '@/src/storage/libraryLayout';
-import { launchRuntime } from '@/test/utilities/launchRuntime';
-import { renderMix } from '@/test/utilities/renderedMix';
-import { measureMaxDifference, measurePeak } from '@/test/utilities/signals';
-import { EMAIL } from '@/test/utilities/testServer';
-import { setSyncEnabled } from './syncStates';
 import {
   COVER_BYTES,
   getDirectory,
@@ -14,6 +10,12 @@ import {
   renameIdea,
   setUpCloudPhones,
 } from '@/test/utilities/cloudPhones';
+import { launchRuntime } from '@/test/utilities/launchRuntime';
+import { renderMix } from '@/test/utilities/renderedMix';
+import { measureMaxDifference, measurePeak } from '@/test/utilities/signals';
+import { EMAIL } from '@/test/utilities/testServer';
+
+import { setSyncEnabled } from './syncStates';
 
 const { api, launchBackedUpPhone, launchPhone, restoreOnNewPhone, runBackup, runRestore } =
   setUpCloudPhones();
@@ -186,5 +188,37 @@ describe("a subscriber's restore", () => {
     await runBackup(oldPhone);
 
     expect(listNames(await restoreOnNewPhone())).toEqual(['Renamed']);
+  });
+
+  it('omits an idea that was permanently deleted while Cloud Sync was off', async () => {
+    const phone = await launchSyncedPhone();
+    setSyncEnabled(phone.runtime, false);
+    deleteIdeasPermanently(phone.runtime, [phone.idea.id]);
+
+    await runRestore(phone);
+
+    expect(listNames(phone)).toEqual([]);
+  });
+
+  it('omits an idea that was permanently deleted on a phone that has never synced', async () => {
+    await launchSyncedPhone();
+    const phone = await restoreOnNewPhone();
+    deleteIdeasPermanently(phone.runtime, [phone.idea.id]);
+
+    await runRestore(phone);
+
+    expect(listNames(phone)).toEqual([]);
+  });
+
+  it("brings back another phone's later version of a permanently deleted idea", async () => {
+    const oldPhone = await launchSyncedPhone();
+    const newPhone = await restoreOnNewPhone();
+    deleteIdeasPermanently(newPhone.runtime, [newPhone.idea.id]);
+    renameIdea(oldPhone, oldPhone.idea, 'Renamed');
+    await api.advanceTime(4);
+
+    await runRestore(newPhone);
+
+    expect(listNames(newPhone)).toEqual(['Renamed']);
   });
 });

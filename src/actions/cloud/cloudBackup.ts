@@ -14,7 +14,7 @@ import { createRestoreItem, downloadFiles, type RemoteFile } from '@/src/sync/cl
 import { fetchBackupFolders, fetchBackupVersions, putBackupFolders } from '@/src/sync/ideaApi';
 import { fetchLatestDocuments } from '@/src/sync/latestDocuments';
 
-import { sendDeletions } from './remoteDeletions';
+import { listDeletedVersions, sendDeletions } from './remoteDeletions';
 import { sendIdea } from './sendIdea';
 import { runWithSession } from './session';
 
@@ -110,7 +110,7 @@ async function fetchRestoreSource(
     });
   }
 
-  const documents = await fetchLatestDocuments(connection);
+  const documents = await fetchLatestDocuments(connection, listDeletedVersions(runtime));
   const items = documents.map((document) => createRestoreItem(document, stageFiles));
   return { folders: await fetchBackupFolders(connection), items };
 }

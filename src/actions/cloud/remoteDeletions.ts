@@ -7,13 +7,24 @@ import { deleteRemoteIdea } from '@/src/sync/ideaApi';
 
 /** Queues the removal of ideas that were deleted for good from Cloud Sync and the cloud backup. */
 export function queueRemoteDeletions(runtime: Runtime, ideas: readonly IdeaVersion[]): void {
-  const { lastUserId: userId, syncChoice, pendingDeletions } = runtime.accountStore.getState();
+  const state = runtime.accountStore.getState();
+  const { lastUserId: userId, pendingDeletions } = state;
   if (userId === null || ideas.length === 0) return;
-  const collections: Collection[] = syncChoice === 'undecided' ? ['backup'] : ['backup', 'sync'];
+  // A subscriber can have restored synced ideas without ever turning Cloud Sync on.
+  const canHaveSyncedIdeas = state.syncChoice !== 'undecided' || state.account?.syncActive;
+  const collections: Collection[] = canHaveSyncedIdeas ? ['backup', 'sync'] : ['backup'];
   const deletions = ideas.flatMap(({ id, updatedAt }) =>
     collections.map((collection) => ({ userId, collection, version: { id, updatedAt } })),
   );
   runtime.accountStore.setState({ pendingDeletions: [...pendingDeletions, ...deletions] });
+}
+
+/** Returns the signed-in user's permanently deleted versions that the server can still have. */
+export function listDeletedVersions(runtime: Runtime): IdeaVersion[] {
+  const { account, pendingDeletions } = runtime.accountStore.getState();
+  return pendingDeletions
+    .filter(({ userId }) => userId === account?.userId)
+    .map(({ version }) => version);
 }
 
 /** The others wait until their user signs in, or until Cloud Sync runs again. */
