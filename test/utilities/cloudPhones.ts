@@ -1,12 +1,13 @@
+import { createCloudBackup, restoreCloudBackup } from '@/src/actions/cloud/cloudBackup';
 import { updateIdea } from '@/src/actions/library/updateIdea';
 import { joinUri } from '@/src/services/FileSystem';
 import { writeBytes } from '@/src/storage/files';
 import { getIdeaDirectory } from '@/src/storage/libraryLayout';
+
 import { launchRuntime } from './launchRuntime';
 import { createSineSignal, sampleSignal } from './signals';
 import { readStoredIdeas, storeIdea } from './storedIdeas';
 import { setUpTestServer } from './testServer';
-import { createCloudBackup, restoreCloudBackup } from '@/src/actions/cloud/cloudBackup';
 
 export const COVER_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 1, 2, 3);
 

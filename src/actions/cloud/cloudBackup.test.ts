@@ -4,8 +4,9 @@ import {
   restoreDeletedIdea,
 } from '@/src/actions/library/deleteIdeas';
 import { addFolder, moveIdeas, removeFolder } from '@/src/actions/library/folders';
-import { getUserId } from './session';
 import { setUpCloudPhones } from '@/test/utilities/cloudPhones';
+
+import { getUserId } from './session';
 
 const { api, backUpEditOnNewPhone, launchBackedUpPhone, launchPhone, runBackup } =
   setUpCloudPhones();

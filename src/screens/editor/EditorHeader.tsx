@@ -9,11 +9,11 @@ import { ScreenHeader } from '@/src/components/ScreenHeader';
 import { formatBpm } from '@/src/domain/text/formatting';
 import { useExclusiveAction } from '@/src/hooks/useExclusiveAction';
 import { useGoBack } from '@/src/hooks/useGoBack';
+import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
 
 import { EDITOR_ICONS } from './editorIcons';
 import { AllTakesSheet } from './takes/AllTakesSheet';
 import { TempoSheet } from './TempoSheet';
-import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
 import { useOpenIdea } from './useOpenIdea';
 
 export function EditorHeader(): ReactNode {

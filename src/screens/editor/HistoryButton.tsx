@@ -3,10 +3,10 @@ import { useStore } from 'zustand';
 
 import { redoEdit, undoEdit } from '@/src/actions/editor/editIdea';
 import { RoundButton } from '@/src/components/RoundButton';
+import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
 import { useRuntime } from '@/src/hooks/useRuntime';
 
 import { EDITOR_ICONS } from './editorIcons';
-import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
 
 const DIRECTIONS = {
   undo: { label: 'Undo', stackName: 'undoStack', applyStep: undoEdit },

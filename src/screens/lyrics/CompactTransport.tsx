@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { stopRecording } from '@/src/actions/recording/stopRecording';
 import { ICONS } from '@/src/components/icons';
 import { RoundButton } from '@/src/components/RoundButton';
+import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { PlayButton } from '@/src/screens/editor/transport/PlayButton';
-import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
 
 /** The one button that stands in for the transport bar while the keyboard is open. */
 export function CompactTransport(): ReactNode {

@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 
 import type { MixPeaks } from '@/src/audio/render/MixRenderer';
-import { useRuntime } from '@/src/hooks/useRuntime';
 import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
+import { useRuntime } from '@/src/hooks/useRuntime';
 
 /** Shorter than one rendered block, so that no block's peak is missed. */
 export const PEAK_POLL_INTERVAL_MS = 40;

@@ -8,12 +8,12 @@ import { getPlayheadSec, seekTo } from '@/src/actions/audio/playback';
 import { formatTimecode } from '@/src/domain/text/formatting';
 import { snapPosition } from '@/src/domain/timing/grid';
 import { getBeatDurationSec } from '@/src/domain/timing/tempo';
+import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { TYPOGRAPHY } from '@/src/theme/typography';
 import { createThemedStyles } from '@/src/theme/useTheme';
 
 import { createAdjustableProps } from '../adjustableProps';
-import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
 import { useOpenIdea } from '../useOpenIdea';
 import { usePlayhead } from '../usePlayhead';
 

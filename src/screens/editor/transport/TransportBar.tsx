@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { toggleSnap } from '@/src/actions/editor/editorSelection';
+import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { READABLE_WIDTH } from '@/src/theme/metrics';
 import { createThemedStyles } from '@/src/theme/useTheme';
 
 import { EDITOR_ICONS } from '../editorIcons';
-import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
 import { IdleTransport } from './IdleTransport';
 import { MetronomeToggle } from './MetronomeToggle';
 import { RecordingTransport } from './RecordingTransport';

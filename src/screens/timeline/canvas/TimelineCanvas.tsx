@@ -7,8 +7,8 @@ import { useStore } from 'zustand';
 
 import { getIdeaDurationSec } from '@/src/domain/idea';
 import { getGridStepSec } from '@/src/domain/timing/grid';
-import { useRuntime } from '@/src/hooks/useRuntime';
 import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
+import { useRuntime } from '@/src/hooks/useRuntime';
 import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';
 import { usePlayhead } from '@/src/screens/editor/usePlayhead';
 import { createThemedStyles } from '@/src/theme/useTheme';

@@ -7,8 +7,8 @@ import { AppText } from '@/src/components/AppText';
 import { ICONS } from '@/src/components/icons';
 import { TextButton } from '@/src/components/TextButton';
 import { canAddLane } from '@/src/domain/arrangement/lanes';
-import { useRuntime } from '@/src/hooks/useRuntime';
 import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
+import { useRuntime } from '@/src/hooks/useRuntime';
 import { useOpenIdea } from '@/src/screens/editor/useOpenIdea';
 
 export function AddLaneButton(): ReactNode {

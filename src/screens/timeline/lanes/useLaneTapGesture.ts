@@ -5,8 +5,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { getOpenIdea } from '@/src/actions/editor/editIdea';
 import { selectClip, selectLane } from '@/src/actions/editor/editorSelection';
 import { findClipAt } from '@/src/domain/arrangement/clipRanges';
-import { useRuntime } from '@/src/hooks/useRuntime';
 import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
+import { useRuntime } from '@/src/hooks/useRuntime';
 import { SIZES } from '@/src/theme/metrics';
 
 import { toPositionSec, useViewport } from '../canvas/viewport';

@@ -13,8 +13,8 @@ import {
   shiftRange,
   type TimeRange,
 } from '@/src/domain/timing/timeRanges';
-import { useRuntime } from '@/src/hooks/useRuntime';
 import { useIsRecorderBusy } from '@/src/hooks/useIsRecorderBusy';
+import { useRuntime } from '@/src/hooks/useRuntime';
 import { SIZES } from '@/src/theme/metrics';
 
 import { LOOP_STRIP_HEIGHT } from '../canvas/canvasMetrics';
