@@ -51,6 +51,7 @@ const appTests = [
 const androidTests = [
   '<rootDir>/src/device/**/*.test.{ts,tsx}',
   '<rootDir>/test/acceptance/{bubble,lyricsEditing,newIdea,recording}.test.tsx',
+  '<rootDir>/test/acceptance/*.test.android.tsx',
 ];
 
 const serverProject = {
